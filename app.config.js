@@ -1,0 +1,60 @@
+const { bundleId, appleTeamId } = require('./identity.json');
+const { version } = require('./package.json');
+
+module.exports = {
+  name: 'Work Blocker',
+  slug: 'work-blocker',
+  version,
+  platforms: ['ios', 'web'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  web: { bundler: 'metro', output: 'single', favicon: './assets/icon.png' },
+  ios: {
+    bundleIdentifier: bundleId,
+    appleTeamId: appleTeamId || undefined,
+    config: { usesNonExemptEncryption: false },
+    entitlements: {
+      'com.apple.developer.family-controls': true,
+      // AppGroup.swift derives the same name from the bundle id.
+      'com.apple.security.application-groups': [`group.${bundleId}`],
+    },
+    // Our own code needs none of these; React Native, AsyncStorage and SQLite do.
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyTrackingDomains: [],
+      NSPrivacyCollectedDataTypes: [],
+      NSPrivacyAccessedAPITypes: Object.entries({
+        UserDefaults: 'CA92.1',
+        FileTimestamp: 'C617.1',
+        SystemBootTime: '35F9.1',
+        DiskSpace: 'E174.1',
+      }).map(([category, reason]) => ({
+        NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+        NSPrivacyAccessedAPITypeReasons: [reason],
+      })),
+    },
+  },
+  plugins: [
+    // Mods run last to first, so this one finds the target that the next one creates.
+    './plugins/withSharedSwift',
+    '@bacons/apple-targets',
+    [
+      'expo-calendar',
+      {
+        calendarPermission:
+          'Work Blocker looks for on-call shifts, vacations, holidays and meetings. Your calendars never leave this iPhone.',
+        remindersPermission: false,
+      },
+    ],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 160,
+        backgroundColor: '#1565C0',
+        dark: { backgroundColor: '#121212' },
+      },
+    ],
+  ],
+};
