@@ -1,0 +1,61 @@
+import { isMatch } from 'date-fns/isMatch';
+import { LIMITS } from '../constants/limits';
+import { fold, MINUTES_PER_DAY } from '../engine';
+import { Problem } from './problem';
+
+// Each function returns its input ready to store, or throws a Problem that names the field.
+
+function demand(condition, code, field) {
+  if (!condition) throw new Problem(code, { field });
+}
+
+const isWithin = (value, lowest, highest) => Number.isInteger(value) && value >= lowest && value <= highest;
+const isInstant = (value) => isWithin(value, 0, Date.UTC(10_000, 0));
+const isDate = (value) => /^\d{4}-\d\d-\d\d$/.test(value) && isMatch(value, 'yyyy-MM-dd');
+
+/** One line of text, without what pasting tends to bring along. */
+export const tidy = (text) => (text ?? '').replace(/[\s\p{Cc}]+/gu, ' ').trim();
+
+function validText(text, maxLength, code, field) {
+  const tidied = tidy(text);
+  demand([...tidied.normalize()].length <= maxLength, code, field);
+  return tidied;
+}
+
+export function validWorkDay({ weekday, enabled, startMin, endMin }) {
+  // An end picker can only show 24:00 as 00:00.
+  const end = endMin === 0 ? MINUTES_PER_DAY : endMin;
+  demand(isWithin(startMin, 0, MINUTES_PER_DAY - 1), 'timeMissing', 'start');
+  demand(isWithin(end, 1, MINUTES_PER_DAY), 'timeMissing', 'end');
+  demand(end > startMin, 'hoursOrder', 'end');
+  return { weekday, enabled, startMin, endMin: end };
+}
+
+export function validShift({ start, end, note }) {
+  demand(isInstant(start), 'timeMissing', 'start');
+  demand(isInstant(end), 'timeMissing', 'end');
+  demand(end > start, 'shiftOrder', 'end');
+  return { start, end, note: validText(note, LIMITS.noteLength, 'noteTooLong', 'note') };
+}
+
+export function validDayOff({ startDate, endDate = startDate, label }) {
+  demand(isDate(startDate), 'dateMissing', 'start');
+  demand(isDate(endDate), 'dateMissing', 'end');
+  demand(endDate >= startDate, 'dateOrder', 'end');
+  return { startDate, endDate, label: validText(label, LIMITS.noteLength, 'labelTooLong', 'label') };
+}
+
+export function validKeyword({ kind, text }, existing) {
+  const tidied = validText(text, LIMITS.keywordLength, 'keywordTooLong', 'text');
+  const folded = fold(tidied);
+  demand(folded !== '', 'keywordEmpty', 'text');
+  demand(!existing.some((keyword) => fold(keyword.text) === folded), 'keywordDuplicate', 'text');
+  return { kind, text: tidied };
+}
+
+export function validCalendarSettings(settings) {
+  const { meetingLeadMin, workCalendarId, holidayCalendarId } = settings;
+  demand(isWithin(meetingLeadMin, 0, LIMITS.meetingLeadMin), 'leadOutOfRange');
+  demand(workCalendarId === null || workCalendarId !== holidayCalendarId, 'sameCalendar');
+  return settings;
+}
