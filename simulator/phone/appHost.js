@@ -1,0 +1,99 @@
+import { randomUUID } from 'node:crypto';
+import { createBlockerStore } from '../../src/store/createBlockerStore';
+import { createCalendarStandIn } from './calendarStandIn';
+import { createMemorySqlite, keyValueStoreOver } from './memoryStorage';
+import { currentZone } from './zone';
+
+/**
+ * Runs the app's real store and services in Node, with storage and calendars that outlive it.
+ * Tests may set `beforeCall(name)` to fail, delay or count any call that leaves the app.
+ */
+export function createAppHost({ screenTime, now, onLaunch }) {
+  const values = new Map();
+  let killed = false;
+
+  async function beforeCall(name) {
+    if (!killed) await host.beforeCall?.(name);
+    if (killed) throw new Error('The app is not running');
+  }
+
+  const guarded = (calls) =>
+    Object.fromEntries(
+      Object.entries(calls).map(([name, call]) => [
+        name,
+        async (...args) => {
+          await beforeCall(name);
+          return call(...args);
+        },
+      ]),
+    );
+
+  const calendar = createCalendarStandIn({ status: 'undetermined', calendars: [] }, () => true);
+  const sqlite = createMemorySqlite(beforeCall);
+  const device = {
+    sqlite,
+    keyValueStore: guarded(keyValueStoreOver(values)),
+    calendars: guarded(calendar.calendars),
+    screenTime: guarded(screenTime),
+    newId: randomUUID,
+    notify: (message) => !killed && host.toasts.push(message),
+    clock: {
+      now,
+      zone: currentZone,
+      sleep: async () => {},
+      after(delay, fire) {
+        const timer = { at: now() + delay, fire };
+        host.timers.add(timer);
+        return () => host.timers.delete(timer);
+      },
+    },
+  };
+
+  const host = {
+    store: null,
+    toasts: [],
+    // Never fired from here, since the app's JavaScript does not run between steps.
+    timers: new Set(),
+    calendar,
+    values,
+    databases: sqlite.files,
+
+    state: () => host.store.getState(),
+
+    savedToken: () => [...values.values()].map((text) => JSON.parse(text).settings.selectionToken)[0] ?? null,
+
+    async settled() {
+      while (host.store?.getState().backgroundJobs > 0) await new Promise(setImmediate);
+    },
+
+    /** Launches the app, or brings it to the foreground. */
+    async open() {
+      if (!host.store) {
+        await onLaunch?.();
+        host.store = createBlockerStore(device);
+      }
+      host.store.actions.endVisit();
+      await host.act('refresh');
+    },
+
+    /** Does what a tap does, and waits for all that follows from it. */
+    async act(action, ...args) {
+      const result = await host.store.actions[action](...args);
+      await host.settled();
+      return result;
+    },
+
+    /** From now on nothing that the app does has any effect. Follow it with `quit`. */
+    kill() {
+      killed = true;
+    },
+
+    async quit() {
+      await host.settled();
+      host.store = null;
+      host.timers.clear();
+      killed = false;
+    },
+  };
+  return host;
+}
