@@ -21,8 +21,8 @@ export function shortTitle(title) {
     : title;
 }
 
-/** A time of day as a Date, on a day when no clocks change. */
-export const timeOfDay = (minutes) => new Date(2001, 0, 17, 0, minutes % MINUTES_PER_DAY);
+/** A time of day as an instant, on a day when no clocks change. */
+export const timeOfDay = (minutes) => new Date(2001, 0, 17, 0, minutes % MINUTES_PER_DAY).getTime();
 
 /** Words for times, as seen from `now` in the phone's 12- or 24-hour setting. */
 export function createDescriber({ now, uses24Hours }) {

@@ -7,7 +7,6 @@ export const strings = {
   common: {
     back: 'Back',
     cancel: 'Cancel',
-    close: 'Close',
     continue: 'Continue',
     delete: 'Delete',
     dismiss: 'Dismiss',
@@ -24,9 +23,15 @@ export const strings = {
 
   intro: {
     lead: 'Work apps stay blocked outside work hours, and open by themselves when you are needed.',
-    hours: ['Set your hours once', 'Evenings, weekends and days off are blocked, even with this app closed.'],
-    onCall: ['Ready for on-call', 'Shifts and late meetings open your work apps on time.'],
-    privacy: ['Private', 'No account and no network. The app cannot see which apps you choose.'],
+    hours: {
+      title: 'Set your hours once',
+      detail: 'Evenings, weekends and days off are blocked, even with this app closed.',
+    },
+    onCall: { title: 'Ready for on-call', detail: 'Shifts and late meetings open your work apps on time.' },
+    privacy: {
+      title: 'Private',
+      detail: 'No account and no network. The app cannot see which apps you choose.',
+    },
     why: 'Blocking works through Screen Time, so iOS will ask for your permission.',
     grant: 'Grant Screen Time',
   },
@@ -71,6 +76,7 @@ export const strings = {
     notActive: 'Nothing is blocked.',
     noSelection: 'Nothing is blocked until you choose apps, categories or websites.',
     intended: (blocked, reason) => `Should be ${blocked ? 'blocked' : 'available'}: ${reason}`,
+    pick: 'Pick apps',
     nextChange: 'Next change',
     noChange: 'No change scheduled',
     allow: 'Allow for 1 hour',
@@ -105,17 +111,21 @@ export const strings = {
   },
 
   schedule: {
-    shifts: 'On-call shifts',
-    noShifts: 'No shifts yet',
-    addShift: 'Add shift',
-    editShift: 'Edit shift',
-    shift: 'On-call shift',
+    shifts: {
+      heading: 'On-call shifts',
+      empty: 'No shifts yet',
+      add: 'Add shift',
+      edit: 'Edit shift',
+      untitled: 'On-call shift',
+    },
+    daysOff: {
+      heading: 'Days off',
+      empty: 'No days off yet',
+      add: 'Add day off',
+      edit: 'Edit day off',
+      untitled: 'Day off',
+    },
     note: 'Note (optional)',
-    daysOff: 'Days off',
-    noDaysOff: 'No days off yet',
-    addDayOff: 'Add day off',
-    editDayOff: 'Edit day off',
-    dayOff: 'Day off',
     label: 'Label (optional)',
     firstDay: 'First day',
     lastDay: 'Last day',

@@ -46,6 +46,10 @@ export const changeCalendarSettings = (changes) => (records) => ({
   settings: validCalendarSettings({ ...records.settings, ...changes }),
 });
 
+/** Relative, so that quick taps on the stepper all count. */
+export const stepMeetingLead = (minutes) => (records) =>
+  changeCalendarSettings({ meetingLeadMin: records.settings.meetingLeadMin + minutes })(records);
+
 export const startOverride =
   (kind) =>
   (_, { schedule, now }) => ({ overrides: [newOverride(kind, schedule, now)] });

@@ -102,6 +102,7 @@ export function createBlockerStore(device) {
 
     grantCalendar: () => withToast(calendarSync.requestAccess()),
     changeCalendarSettings: calendarAction(edits.changeCalendarSettings),
+    stepMeetingLead: calendarAction(edits.stepMeetingLead),
     addKeyword: calendarAction(edits.addKeyword),
     removeKeyword: calendarAction((id) => edits.removeFrom('keywords', id)),
   };

@@ -1,5 +1,5 @@
 import { addDays } from 'date-fns/addDays';
-import { byStart, localDate, PLAN_DAYS, startOfDate } from '../engine';
+import { byStart, localDate, MINUTE, PLAN_DAYS, startOfDate } from '../engine';
 import { hasWorkApps } from '../services/applyPlan';
 
 /** Home's headline. It is 'blocked' or 'available' only while Screen Time is known to agree. */
@@ -13,8 +13,13 @@ export function statusOf({ records: { settings }, enforcement, moment }) {
 
 export const followsPlan = (status) => status !== 'notActive' && status !== 'noSelection';
 
-export const calendarsPaused = ({ records: { settings } }) =>
-  !settings.calendarAuthorized && (settings.workCalendarId ?? settings.holidayCalendarId) !== null;
+export const hasCalendar = ({ records: { settings } }) =>
+  (settings.workCalendarId ?? settings.holidayCalendarId) !== null;
+
+export const calendarsPaused = (state) => hasCalendar(state) && !state.records.settings.calendarAuthorized;
+
+/** Coarser than the time of the last rebuild, so that lists do not redraw at each one. */
+export const currentMinute = ({ moment }) => moment.at - (moment.at % MINUTE);
 
 // Rows of the Schedule lists have `key`, `title` and `source`, and either `manual` or a calendar entry's `mark`.
 const manualRow = (manual, title) => ({ ...manual, key: manual.id, title, source: 'manual', manual });

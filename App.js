@@ -1,0 +1,69 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import * as sqlite from 'expo-sqlite';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { PaperProvider } from 'react-native-paper';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import Glyph from './src/components/Glyph';
+import { showToast, Toasts } from './src/components/Toasts';
+import { themeFor } from './src/constants/theme';
+import { BlockerContext, useBlocker } from './src/hooks/useBlocker';
+import { useSystemEvents } from './src/hooks/useSystemEvents';
+import { RootNavigator } from './src/navigation/RootNavigator';
+import { phone, PhoneFrame } from './src/phone';
+import { Failure } from './src/screens/Failure';
+import { createBlockerStore } from './src/store/createBlockerStore';
+
+SplashScreen.preventAutoHideAsync();
+
+// The composition root: the one place where the store meets the phone.
+function compose() {
+  const { clock, calendars, screenTime } = phone;
+  const device = { clock, calendars, screenTime, sqlite, keyValueStore: AsyncStorage, newId: randomUUID };
+  return { store: createBlockerStore({ ...device, notify: showToast }), phone };
+}
+
+function Content() {
+  const [fontLoaded, fontError] = useFonts(Glyph.font);
+  const loadProblem = useBlocker((state) => state.loadProblem);
+  const hasRecords = useBlocker((state) => state.records !== null);
+  const ready = Boolean((fontLoaded || fontError) && (hasRecords || loadProblem));
+  useSystemEvents();
+  useEffect(() => {
+    if (ready) SplashScreen.hide();
+  }, [ready]);
+
+  if (!ready) return null;
+  if (loadProblem) return <Failure problem={loadProblem} />;
+  return (
+    <ErrorBoundary FallbackComponent={Failure}>
+      <RootNavigator />
+    </ErrorBoundary>
+  );
+}
+
+export function App() {
+  const [context] = useState(compose);
+  const theme = themeFor(useColorScheme());
+  return (
+    <PhoneFrame>
+      <GestureHandlerRootView>
+        <SafeAreaProvider>
+          <BlockerContext value={context}>
+            <StatusBar />
+            <PaperProvider theme={theme}>
+              <Content />
+            </PaperProvider>
+            <Toasts colors={theme.colors} />
+          </BlockerContext>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </PhoneFrame>
+  );
+}

@@ -1,0 +1,75 @@
+import { createStore } from 'zustand/vanilla';
+import { createScreenTimeStandIn } from '../../modules/screen-time/standIn';
+import { systemTimers } from '../../src/services/systemTimers';
+import { createCalendarStandIn } from '../phone/calendarStandIn';
+import { sampleCalendars } from './sampleData';
+
+// The phone's own state, apart from the app's, so that it too survives a reload.
+const STORAGE_KEY = 'simulated-phone';
+const saved = JSON.parse(localStorage.getItem(STORAGE_KEY)) ?? {};
+
+/** What the panel shows. `dialog` is the system dialog on screen, if any. */
+export const phoneState = createStore(() => ({ clockShift: saved.clockShift ?? 0, dialog: null }));
+
+const now = () => Date.now() + phoneState.getState().clockShift;
+const redraw = () => phoneState.setState({});
+
+function showDialog(kind, details) {
+  return new Promise((resolve) => {
+    function answer(value) {
+      phoneState.setState({ dialog: null });
+      resolve(value);
+    }
+    phoneState.setState({ dialog: { kind, answer, ...details } });
+  });
+}
+
+const screenTime = createScreenTimeStandIn({
+  system: saved.screenTime,
+  onChange: redraw,
+  prompts: {
+    authorize: () => showDialog('screenTime'),
+    pick: (tickedIds) => showDialog('picker', { tickedIds }),
+  },
+});
+
+const calendar = createCalendarStandIn(
+  { status: saved.calendarStatus ?? 'undetermined', calendars: saved.calendars ?? sampleCalendars(now()) },
+  // Redraw once the stand-in has taken the answer.
+  () => showDialog('calendar').finally(() => setTimeout(redraw)),
+);
+
+phoneState.subscribe(({ clockShift }) => {
+  const { status: calendarStatus, calendars } = calendar.system;
+  localStorage.setItem(
+    STORAGE_KEY,
+    JSON.stringify({ clockShift, screenTime: screenTime.system, calendarStatus, calendars }),
+  );
+});
+
+const thenAnnounce =
+  (change) =>
+  (...args) => {
+    change(...args);
+    redraw();
+    screenTime.announceSystemChange();
+  };
+
+/** What the panel can read and do. */
+export const controls = {
+  now,
+  isShielded: () => screenTime.system.shieldedIds.length > 0,
+  hasScreenTime: () => screenTime.system.status === 'approved',
+  hasCalendars: () => calendar.system.status === 'granted',
+  setClock: thenAnnounce((to) => phoneState.setState({ clockShift: to - Date.now() })),
+  revokeScreenTime: thenAnnounce(screenTime.revoke),
+  setCalendarAccess: thenAnnounce((on) => (calendar.system.status = on ? 'granted' : 'denied')),
+};
+
+export const simulatedPhone = {
+  screenTime: screenTime.screenTime,
+  calendars: calendar.calendars,
+  clock: { ...systemTimers, now, zone: () => Intl.DateTimeFormat().resolvedOptions().timeZone },
+  openSettings: () => showDialog('settings'),
+  restartIfZoneChanged: () => false,
+};

@@ -1,0 +1,49 @@
+import { StyleSheet, View } from 'react-native';
+import { LIMITS } from '../constants/limits';
+import { useActions, useSetting } from '../hooks/useBlocker';
+import { strings } from '../i18n/strings';
+import { IconAction } from './Buttons';
+import { TitledCard } from './Cards';
+import { SwitchRow } from './Rows';
+import { Words } from './Words';
+
+const text = strings.calendars;
+
+export function MeetingsCard() {
+  const { changeCalendarSettings, stepMeetingLead } = useActions();
+  const open = useSetting('meetingsOpen');
+  const lead = useSetting('meetingLeadMin');
+  return (
+    <TitledCard title={text.meetings}>
+      <SwitchRow
+        label={text.meetingsOpen}
+        value={open}
+        onChange={(meetingsOpen) => changeCalendarSettings({ meetingsOpen })}
+      />
+      {open && (
+        <View style={styles.stepper}>
+          <Words kind="value" aria-live="polite" style={styles.value}>
+            {text.lead(lead)}
+          </Words>
+          <IconAction
+            icon="minus"
+            label={text.shorterLead}
+            disabled={lead === 0}
+            onPress={() => stepMeetingLead(-1)}
+          />
+          <IconAction
+            icon="plus"
+            label={text.longerLead}
+            disabled={lead === LIMITS.meetingLeadMin}
+            onPress={() => stepMeetingLead(1)}
+          />
+        </View>
+      )}
+    </TitledCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: { flexDirection: 'row', alignItems: 'center' },
+  value: { flex: 1 },
+});

@@ -1,0 +1,34 @@
+import { StyleSheet, View } from 'react-native';
+import { Icon, useTheme } from 'react-native-paper';
+import { radius, space } from '../constants/theme';
+import { ActionButton } from './Buttons';
+import { Words } from './Words';
+
+const TONES = {
+  error: { icon: 'alert', fill: 'errorContainer', text: 'onErrorContainer' },
+  warning: { icon: 'alert', fill: 'tertiaryContainer', text: 'onTertiaryContainer' },
+  info: { icon: 'information', fill: 'primaryContainer', text: 'onPrimaryContainer' },
+};
+
+/** A banner. `action` is `{ label, onPress }`. */
+export function Notice({ tone, message, action }) {
+  const { colors } = useTheme();
+  const { icon, fill, text } = TONES[tone];
+  return (
+    <View role="alert" style={[styles.notice, { backgroundColor: colors[fill] }]}>
+      <View style={styles.line}>
+        <Icon source={icon} size={20} color={colors[text]} />
+        <Words color={text} style={styles.message}>
+          {message}
+        </Words>
+      </View>
+      {action && <ActionButton tone="outlined" color={text} {...action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { borderRadius: radius.banner, padding: space.md, gap: space.sm },
+  line: { flexDirection: 'row', gap: space.sm },
+  message: { flex: 1 },
+});

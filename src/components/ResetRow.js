@@ -1,0 +1,30 @@
+import { useActions } from '../hooks/useBlocker';
+import { useSheet } from '../hooks/useSheet';
+import { strings } from '../i18n/strings';
+import { InfoRow } from './Rows';
+import { Sheet } from './Sheet';
+import { Words } from './Words';
+
+const text = strings.settings;
+
+export function ResetRow() {
+  const { reset } = useActions();
+  const sheet = useSheet();
+  const confirm = { label: text.resetConfirm, tone: 'danger', onPress: () => reset().then(sheet.close) };
+  return (
+    <>
+      <InfoRow
+        icon="delete"
+        color="error"
+        title={text.reset}
+        detail={text.resetHint}
+        onPress={() => sheet.open(true)}
+      />
+      {sheet.item && (
+        <Sheet title={text.resetQuestion} visible={sheet.visible} onClose={sheet.close} confirm={confirm}>
+          <Words centered>{text.resetWarning}</Words>
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,71 @@
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import Modal from 'react-native-modal';
+import { Portal, useTheme } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { radius, space } from '../constants/theme';
+import { strings } from '../i18n/strings';
+import { ButtonRow } from './Buttons';
+import { Words } from './Words';
+
+/**
+ * The only use of react-native-modal. `confirm` is the button beside Cancel.
+ * The backdrop takes no tap, so a slip of the thumb loses nothing typed.
+ */
+export function Sheet({ title, visible, onClose, confirm, children }) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const cancel = { label: strings.common.cancel, tone: 'outlined', onPress: onClose };
+  const look = {
+    backgroundColor: colors.surface,
+    marginTop: insets.top + space.xl,
+    paddingBottom: insets.bottom + space.md,
+  };
+  return (
+    <Portal>
+      <Modal
+        isVisible={visible}
+        coverScreen={false}
+        backdropOpacity={0.5}
+        style={styles.modal}
+        customBackdrop={<View style={styles.backdrop} />}
+      >
+        <KeyboardAvoidingView behavior="padding" style={styles.bottom}>
+          <View
+            role="dialog"
+            aria-modal
+            aria-label={title}
+            onAccessibilityEscape={onClose}
+            style={[styles.sheet, look]}
+          >
+            <Words kind="sheetTitle" role="heading" centered>
+              {title}
+            </Words>
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fields}>
+              {children}
+            </ScrollView>
+            <ButtonRow buttons={confirm ? [cancel, confirm] : [cancel]} />
+          </View>
+        </KeyboardAvoidingView>
+      </Modal>
+    </Portal>
+  );
+}
+
+/** A sheet for a `useForm`. */
+export const FormSheet = ({ form, saveLabel = strings.common.save, ...props }) => (
+  <Sheet confirm={{ label: saveLabel, onPress: form.submit }} {...props} />
+);
+
+const styles = StyleSheet.create({
+  modal: { margin: 0 },
+  backdrop: { flex: 1, backgroundColor: 'black' },
+  bottom: { flex: 1, justifyContent: 'flex-end' },
+  sheet: {
+    flexShrink: 1,
+    padding: space.md,
+    gap: space.md,
+    borderTopLeftRadius: radius.prominent,
+    borderTopRightRadius: radius.prominent,
+  },
+  fields: { gap: space.md, paddingTop: space.xs },
+});

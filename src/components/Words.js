@@ -1,0 +1,15 @@
+import { Text, useTheme } from 'react-native-paper';
+import { textStyles } from '../constants/theme';
+
+/** Text in one of the theme's styles and colour roles. */
+export function Words({ kind = 'body', color = 'onSurface', centered, style, ...props }) {
+  const { colors } = useTheme();
+  return (
+    <Text
+      style={[textStyles[kind], { color: colors[color] }, centered && { textAlign: 'center' }, style]}
+      {...props}
+    />
+  );
+}
+
+export const Hint = (props) => <Words color="onSurfaceVariant" {...props} />;

@@ -1,0 +1,88 @@
+import { StyleSheet, View } from 'react-native';
+import { space } from '../constants/theme';
+import { useActions, useBlocker } from '../hooks/useBlocker';
+import { useDescriber } from '../hooks/useDescriber';
+import { useForm } from '../hooks/useForm';
+import { useSheet } from '../hooks/useSheet';
+import { timeOfDay } from '../i18n/describe';
+import { strings } from '../i18n/strings';
+import { Tappable } from './Buttons';
+import { TitledCard } from './Cards';
+import { DateField } from './DateField';
+import { SwitchRow } from './Rows';
+import { FormSheet } from './Sheet';
+import { Hint, Words } from './Words';
+
+const text = strings.workHours;
+const nameOf = (day) => text.weekdays[day.weekday - 1];
+const minuteOf = (instant) => new Date(instant).getHours() * 60 + new Date(instant).getMinutes();
+
+// Both times are saved together, so that moving a day later never passes through a refused state.
+function HoursSheet({ item: day, visible, close }) {
+  const { changeWorkDays } = useActions();
+  const form = useForm(
+    { start: timeOfDay(day.startMin), end: timeOfDay(day.endMin) },
+    ({ start, end }) =>
+      changeWorkDays([
+        { weekday: day.weekday, enabled: true, startMin: minuteOf(start), endMin: minuteOf(end) },
+      ]),
+    close,
+  );
+  return (
+    <FormSheet title={text.hoursOf(nameOf(day))} form={form} visible={visible} onClose={close}>
+      <DateField label={strings.common.start} mode="time" {...form.field('start')} />
+      <DateField label={strings.common.end} mode="time" {...form.field('end')} />
+    </FormSheet>
+  );
+}
+
+export function WorkHoursCard() {
+  const workDays = useBlocker((state) => state.records.workDays);
+  const { changeWorkDays } = useActions();
+  const describe = useDescriber();
+  const { key, ...sheet } = useSheet();
+
+  return (
+    <TitledCard title={text.heading}>
+      <Hint>{text.explanation}</Hint>
+      <View>
+        {workDays.map((day) => {
+          const hours = day.enabled ? describe.hours(day) : text.off;
+          return (
+            <View key={day.weekday} style={styles.day}>
+              <Tappable
+                aria-label={`${text.hoursOf(nameOf(day))}, ${hours}`}
+                style={styles.hours}
+                onPress={() => sheet.open(day)}
+              >
+                <Words kind="value">{nameOf(day)}</Words>
+                <Words kind="value" color={day.enabled ? 'primary' : 'onSurfaceVariant'}>
+                  {hours}
+                </Words>
+              </Tappable>
+              <SwitchRow
+                hideLabel
+                label={nameOf(day)}
+                value={day.enabled}
+                onChange={(enabled) => changeWorkDays([{ weekday: day.weekday, enabled }])}
+              />
+            </View>
+          );
+        })}
+      </View>
+      {sheet.item && <HoursSheet key={key} {...sheet} />}
+    </TitledCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  day: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  hours: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
+});

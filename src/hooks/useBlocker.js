@@ -1,0 +1,15 @@
+import { createContext, use } from 'react';
+import { useStore } from 'zustand';
+
+export const BlockerContext = createContext(null);
+
+export const useBlocker = (selector) => useStore(use(BlockerContext).store, selector);
+
+export const useSetting = (name) => useBlocker((state) => state.records.settings[name]);
+
+export const useActions = () => use(BlockerContext).store.actions;
+
+/** The store itself, for reading the newest state inside a handler. */
+export const useBlockerStore = () => use(BlockerContext).store;
+
+export const usePhone = () => use(BlockerContext).phone;

@@ -1,0 +1,15 @@
+import { useCalendars } from 'expo-localization';
+import { useMemo } from 'react';
+import { createDescriber } from '../i18n/describe';
+import { localDate, startOfDate } from '../engine';
+import { useBlocker } from './useBlocker';
+
+/** Words for times. Without `now` they are as seen from today, so that lists do not redraw at every rebuild. */
+export function useDescriber(now) {
+  const today = useBlocker((state) => localDate(state.moment.at));
+  const uses24Hours = useCalendars()[0].uses24hourClock ?? true;
+  return useMemo(
+    () => createDescriber({ now: now ?? startOfDate(today), uses24Hours }),
+    [now, today, uses24Hours],
+  );
+}

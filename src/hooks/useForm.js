@@ -1,0 +1,30 @@
+import { useState } from 'react';
+
+/** What is typed into a sheet. A refused save keeps it, and gives the field at fault its `error`. */
+export function useForm(initial, save, onSaved) {
+  const [values, setValues] = useState(initial);
+  const [refusal, setRefusal] = useState(null);
+  const [saving, setSaving] = useState(false);
+
+  function change(changes) {
+    setValues((old) => ({ ...old, ...changes }));
+    setRefusal(null);
+  }
+
+  async function submit() {
+    if (saving) return;
+    setSaving(true);
+    const result = await save(values);
+    setSaving(false);
+    if (result.ok) onSaved();
+    else setRefusal(result);
+  }
+
+  const field = (name) => ({
+    value: values[name],
+    error: refusal?.field === name ? refusal.message : undefined,
+    onChange: (value) => change({ [name]: value }),
+  });
+
+  return { values, change, submit, field };
+}

@@ -1,0 +1,46 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { useTheme } from 'react-native-paper';
+import { useSetting } from '../hooks/useBlocker';
+import { AccessDenied } from '../screens/AccessDenied';
+import { Intro } from '../screens/Intro';
+import { PickApps } from '../screens/PickApps';
+import { WorkHours } from '../screens/WorkHours';
+import { Tabs } from './Tabs';
+
+const { Navigator, Group, Screen } = createStackNavigator();
+const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
+
+export function RootNavigator() {
+  const onboarded = useSetting('onboarded');
+  const { dark, colors } = useTheme();
+  const theme = {
+    ...DefaultTheme,
+    dark,
+    colors: {
+      ...DefaultTheme.colors,
+      background: colors.background,
+      card: colors.surface,
+      border: colors.outlineVariant,
+    },
+  };
+  return (
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+      <Navigator screenOptions={SCREEN_OPTIONS}>
+        {onboarded ? (
+          <Screen name="Tabs" component={Tabs} />
+        ) : (
+          <>
+            <Screen name="Intro" component={Intro} />
+            <Screen name="WorkHours" component={WorkHours} />
+          </>
+        )}
+        {/* The key closes these when onboarding ends or begins again. */}
+        <Group navigationKey={String(onboarded)}>
+          <Screen name="AccessDenied" component={AccessDenied} />
+          <Screen name="PickApps" component={PickApps} />
+        </Group>
+      </Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,122 @@
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Divider, Icon, useTheme } from 'react-native-paper';
+import { ActionButton } from '../components/Buttons';
+import { TitledCard } from '../components/Cards';
+import { HomeBanners } from '../components/HomeBanners';
+import { Page } from '../components/Page';
+import { RoundButton } from '../components/RoundButton';
+import { Hint, Words } from '../components/Words';
+import { space } from '../constants/theme';
+import { useActions, useBlocker } from '../hooks/useBlocker';
+import { useDescriber } from '../hooks/useDescriber';
+import { strings } from '../i18n/strings';
+import { followsPlan, statusOf } from '../store/selectors';
+
+const text = strings.home;
+
+const STATUS_LOOKS = {
+  blocked: { icon: 'lock', color: 'primary' },
+  available: { icon: 'lock-open-variant', color: 'secondary' },
+  applying: { icon: 'timer-sand', color: 'onSurfaceVariant' },
+  unconfirmed: { icon: 'alert', color: 'tertiary' },
+  notActive: { icon: 'alert', color: 'error' },
+  noSelection: { icon: 'apps', color: 'primary' },
+};
+
+function StatusCard({ status, children }) {
+  const { colors } = useTheme();
+  const { icon, color } = STATUS_LOOKS[status];
+  return (
+    <TitledCard prominent>
+      <View style={styles.heading}>
+        <Words kind="value">{text.heading}</Words>
+        <Icon source={icon} size={24} color={colors[color]} />
+      </View>
+      <Words kind="status" color={color} role="heading" aria-live="polite">
+        {text.status[status]}
+      </Words>
+      {children}
+    </TitledCard>
+  );
+}
+
+function PlanInForce({ status }) {
+  const { at, blocked, reason, nextChange, blockWouldEnd } = useBlocker((state) => state.moment);
+  const hasOverride = useBlocker((state) => state.records.overrides.length > 0);
+  const { allowForAnHour, blockNow, cancelOverride } = useActions();
+  const describe = useDescriber(at);
+  const why = describe.reason(reason);
+
+  return (
+    <>
+      <StatusCard status={status}>
+        <Hint kind="value">{status === 'unconfirmed' ? text.intended(blocked, why) : why}</Hint>
+        <Divider style={styles.divider} />
+        <View accessible style={styles.heading}>
+          <Hint kind="value">{text.nextChange}</Hint>
+          <Words kind="cardTitle">
+            {nextChange === null ? text.noChange : describe.upcoming(nextChange)}
+          </Words>
+        </View>
+      </StatusCard>
+      <View style={styles.overrides}>
+        {blocked ? (
+          <RoundButton
+            label={text.allow}
+            icon="lock-open-variant"
+            color="allowButton"
+            onPress={() => allowForAnHour()}
+          />
+        ) : (
+          <>
+            <RoundButton label={text.block} icon="lock" color="blockButton" onPress={() => blockNow()} />
+            <Hint centered>{text.blocksUntil(describe.upcoming(blockWouldEnd))}</Hint>
+          </>
+        )}
+        {hasOverride && (
+          <ActionButton
+            tone="outlined"
+            icon="undo"
+            label={text.cancelOverride}
+            onPress={() => cancelOverride()}
+          />
+        )}
+      </View>
+    </>
+  );
+}
+
+export function Home({ navigation }) {
+  const status = useBlocker(statusOf);
+  const selectionLost = useBlocker((state) => state.selectionLost);
+  const { dismiss } = useActions();
+
+  useEffect(() => {
+    if (!selectionLost) return;
+    dismiss('selectionLost');
+    navigation.navigate('PickApps');
+  }, [selectionLost, dismiss, navigation]);
+
+  return (
+    <Page>
+      <HomeBanners status={status} />
+      {followsPlan(status) ? (
+        <PlanInForce status={status} />
+      ) : (
+        <StatusCard status={status}>
+          <Hint kind="value">{text[status]}</Hint>
+          {status === 'noSelection' && (
+            <ActionButton label={text.pick} onPress={() => navigation.navigate('PickApps')} />
+          )}
+        </StatusCard>
+      )}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.md },
+  divider: { marginVertical: space.sm },
+  overrides: { alignItems: 'center', gap: space.md, marginVertical: space.lg },
+});

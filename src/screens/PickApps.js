@@ -1,0 +1,46 @@
+import { ActionButton } from '../components/Buttons';
+import { TitledCard } from '../components/Cards';
+import { Notice } from '../components/Notice';
+import { Page } from '../components/Page';
+import { Hint, Words } from '../components/Words';
+import { useActions, useSetting } from '../hooks/useBlocker';
+import { useGrantScreenTime } from '../hooks/useGrantScreenTime';
+import { describeSelection } from '../i18n/describe';
+import { strings } from '../i18n/strings';
+
+const text = strings.pickApps;
+
+export function PickApps({ navigation }) {
+  const { pickApps } = useActions();
+  const grant = useGrantScreenTime();
+  const counts = useSetting('selectionCounts');
+  const authorized = useSetting('screenTimeAuthorized');
+  const onboarded = useSetting('onboarded');
+  const hasSelection = Object.values(counts).some((count) => count > 0);
+  const footer = onboarded ? (
+    <ActionButton label={strings.common.done} onPress={navigation.goBack} />
+  ) : (
+    <ActionButton label={strings.common.continue} onPress={() => navigation.navigate('WorkHours')} />
+  );
+
+  return (
+    <Page pushed title={text.title} onBack={navigation.goBack} footer={hasSelection && footer}>
+      <TitledCard prominent title={text.heading}>
+        <Words kind="screenTitle" color="primary">
+          {describeSelection(counts)}
+        </Words>
+        <Hint>{text.explanation}</Hint>
+        {authorized ? (
+          <ActionButton
+            tone={hasSelection ? 'outlined' : 'filled'}
+            label={hasSelection ? text.change : text.choose}
+            onPress={pickApps}
+          />
+        ) : (
+          <ActionButton label={strings.banners.regrant} onPress={grant} />
+        )}
+      </TitledCard>
+      <Notice tone="info" message={text.leaveOut} />
+    </Page>
+  );
+}

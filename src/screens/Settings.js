@@ -1,0 +1,43 @@
+import { TitledCard } from '../components/Cards';
+import { Page } from '../components/Page';
+import { ResetRow } from '../components/ResetRow';
+import { InfoRow } from '../components/Rows';
+import { Hint } from '../components/Words';
+import { useSetting } from '../hooks/useBlocker';
+import { useGrantScreenTime } from '../hooks/useGrantScreenTime';
+import { describeSelection } from '../i18n/describe';
+import { strings } from '../i18n/strings';
+
+const text = strings.settings;
+
+export function Settings({ navigation }) {
+  const grant = useGrantScreenTime();
+  const counts = useSetting('selectionCounts');
+  const authorized = useSetting('screenTimeAuthorized');
+  return (
+    <Page title={strings.tabs.Settings}>
+      <TitledCard title={text.blocking}>
+        <InfoRow
+          icon="apps"
+          title={text.repick}
+          detail={describeSelection(counts)}
+          onPress={() => navigation.navigate('PickApps')}
+        />
+        <InfoRow
+          icon="timer-sand"
+          title={strings.banners.regrant}
+          detail={authorized ? text.granted : text.notGranted}
+          onPress={grant}
+        />
+      </TitledCard>
+      <TitledCard title={text.data}>
+        <ResetRow />
+      </TitledCard>
+      <TitledCard title={text.about}>
+        {text.statement.map((sentence) => (
+          <Hint key={sentence}>{sentence}</Hint>
+        ))}
+      </TitledCard>
+    </Page>
+  );
+}
