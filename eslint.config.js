@@ -1,0 +1,33 @@
+const expo = require('eslint-config-expo/flat');
+
+const globals = (...names) => ({ globals: Object.fromEntries(names.map((name) => [name, 'readonly'])) });
+const forbid = (files, ...group) => ({
+  files,
+  rules: { 'no-restricted-imports': ['error', { patterns: [{ group }] }] },
+});
+const PLATFORM = ['react', 'react-native*', 'expo*', '**/components/*', '**/screens/*', '**/hooks/*'];
+
+module.exports = [
+  ...expo,
+  { ignores: ['dist/', 'ios/', 'simulator/swift/', 'test-results/'] },
+  { files: ['test/*.js'], languageOptions: globals('test', 'expect', 'beforeAll', 'afterAll', 'afterEach') },
+  {
+    files: ['App.js', 'src/**', 'modules/**'],
+    rules: {
+      'no-console': 'error',
+      'no-restricted-globals': ['error', 'fetch', 'XMLHttpRequest', 'WebSocket'],
+      // Hermes lacks these two.
+      'no-restricted-properties': [
+        'error',
+        { property: 'toSorted' },
+        { object: 'Object', property: 'groupBy' },
+      ],
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+    },
+  },
+  // Imports run one way: screens, store, services, engine.
+  forbid(['src/engine/**'], ...PLATFORM, '**/store/*', '**/services/*'),
+  forbid(['src/services/**'], ...PLATFORM, '**/store/*'),
+  forbid(['src/store/**'], ...PLATFORM),
+  forbid(['src/{screens,components,hooks,navigation}/**'], '**/services/*'),
+];

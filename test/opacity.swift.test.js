@@ -1,0 +1,42 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { bootPhone } from '../simulator/phone/modelPhone';
+import { startSwift } from '../simulator/phone/swiftProcess';
+import { screenOf } from '../simulator/runner/runScenario';
+
+test('app names reach no store, file, log or message, and the token no log or message', async () => {
+  const swift = startSwift();
+  const phone = await bootPhone(swift, { zone: 'Europe/Zurich', now: Date.UTC(2027, 2, 1, 20) });
+  const { app } = phone;
+  const [stored, shown, tokens] = [[], [], new Set()];
+
+  async function inspect(step) {
+    const result = await step;
+    const [database] = app.databases.values();
+    const tables = database.exec("SELECT name FROM sqlite_master WHERE type = 'table'")[0].values;
+    stored.push(
+      JSON.stringify(tables.map(([name]) => database.exec(`SELECT * FROM ${name}`))),
+      ...app.values.values(),
+    );
+    stored.push(
+      ...readdirSync(phone.appGroup).map((file) => file + readFileSync(`${phone.appGroup}/${file}`)),
+    );
+    shown.push(JSON.stringify([result, app.toasts, screenOf(app.state())]), swift.log());
+    if (app.savedToken()) tokens.add(app.savedToken());
+  }
+
+  await inspect(app.open());
+  for (phone.refusal of ['authorizationCanceled', 'restricted', 'unavailable', null])
+    await inspect(app.act('grantScreenTime'));
+  await inspect(phone.onboard());
+  await inspect(phone.pick({ apps: 3, categories: 1, websites: 2 }));
+  await inspect(phone.pick({ apps: 51 }));
+  await phone.send('revoke');
+  await inspect(app.open());
+  await inspect(app.act('reset'));
+  phone.discard();
+  await swift.stop();
+
+  expect(tokens.size).toBe(2);
+  expect([...stored, ...shown, ...[...tokens].map(atob)].join()).not.toMatch(/Telltale/);
+  expect([...tokens].filter((token) => shown.join().includes(token))).toEqual([]);
+});
