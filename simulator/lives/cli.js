@@ -2,7 +2,7 @@ import { parseArgs } from 'node:util';
 import { startSwift } from '../phone/swiftProcess';
 import { measurePhone, PHONES } from './phones';
 
-const { values } = parseArgs({ options: { lives: { type: 'string', default: '35' } } });
+const { values } = parseArgs({ options: { lives: { type: 'string', default: '7' } } });
 const lives = Number(values.lives);
 if (!Number.isInteger(lives) || lives < 1) {
   console.error('--lives takes a whole number from 1 up');

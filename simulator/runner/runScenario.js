@@ -9,7 +9,7 @@ import { setZone } from '../phone/zone';
 import { parseScenario } from './format';
 import { APP_STEPS, PHONE_STEPS } from './steps';
 
-export const localTime = (instant) => format(instant, "yyyy-MM-dd'T'HH:mm");
+const localTime = (instant) => format(instant, "yyyy-MM-dd'T'HH:mm");
 
 /** What Home and Pick Apps show. */
 export function screenOf(state) {
