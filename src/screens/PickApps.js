@@ -16,7 +16,7 @@ export function PickApps({ navigation }) {
   const counts = useSetting('selectionCounts');
   const authorized = useSetting('screenTimeAuthorized');
   const onboarded = useSetting('onboarded');
-  const hasSelection = Object.values(counts).some((count) => count > 0);
+  const hasSelection = useSetting('selectionToken') !== null;
   const footer = onboarded ? (
     <ActionButton label={strings.common.done} onPress={navigation.goBack} />
   ) : (
