@@ -1,4 +1,4 @@
-const { bundleId, appleTeamId } = require('./identity.json');
+const { bundleId, appleTeamId, buildNumber } = require('./identity.json');
 const { version } = require('./package.json');
 
 module.exports = {
@@ -13,6 +13,7 @@ module.exports = {
   ios: {
     bundleIdentifier: bundleId,
     appleTeamId: appleTeamId || undefined,
+    buildNumber: String(buildNumber),
     config: { usesNonExemptEncryption: false },
     entitlements: {
       'com.apple.developer.family-controls': true,
@@ -36,6 +37,7 @@ module.exports = {
     },
   },
   plugins: [
+    './plugins/withSceneLifeCycle',
     // Mods run last to first, so this one finds the target that the next one creates.
     './plugins/withSharedSwift',
     '@bacons/apple-targets',
