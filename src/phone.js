@@ -6,20 +6,25 @@ import { Fragment } from 'react';
 import { screenTime } from '../modules/screen-time';
 import { systemTimers } from './services/systemTimers';
 
-const launchZone = getCalendars()[0].timeZone;
+const systemZone = () => getCalendars()[0].timeZone;
+const launchZone = systemZone();
+let restarting = false;
 
 /** What differs between an iPhone and the browser, which gets `phone.web.js` instead. */
 export const phone = {
   screenTime,
   calendars,
   openSettings,
-  clock: { ...systemTimers, now: Date.now, zone: () => launchZone },
+  clock: { ...systemTimers, now: () => Date.now(), zone: () => launchZone },
 
   /** Hermes keeps the zone that it started in, so only a new runtime can plan for another. */
   restartIfZoneChanged() {
-    const changed = getCalendars()[0].timeZone !== launchZone;
-    if (changed) reloadAppAsync('The time zone changed');
-    return changed;
+    // The zone's own event and the return to the foreground come together, and each call would start a reload.
+    if (!restarting && systemZone() !== launchZone) {
+      restarting = true;
+      reloadAppAsync('The time zone changed');
+    }
+    return restarting;
   },
 };
 
