@@ -1,7 +1,9 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import { useState } from 'react';
+import { useEffect, useId } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Icon, useTheme } from 'react-native-paper';
+import { create } from 'zustand';
+import { MINUTE } from '../engine';
 import { useDescriber } from '../hooks/useDescriber';
 import { Tappable } from './Buttons';
 import { DateFieldBox } from './Fields';
@@ -9,16 +11,50 @@ import { Words } from './Words';
 
 const DESCRIPTIONS = { time: 'time', date: 'date', datetime: 'dateAndTime' };
 
-/** `value` is an instant, and `mode` is 'time', 'date' or 'datetime'. A tap shows or hides the iOS wheel. */
-export function DateField({ label, mode, value, error, onChange }) {
-  const { colors, dark } = useTheme();
-  const [open, setOpen] = useState(false);
-  const text = useDescriber()[DESCRIPTIONS[mode]](value);
+const useOpenWheel = create(() => ({ id: null }));
+const closeWheel = () => useOpenWheel.setState({ id: null });
+
+/** A small iPhone has room for one wheel or the keyboard, so each puts the others away. */
+function useWheelToggle() {
+  const id = useId();
+  const open = useOpenWheel((wheel) => wheel.id === id);
+  useEffect(() => {
+    if (!open) return;
+    const keyboard = Keyboard.addListener('keyboardWillShow', closeWheel);
+    return () => keyboard.remove();
+  }, [open]);
 
   function toggle() {
     Keyboard.dismiss();
-    setOpen(!open);
+    useOpenWheel.setState({ id: open ? null : id });
   }
+  return [open, toggle];
+}
+
+function Wheel({ mode, value, onChange }) {
+  const { dark } = useTheme();
+  // A time of day comes on a date long ago, for which iOS knows the zone's offset of that time and Hermes
+  // applies today's. In UTC they cannot disagree.
+  const inUtc = mode === 'time';
+  const shift = inUtc ? new Date(value).getTimezoneOffset() * MINUTE : 0;
+  return (
+    <DateTimePicker
+      mode={mode}
+      display="spinner"
+      themeVariant={dark ? 'dark' : 'light'}
+      timeZoneName={inUtc ? 'UTC' : undefined}
+      value={new Date(value - shift)}
+      onValueChange={(_, date) => onChange(date.setUTCSeconds(0, 0) + shift)}
+      style={styles.wheel}
+    />
+  );
+}
+
+/** `value` is an instant, and `mode` is 'time', 'date' or 'datetime'. A tap shows or hides the iOS wheel. */
+export function DateField({ label, mode, value, error, onChange }) {
+  const { colors } = useTheme();
+  const [open, toggle] = useWheelToggle();
+  const text = useDescriber()[DESCRIPTIONS[mode]](value);
 
   return (
     <View>
@@ -28,17 +64,7 @@ export function DateField({ label, mode, value, error, onChange }) {
           <Icon source={open ? 'chevron-up' : 'chevron-down'} size={20} color={colors.onSurfaceVariant} />
         </Tappable>
       </DateFieldBox>
-      {open && (
-        <DateTimePicker
-          testID={`${label} wheel`}
-          mode={mode}
-          display="spinner"
-          themeVariant={dark ? 'dark' : 'light'}
-          value={new Date(value)}
-          onValueChange={(_, date) => onChange(new Date(date).setSeconds(0, 0))}
-          style={styles.wheel}
-        />
-      )}
+      {open && <Wheel mode={mode} value={value} onChange={onChange} />}
     </View>
   );
 }
