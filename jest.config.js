@@ -1,6 +1,32 @@
+const expoPreset = require('jest-expo/jest-preset');
+
+const UNTRANSPILED = 'p-limit|p-timeout|yocto-queue';
+const [expoPackages, ...neverTransformed] = expoPreset.transformIgnorePatterns;
+
 module.exports = {
-  roots: ['test'],
-  testMatch: ['**/*.test.js'],
-  transformIgnorePatterns: ['/node_modules/(?!p-limit|p-timeout|yocto-queue)'],
   testTimeout: 300_000,
+  projects: [
+    {
+      displayName: 'node',
+      roots: ['test'],
+      testMatch: ['<rootDir>/test/*.test.js'],
+      transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED})`],
+    },
+    {
+      displayName: 'ios',
+      preset: 'jest-expo',
+      roots: ['test/ios'],
+      testMatch: ['**/*.test.js'],
+      setupFiles: ['react-native-gesture-handler/jestSetup', './test/ios/setup.js'],
+      // As in metro.config.js, every icon family is our own small one.
+      moduleNameMapper: {
+        '^(@expo/vector-icons|@?react-native-vector-icons)/(?!createIconSet$)':
+          '<rootDir>/src/components/Glyph',
+      },
+      transformIgnorePatterns: [
+        expoPackages.replace('(?!(', `(?!(${UNTRANSPILED}|toastify-react-native|`),
+        ...neverTransformed,
+      ],
+    },
+  ],
 };

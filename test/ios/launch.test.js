@@ -1,0 +1,61 @@
+import { screen } from '@testing-library/react-native';
+import { setZone } from '../../simulator/phone/zone';
+import { iphone } from './iphone';
+import { andWait, button, comeToForeground, launch, onboard, tap } from './user';
+
+const heading = (name) => screen.getByRole('heading', { name });
+
+test('onboarding leads to Home and a shield, and a second launch goes straight there', async () => {
+  await launch();
+  expect(iphone.splashVisible).toBe(false);
+  await tap('Grant Screen Time');
+  await tap('Choose work apps');
+  expect(screen.getByText('2 apps, 1 website')).toBeVisible();
+
+  iphone.picks = null;
+  await tap('Change work apps');
+  expect(screen.getByText('2 apps, 1 website')).toBeVisible();
+
+  await tap('Continue');
+  await tap('Start blocking');
+  expect(heading('Blocked')).toBeVisible();
+  expect(screen.getByText('Wed 09:00')).toBeVisible();
+  const { shieldedIds, transitions } = iphone.screenTime.system;
+  expect(shieldedIds).toEqual(['chat', 'mail', 'wiki']);
+  expect(transitions).toContainEqual({ at: Date.parse('2027-03-03T09:00+01:00'), blocked: false });
+
+  screen.unmount();
+  await launch();
+  expect(heading('Blocked')).toBeVisible();
+});
+
+test('unreadable storage gives up the splash for the failure screen, whose reset starts over', async () => {
+  await onboard();
+  screen.unmount();
+  iphone.splashVisible = true;
+  iphone.databases.forEach((database) => database.exec('DROP TABLE shifts'));
+
+  await launch();
+  expect(iphone.splashVisible).toBe(false);
+  expect(heading('Work Blocker cannot start')).toBeVisible();
+  expect(iphone.screenTime.system.shieldedIds).toHaveLength(3);
+
+  await tap(/^Reset all data/);
+  await tap('Reset');
+  expect(button('Grant Screen Time')).toBeVisible();
+  expect(iphone.screenTime.system.shieldedIds).toEqual([]);
+});
+
+// Last in its file, since only a new runtime ends a restart.
+test('a new zone restarts the app once, and the old runtime plans no more', async () => {
+  await onboard();
+  await andWait(comeToForeground);
+  expect(iphone.restarts).toBe(0);
+
+  setZone('America/New_York');
+  iphone.screenTime.calls.length = 0;
+  await andWait(iphone.screenTime.announceSystemChange);
+  await andWait(comeToForeground);
+  expect(iphone.restarts).toBe(1);
+  expect(iphone.screenTime.calls).toEqual([]);
+});

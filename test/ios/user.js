@@ -1,0 +1,66 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { App } from '../../App';
+import { eraseIphone } from './iphone';
+import { sqliteEngine } from './nativeSqlite';
+
+const SAFE_AREA = {
+  frame: { x: 0, y: 0, width: 393, height: 852 },
+  insets: { top: 59, right: 0, bottom: 34, left: 0 },
+};
+
+beforeAll(() => sqliteEngine);
+
+// Every test starts on a new iPhone in Zurich, on Tuesday 2 March 2027 at 18:00.
+beforeEach(() => {
+  eraseIphone();
+  AppState.addEventListener.mockClear();
+  jest.useFakeTimers({ now: Date.parse('2027-03-02T18:00+01:00') });
+});
+
+/** Does something to the app, then lets its saves and animations finish. */
+export async function andWait(event, milliseconds = 1000) {
+  await act(async () => event());
+  await act(() => jest.advanceTimersByTimeAsync(milliseconds));
+}
+
+export async function launch() {
+  render(<App />);
+  const provider = screen.UNSAFE_getByType('RNCSafeAreaProvider');
+  // Long enough for an undetermined Screen Time status to settle.
+  await andWait(() => fireEvent(provider, 'insetsChange', { nativeEvent: SAFE_AREA }), 3000);
+}
+
+export const button = (name) => screen.getByRole('button', { name });
+
+export const tap = (name, role = 'button') =>
+  andWait(() => fireEvent.press(screen.getByRole(role, { name })));
+
+export const openTab = (name) => tap(new RegExp(`^${name}, tab`));
+
+export async function onboard() {
+  await launch();
+  for (const name of ['Grant Screen Time', 'Choose work apps', 'Continue', 'Start blocking']) await tap(name);
+}
+
+export const comeToForeground = () =>
+  AppState.addEventListener.mock.calls.forEach(
+    ([event, listener]) => event === 'change' && listener('active'),
+  );
+
+export const wheels = () => screen.UNSAFE_queryAllByType('RNDateTimePicker');
+
+/** What the open wheel shows, as 'YYYY-MM-DD HH:mm'. Like UIDatePicker, it keeps a zone of its own if given one. */
+export function wheelReading() {
+  const [{ props }] = wheels();
+  return new Date(props.date).toLocaleString('sv', { timeZone: props.timeZoneName }).slice(0, 16);
+}
+
+/** Turns the open wheel to 'HH:mm' or 'YYYY-MM-DD HH:mm'. */
+export function turnWheel(to) {
+  const [wheel] = wheels();
+  const shown = wheelReading();
+  const wanted = shown.slice(0, -to.length) + to;
+  const timestamp = wheel.props.date + Date.parse(`${wanted}Z`) - Date.parse(`${shown}Z`);
+  return andWait(() => fireEvent(wheel, 'change', { nativeEvent: { timestamp } }));
+}
