@@ -37,7 +37,8 @@ module.exports = {
     },
   },
   plugins: [
-    './plugins/withSceneLifeCycle',
+    // Built with Xcode 27, an app without scenes is stopped at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     // Mods run last to first, so this one finds the target that the next one creates.
     './plugins/withSharedSwift',
     '@bacons/apple-targets',
