@@ -22,6 +22,9 @@ import { createBlockerStore } from './src/store/createBlockerStore';
 
 SplashScreen.preventAutoHideAsync();
 
+// Icons only decorate: the control around each one has the name.
+const PAPER_SETTINGS = { icon: ({ name, color, size }) => <Glyph aria-hidden {...{ name, color, size }} /> };
+
 // The composition root: the one place where the store meets the phone.
 function compose() {
   const { clock, calendars, screenTime } = phone;
@@ -57,7 +60,7 @@ export function App() {
         <SafeAreaProvider>
           <BlockerContext value={context}>
             <StatusBar />
-            <PaperProvider theme={theme}>
+            <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
               <Content />
             </PaperProvider>
             <Toasts colors={theme.colors} />

@@ -1,11 +1,15 @@
 import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
 import { useEffect, useReducer } from 'react';
+import { enableScreens } from 'react-native-screens';
 import { useStore } from 'zustand';
 import { HOUR, MINUTE } from '../../src/engine';
 import './simulatedFrame.css';
 import { controls, phoneState } from './simulatedPhone';
 import { SystemDialog } from './SystemDialog';
+
+// As on iOS, a tab that is left then takes no keyboard focus.
+enableScreens();
 
 const JUMPS = {
   '+15 min': (now) => now + 15 * MINUTE,

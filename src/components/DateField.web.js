@@ -1,10 +1,15 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import { useTheme } from 'react-native-paper';
 import { textStyles, TOUCH_TARGET } from '../constants/theme';
+import { timeOfDay } from '../i18n/describe';
 import { DateFieldBox } from './Fields';
 
 const INPUTS = {
-  time: { type: 'time', pattern: 'HH:mm', toInstant: (text) => Date.parse(`2001-01-17T${text}`) },
+  time: {
+    type: 'time',
+    pattern: 'HH:mm',
+    toInstant: (text) => new Date(timeOfDay(0)).setHours(...text.split(':')),
+  },
   date: { type: 'date', pattern: 'yyyy-MM-dd', toInstant: (text) => Date.parse(`${text}T00:00`) },
   datetime: { type: 'datetime-local', pattern: "yyyy-MM-dd'T'HH:mm", toInstant: Date.parse },
 };

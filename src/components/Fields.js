@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, TextInput, useTheme } from 'react-native-paper';
 import { radius, space } from '../constants/theme';
@@ -14,19 +15,27 @@ const WithError = ({ error, children }) => (
   </View>
 );
 
+/** It keeps its own text after the first `value`: a sheet's Portal passes props on a render late, which moves the cursor. */
 export function TextField({ label, value, error, onChange, ...props }) {
   const { colors } = useTheme();
+  const [text, setText] = useState(value);
+
+  function change(typed) {
+    setText(typed);
+    onChange(typed);
+  }
+
   return (
     <WithError error={error}>
       <TextInput
         mode="outlined"
         label={label}
         aria-label={label}
-        value={value}
+        value={text}
         error={Boolean(error)}
-        onChangeText={onChange}
+        onChangeText={change}
         returnKeyType="done"
-        style={{ backgroundColor: colors.surface }}
+        style={{ backgroundColor: colors.sheet }}
         {...props}
       />
     </WithError>

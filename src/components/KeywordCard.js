@@ -88,7 +88,8 @@ const styles = StyleSheet.create({
     gap: space.xs,
     maxWidth: '100%',
     paddingHorizontal: space.sm + space.xs,
+    paddingVertical: space.xs,
     borderRadius: radius.banner,
   },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 });

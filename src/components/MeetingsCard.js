@@ -5,7 +5,7 @@ import { strings } from '../i18n/strings';
 import { IconAction } from './Buttons';
 import { TitledCard } from './Cards';
 import { SwitchRow } from './Rows';
-import { Words } from './Words';
+import { LiveWords } from './Words';
 
 const text = strings.calendars;
 
@@ -22,9 +22,9 @@ export function MeetingsCard() {
       />
       {open && (
         <View style={styles.stepper}>
-          <Words kind="value" aria-live="polite" style={styles.value}>
+          <LiveWords kind="value" style={styles.value}>
             {text.lead(lead)}
-          </Words>
+          </LiveWords>
           <IconAction
             icon="minus"
             label={text.shorterLead}

@@ -31,7 +31,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.xs,
-    padding: space.lg,
+    padding: space.md + space.xs,
   },
   pressed: { transform: [{ scale: 0.95 }] },
   label: { textTransform: 'uppercase' },

@@ -44,7 +44,13 @@ export function ScheduleRow({ row, fallbackTitle, when, onEdit, onRemove }) {
     />
   );
   return (
-    <Swipeable renderRightActions={deleteButton} overshootRight={false} containerStyle={styles.swipe}>
+    // With native animations, React Native misplaces a tap on the button until the spring has come to rest.
+    <Swipeable
+      renderRightActions={deleteButton}
+      overshootRight={false}
+      useNativeAnimations={false}
+      containerStyle={styles.swipe}
+    >
       <EntryCard title={title} when={when} badges={badges}>
         <IconAction
           icon="pencil"

@@ -1,4 +1,4 @@
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { Portal, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -16,7 +16,7 @@ export function Sheet({ title, visible, onClose, confirm, children }) {
   const insets = useSafeAreaInsets();
   const cancel = { label: strings.common.cancel, tone: 'outlined', onPress: onClose };
   const look = {
-    backgroundColor: colors.surface,
+    backgroundColor: colors.sheet,
     marginTop: insets.top + space.xl,
     paddingBottom: insets.bottom + space.md,
   };
@@ -26,6 +26,7 @@ export function Sheet({ title, visible, onClose, confirm, children }) {
         isVisible={visible}
         coverScreen={false}
         backdropOpacity={0.5}
+        onModalShow={() => AccessibilityInfo.announceForAccessibility(title)}
         style={styles.modal}
         customBackdrop={<View style={styles.backdrop} />}
       >
@@ -33,6 +34,7 @@ export function Sheet({ title, visible, onClose, confirm, children }) {
           <View
             role="dialog"
             aria-modal
+            accessibilityViewIsModal
             aria-label={title}
             onAccessibilityEscape={onClose}
             style={[styles.sheet, look]}

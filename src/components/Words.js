@@ -1,3 +1,5 @@
+import { useEffect, useRef } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 import { textStyles } from '../constants/theme';
 
@@ -13,3 +15,17 @@ export function Words({ kind = 'body', color = 'onSurface', centered, style, ...
 }
 
 export const Hint = (props) => <Words color="onSurfaceVariant" {...props} />;
+
+/** Text that VoiceOver reads out when it changes. iOS ignores `aria-live`. */
+export function LiveWords({ children: text, ...props }) {
+  const announced = useRef(text);
+  useEffect(() => {
+    if (announced.current !== text) AccessibilityInfo.announceForAccessibility(text);
+    announced.current = text;
+  }, [text]);
+  return (
+    <Words aria-live="polite" {...props}>
+      {text}
+    </Words>
+  );
+}

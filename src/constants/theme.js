@@ -49,6 +49,7 @@ const PALETTE = {
   inverseOnSurface: ['#FFFFFF', '#1A1A1A'],
   outline: ['#80868B', '#8E8E8E'],
   outlineVariant: ['#E8EAED', '#404040'],
+  sheet: ['#FFFFFF', '#2C2C2C'],
   allowButton: ['#2E7D32', '#2E7D32'],
   blockButton: ['#1565C0', '#1565C0'],
   onRoundButton: ['#FFFFFF', '#FFFFFF'],

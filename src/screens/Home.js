@@ -6,7 +6,7 @@ import { TitledCard } from '../components/Cards';
 import { HomeBanners } from '../components/HomeBanners';
 import { Page } from '../components/Page';
 import { RoundButton } from '../components/RoundButton';
-import { Hint, Words } from '../components/Words';
+import { Hint, LiveWords, Words } from '../components/Words';
 import { space } from '../constants/theme';
 import { useActions, useBlocker } from '../hooks/useBlocker';
 import { useDescriber } from '../hooks/useDescriber';
@@ -33,9 +33,9 @@ function StatusCard({ status, children }) {
         <Words kind="value">{text.heading}</Words>
         <Icon source={icon} size={24} color={colors[color]} />
       </View>
-      <Words kind="status" color={color} role="heading" aria-live="polite">
+      <LiveWords kind="status" color={color} role="heading">
         {text.status[status]}
-      </Words>
+      </LiveWords>
       {children}
     </TitledCard>
   );

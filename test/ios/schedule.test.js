@@ -1,11 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 import { Commands } from 'react-native/Libraries/Components/TextInput/RCTSingelineTextInputNativeComponent';
+import { march } from '../march';
 import { iphone } from './iphone';
 import { expoModules } from './nativeModules';
 import { andWait, button, onboard, openTab, tap, turnWheel, wheelReading, wheels } from './user';
 
-const flip = (time, blocked) => ({ at: Date.parse(`2027-03-${time}+01:00`), blocked });
+const flip = (time, blocked) => ({ at: march(time), blocked });
 const handedOver = () => iphone.screenTime.system.transitions;
 
 const type = (label, text) =>
@@ -50,8 +51,7 @@ test('the wheels and the keyboard set a shift, and take turns on the screen', as
   expect(handedOver()).toEqual(expect.arrayContaining([flip('05T20:00', false), flip('07T08:15', true)]));
 });
 
-// Known to fail while TextField takes its `value` through the sheet's Portal, which delivers it a render late.
-test.failing('typing in a sheet never writes the old text back, which would move the cursor', async () => {
+test('typing in a sheet never writes the old text back, which would move the cursor', async () => {
   const overwrite = jest.spyOn(Commands, 'setTextAndSelection').mockClear();
   await openSchedule();
   await tap('Add shift');
