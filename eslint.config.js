@@ -10,7 +10,10 @@ const PLATFORM = ['react', 'react-native*', 'expo*', '**/components/*', '**/scre
 module.exports = [
   ...expo,
   { ignores: ['dist/', 'ios/', 'simulator/swift/', 'test-results/'] },
-  { files: ['test/*.js'], languageOptions: globals('test', 'expect', 'beforeAll', 'afterAll', 'afterEach') },
+  {
+    files: ['test/**'],
+    languageOptions: globals('jest', 'test', 'expect', 'beforeEach', 'afterEach', 'beforeAll', 'afterAll'),
+  },
   {
     files: ['App.js', 'src/**', 'modules/**'],
     rules: {

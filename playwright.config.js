@@ -3,8 +3,12 @@ const { execFileSync } = require('node:child_process');
 module.exports = {
   testDir: 'test/browser',
   reporter: 'list',
+  fullyParallel: true,
+  timeout: 120_000,
+  expect: { timeout: 10_000 },
   use: {
     baseURL: 'http://127.0.0.1:8790',
+    actionTimeout: 10_000,
     locale: 'en-GB',
     timezoneId: 'Europe/Zurich',
     viewport: { width: 800, height: 667 },

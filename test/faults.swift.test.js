@@ -1,8 +1,8 @@
 import { bootPhone } from '../simulator/phone/modelPhone';
 import { startSwift } from '../simulator/phone/swiftProcess';
 import { screenOf } from '../simulator/runner/runScenario';
+import { march } from './march';
 
-const at = (time) => Date.parse(`2027-03-${time}+01:00`);
 let swift;
 let phone;
 beforeAll(() => {
@@ -16,13 +16,13 @@ afterAll(() => swift.stop());
 
 async function onboarded(time = '01T20:00', switches) {
   phone?.discard();
-  phone = await bootPhone(swift, { zone: 'Europe/Zurich', now: at(time), switches });
+  phone = await bootPhone(swift, { zone: 'Europe/Zurich', now: march(time), switches });
   await phone.onboard();
   return phone.app;
 }
 const status = () => screenOf(phone.app.state()).status;
 const shielded = async () => (await phone.observe()).shielded;
-const shieldedAt = async (time) => (await phone.pickUp(at(time)))[0].shielded;
+const shieldedAt = async (time) => (await phone.pickUp(march(time)))[0].shielded;
 const loseCallbacks = (lose) => phone.send('setSwitches', { switches: { dropCallbacks: Number(lose) } });
 const failing = (pattern) => (name) => pattern.test(name) && Promise.reject(new Error('injected'));
 
@@ -119,7 +119,7 @@ test('rapid edits end in the newest state, and an idle foreground makes no cente
     ['allowForAnHour', 'blockNow', 'cancelOverride', 'allowForAnHour'].map((name) => app.act(name)),
   );
   const { centerCalls } = await phone.observe();
-  await phone.pickUp(at('01T20:10'));
+  await phone.pickUp(march('01T20:10'));
   await app.open();
   expect(await phone.observe()).toMatchObject({ shielded: false, centerCalls });
 });
@@ -140,7 +140,7 @@ test('a kill before any call of a rebuild loses nothing that was reported saved'
 
 const RACES = [
   ['allowForAnHour', undefined, 19],
-  ['saveShift', { start: at('01T19:00'), end: at('02T23:00') }, 19],
+  ['saveShift', { start: march('01T19:00'), end: march('02T23:00') }, 19],
   ['reset', undefined, 0],
 ];
 
@@ -155,7 +155,7 @@ test.each(RACES)(
   async (action, input, activities) => {
     for (let step = 0, unreached = false; !unreached; step += 1) {
       const app = await onboarded();
-      await phone.pickUp(at('01T20:05'));
+      await phone.pickUp(march('01T20:05'));
       await phone.send('interrupt', { afterSteps: step, with: 'callback' });
       await app.act(action, input);
       unreached = await phone.send('cancelInterruption');
@@ -171,7 +171,7 @@ test.each(RACES)(
     for (; ; step += 1) {
       const app = await onboarded();
       await phone.send('interrupt', { afterSteps: step, with: 'pause' });
-      if ((await phone.pickUp(at('02T20:00'))) !== 'paused') break;
+      if ((await phone.pickUp(march('02T20:00'))) !== 'paused') break;
       await app.act(action, input);
       await phone.send('resume');
       await expectIntact(step, activities);

@@ -3,14 +3,14 @@ import { PICKER_ITEMS } from '../simulator/browser/sampleData';
 import { createAppHost } from '../simulator/phone/appHost';
 import { setZone } from '../simulator/phone/zone';
 import { screenOf } from '../simulator/runner/runScenario';
+import { march } from './march';
 
-const at = (time) => Date.parse(`2027-03-${time}+01:00`);
-const span = (start, end) => ({ start: at(start), end: at(end) });
+const span = (start, end) => ({ start: march(start), end: march(end) });
 
 /** An onboarded app on the stand-in, on Tuesday 2 March at 16:00, with the events in its work calendar. */
 async function onboarded(events = []) {
   setZone('Europe/Zurich');
-  const clock = { now: at('02T16:00') };
+  const clock = { now: march('02T16:00') };
   const standIn = createScreenTimeStandIn({ prompts: { authorize: () => true, pick: () => PICKER_ITEMS } });
   const app = createAppHost({ screenTime: standIn.screenTime, now: () => clock.now });
   app.calendar.system.calendars = [{ id: 'work', title: 'Work', events }];
@@ -56,13 +56,13 @@ test('a block shrinks for a new shift, and does not grow back', async () => {
   await app.act('saveShift', span('02T22:00', '02T23:00'));
   expect(screen().next).toBe('2027-03-02T22:00');
   await app.act('removeShift', app.state().records.shifts[0].id);
-  expect(app.state().records.overrides[0].until).toBe(at('02T22:00'));
+  expect(app.state().records.overrides[0].until).toBe(march('02T22:00'));
 });
 
 test('one timer moves an open Home on, also where only the reason changes', async () => {
   const { app, clock, screen } = await onboarded([span('02T16:35', '02T16:45')]);
   const [timer, ...others] = app.timers;
-  expect([timer.at, others]).toEqual([at('02T16:30'), []]);
+  expect([timer.at, others]).toEqual([march('02T16:30'), []]);
   clock.now = timer.at;
   timer.fire();
   await app.settled();
@@ -71,7 +71,7 @@ test('one timer moves an open Home on, also where only the reason changes', asyn
 
 test('the stale banner shows for the one visit after more than a week away', async () => {
   const { app, clock } = await onboarded();
-  clock.now = at('10T16:00');
+  clock.now = march('10T16:00');
   await app.open();
   await app.act('allowForAnHour');
   expect(app.state().stale).toBe(true);

@@ -1,0 +1,40 @@
+import { addDays } from 'date-fns/addDays';
+import { localDate, MINUTE } from '../../src/engine';
+import { seededRandom } from './seededRandom';
+
+const TOPICS = [
+  'Stand-up',
+  'Design review',
+  '1:1',
+  'Réunion d’équipe',
+  'Übergabe – Zürich',
+  '週次ミーティング',
+  '🚀 Launch',
+];
+
+/** Manual shifts over a year, and a work calendar whose events fill the 90 days that the app reads. */
+export function busyUser({ now, shiftCount, eventCount, seed = 1 }) {
+  const { between, chance, listOf, oneOf } = seededRandom(seed);
+
+  function spanOn(day, firstHour, lastHour, quarters) {
+    const start = addDays(now, day).setHours(between(firstHour, lastHour), between(0, 3) * 15, 0, 0);
+    return { start, end: start + between(1, quarters) * 15 * MINUTE };
+  }
+
+  function event(index) {
+    const day = between(1, 88);
+    if (index % 300 === 7)
+      return { title: 'OOO', allDay: true, start: localDate(addDays(now, day).getTime()) };
+    if (index % 100 === 3) return { title: `On Call - Team ${index}`, ...spanOn(day, 17, 20, 48) };
+    const span = chance(20) ? spanOn(day, 5, 22, 4) : spanOn(day, 9, 15, 4);
+    return { title: `${oneOf(TOPICS)} ${index}`, declined: chance(10), ...span };
+  }
+
+  return {
+    shifts: listOf(shiftCount, (index) => ({
+      note: `Shift ${index}`,
+      ...spanOn(between(1, 365), 17, 22, 48),
+    })),
+    calendars: [{ id: 'work', title: 'Office', account: 'Sample', events: listOf(eventCount, event) }],
+  };
+}

@@ -1,0 +1,98 @@
+/** What a user can do to the app in a Playwright page. */
+export function driveApp(page) {
+  const button = (name) => page.getByRole('button', { name, exact: true }).last();
+  const tap = (name) => button(name).click();
+  const sheet = page.getByRole('dialog');
+
+  async function pick(name) {
+    await page.getByLabel(name).check();
+    await sheet.getByRole('button', { name: 'Done' }).click();
+  }
+
+  /** Types into the open sheet's fields, given by their labels. */
+  async function fill(fields) {
+    for (const [label, text] of Object.entries(fields)) {
+      await sheet.getByLabel(label, { exact: true }).fill(text);
+    }
+  }
+
+  async function submit(opener, fields, confirm = 'Save') {
+    await tap(opener);
+    await fill(fields);
+    await tap(confirm);
+    await sheet.waitFor({ state: 'detached' });
+  }
+
+  const tab = (name) => page.getByRole('tab', { name }).click();
+
+  return {
+    button,
+    tap,
+    tab,
+    sheet,
+    pick,
+    fill,
+    submit,
+    // Screens that are left stay in the page, so their text must not count.
+    text: (text) =>
+      page.getByText(text, { exact: true }).and(page.locator('.phone :not([aria-hidden="true"] *)')).last(),
+    shield: page.getByRole('status'),
+
+    /** `system` seeds the simulated phone: `{ calendarStatus, calendars }`. */
+    async launch(now, system = {}) {
+      await page.clock.install({ time: now });
+      await page.addInitScript((seed) => {
+        localStorage['simulated-phone'] ??= seed;
+      }, JSON.stringify(system));
+      await page.goto('/');
+    },
+
+    async onboard() {
+      await tap('Grant Screen Time');
+      await tap('Allow');
+      await tap('Choose work apps');
+      await pick('Quokka Mail');
+      await tap('Continue');
+      await tap('Start blocking');
+      await page.getByText('Next change').waitFor();
+    },
+
+    async swipeLeft(text) {
+      await this.text(text).scrollIntoViewIfNeeded();
+      const { x, y } = await this.text(text).boundingBox();
+      await page.mouse.move(x + 220, y + 10);
+      await page.mouse.down();
+      await page.mouse.move(x + 20, y + 10, { steps: 10 });
+      await page.mouse.up();
+    },
+
+    /** Lets time pass with the app open. */
+    async waitUntil(instant) {
+      await page.clock.fastForward(instant - (await page.evaluate(() => Date.now())));
+    },
+
+    async grantCalendars() {
+      await tab('Calendars');
+      await tap('Grant calendar access');
+      await tap('Allow');
+    },
+
+    async chooseCalendar(role, title) {
+      await tap(new RegExp(`^${role} calendar`));
+      await page.getByRole('radio', { name: title }).click();
+      await sheet.waitFor({ state: 'detached' });
+    },
+
+    /** Stores shifts through the app's own action, since typing hundreds into the sheet takes minutes. */
+    addShifts: (shifts) =>
+      page.locator('#root').evaluate(async (root, list) => {
+        let fiber = Object.values(root).find((value) => value?.stateNode?.current).stateNode.current;
+        const pending = [];
+        while (!fiber.memoizedProps?.value?.store) {
+          pending.push(...[fiber.sibling, fiber.child].filter(Boolean));
+          fiber = pending.pop();
+        }
+        for (const shift of list) await fiber.memoizedProps.value.store.actions.saveShift(shift);
+      }, shifts),
+  };
+}

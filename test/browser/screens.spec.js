@@ -1,0 +1,169 @@
+// Visits every screen and sheet, empty and full. The pictures land in test-results.
+import { AxeBuilder } from '@axe-core/playwright';
+import { march } from '../march';
+import { expect, test } from './fixtures';
+import { layoutFaults } from './layoutFaults';
+
+const TOUCH_TARGET = 44;
+const SENTENCE = 'Quarterly disaster recovery rehearsal with the payments and the networking teams';
+const ONE_WORD = 'Wm'.repeat(40);
+
+const calendars = [
+  {
+    id: 'work',
+    title: SENTENCE,
+    account: 'Exchange',
+    events: [
+      { title: SENTENCE, start: march('03T19:00'), end: march('03T19:30') },
+      { title: `On call ${SENTENCE}`, start: march('05T18:00'), end: march('08T08:00') },
+      { allDay: true, start: '2027-03-09' },
+      { title: 'Vacation', allDay: true, start: '2027-03-10', end: '2027-03-12' },
+    ],
+  },
+  {
+    id: 'feasts',
+    title: 'Feasts',
+    account: 'iCloud',
+    events: [{ title: ONE_WORD, allDay: true, start: '2027-03-02' }],
+  },
+];
+
+function inspector(page, info) {
+  const phone = page.locator('.phone');
+  let count = 10;
+  return async (name) => {
+    // Sheets and screens slide.
+    await page.waitForTimeout(600);
+    await phone.screenshot({ path: info.outputPath(`${count++} ${name}.png`) });
+    const { violations } = await new AxeBuilder({ page })
+      .include('.phone')
+      .withTags(['wcag2a', 'wcag2aa'])
+      .analyze();
+    const faults = [
+      ...violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`)),
+      ...(await phone.evaluate(layoutFaults, TOUCH_TARGET)),
+    ];
+    expect.soft(faults, name).toEqual([]);
+  };
+}
+
+const TOURS = {
+  async 'onboarding and empty lists'(app, page, inspect) {
+    await inspect('intro');
+    await app.tap('Grant Screen Time');
+    await app.tap('Don’t allow');
+    await inspect('access denied');
+    await app.tap('Try again');
+    await app.tap('Allow');
+    await inspect('pick apps, empty');
+    await app.tap('Choose work apps');
+    await app.pick('Quokka Mail');
+    await inspect('pick apps');
+    await app.tap('Continue');
+    await inspect('work hours');
+    await app.tap('Start blocking');
+    await inspect('home, available');
+    await app.tab('Schedule');
+    await app.button('Add day off').scrollIntoViewIfNeeded();
+    await inspect('schedule, empty');
+    await app.tab('Calendars');
+    await inspect('calendars, not granted');
+    await app.grantCalendars();
+    await inspect('calendars');
+    await app.text('Choose a calendar to see its events').scrollIntoViewIfNeeded();
+    await inspect('preview, empty');
+    await app.tab('Settings');
+    await inspect('settings');
+    await app.tap(/^Reset all data/);
+    await inspect('reset sheet');
+    await app.tap('Cancel');
+    await app.tap(/^Re-pick apps/);
+    await app.tap('Change work apps');
+    await page.getByLabel('Quokka Mail').uncheck();
+    await app.sheet.getByRole('button', { name: 'Done' }).click();
+    await app.tap('Back');
+    await app.tab('Home');
+    await inspect('home, nothing chosen');
+    await page.evaluate(() => localStorage.setItem('work-blocker.settings', '{'));
+    await page.reload();
+    await app.button('Try again').waitFor();
+    await inspect('failure');
+  },
+
+  async 'sheets and full lists'(app, page, inspect) {
+    await app.onboard();
+    await app.tab('Schedule');
+    await app.submit('Add shift', { 'Note (optional)': ONE_WORD });
+    await app.submit('Add day off', { 'Last day': '2028-01-02', 'Label (optional)': SENTENCE });
+    for (const [name, opener] of Object.entries({
+      hours: /^Wednesday hours/,
+      shift: /^Edit Wm/,
+      'day off': /^Edit Q/,
+    })) {
+      await app.tap(opener);
+      await inspect(`${name} sheet`);
+      await app.tap('Cancel');
+    }
+    await app.grantCalendars();
+    await app.tap(/^Work calendar/);
+    await inspect('calendar sheet');
+    await app.tap('Cancel');
+    await app.chooseCalendar('Work', 'Quarterly');
+    await app.chooseCalendar('Holidays', 'Feasts');
+    await app.submit('Add on-call keyword', { 'Word or phrase': ONE_WORD.slice(40) }, 'Add');
+    await page.getByRole('switch', { name: 'Meetings open work apps' }).click();
+    await app.text('Your calendars').scrollIntoViewIfNeeded();
+    await inspect('calendars, full');
+    await app.text('Next 14 days').evaluate((heading) => heading.scrollIntoView({ block: 'center' }));
+    await inspect('meetings');
+    await app.text('No title').scrollIntoViewIfNeeded();
+    await inspect('preview');
+    await app.tab('Schedule');
+    await app.tap(/^Hide On call/);
+    await inspect('shifts');
+    await app.text('Vacation').scrollIntoViewIfNeeded();
+    await inspect('days off');
+    await app.tab('Home');
+    await inspect('home, blocked');
+    await app.tap('Allow for 1 hour');
+    await inspect('home, override');
+    await app.tap('Turn calendars off');
+    await app.waitUntil(march('12T10:00'));
+    await inspect('home, banners');
+    await app.tab('Calendars');
+    await inspect('calendars, denied');
+    await app.tab('Home');
+    await app.tap('Revoke Screen Time');
+    await app.text('Not active').waitFor();
+    await inspect('home, not active');
+    await app.tab('Schedule');
+    await app.tap('Add shift');
+    await app.fill({ End: '2027-03-01T08:00' });
+    await app.tap('Save');
+    await inspect('refused shift');
+    await app.tap('Cancel');
+    await app.tap('Turn calendars on');
+    await app.tab('Calendars');
+    await app.tap('Add vacation keyword');
+    await app.tap('Add');
+    await inspect('refused keyword');
+  },
+};
+
+// Layout depends on the size and contrast on the scheme, so two phones cover both.
+const PHONES = [
+  { viewport: { width: 375, height: 667 }, colorScheme: 'light' },
+  { viewport: { width: 430, height: 932 }, colorScheme: 'dark' },
+];
+
+for (const phone of PHONES) {
+  test.describe(`${phone.viewport.width} wide, ${phone.colorScheme}`, () => {
+    test.use(phone);
+    for (const [name, tour] of Object.entries(TOURS)) {
+      test(name, async ({ app, page }, info) => {
+        await app.launch(march('02T10:00'), { calendars });
+        await tour(app, page, inspector(page, info));
+      });
+    }
+  });
+}
