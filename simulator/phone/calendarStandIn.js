@@ -39,10 +39,11 @@ export function createCalendarStandIn(system, promptForAccess) {
   }
 
   function eventsOf({ id, events }, from, to) {
+    const [earliest, latest] = [iso(from), iso(to)];
     return (Array.isArray(events) ? events : events(from, to)).flatMap((event, index) => {
       const native = toNative(event, index, id);
       declined[event.declined ? 'add' : 'delete'](`${native.id} ${native.startDate}`);
-      return native.endDate > iso(from) && native.startDate < iso(to) ? [native] : [];
+      return native.endDate > earliest && native.startDate < latest ? [native] : [];
     });
   }
 

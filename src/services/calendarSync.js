@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import { withDeclinedMeetings } from './declinedMeetings';
+import { isAnswered, isDeclined, withEarlierAnswers, withMissingAnswers } from './declinedMeetings';
 import { Problem, rethrowAs } from './problem';
 import { readCalendars } from './readCalendars';
 import { RECORD_TABLES } from './schema';
@@ -24,17 +24,33 @@ export function createCalendarSync(device, planner, publish) {
         ([name, value]) => records.settings[name] !== value,
       );
       if (changesSettings) return { events, settings: { ...records.settings, ...settingsChanges } };
-      return sameEvents(records.events, events) ? null : { events };
+      return events === records.events ? null : { events };
     });
   }
 
   async function reread(records) {
     const read = await readCalendars(device.calendars, records.settings, device.clock.now());
-    const events = await withDeclinedMeetings(device, { ...records, events: read.events });
+    const fresh = withEarlierAnswers(read.events, records.events);
+    // The stored list itself spares both classifying and saving again.
+    const known = sameEvents(records.events, fresh) ? records.events : fresh;
+    const events = await withMissingAnswers(device, { ...records, events: known });
     const cleared = Object.fromEntries(read.gone.map((role) => [role, null]));
     await store(records, events, { calendarAuthorized: read.access === 'granted', ...cleared });
     publish({ calendarAccess: read.access, calendarList: read.list, calendarUnreadable: false });
     if (read.gone.length > 0) publish({ calendarDeleted: true });
+    await renewAnswers(records, events, known.filter(isAnswered));
+  }
+
+  /** The user may have declined or accepted since. Asking can take seconds, so a new shift must not wait for it. */
+  async function renewAnswers(before, stored, answeredEarlier) {
+    let events = stored;
+    for (const old of answeredEarlier) {
+      if (rereadWanted) return;
+      const declined = await isDeclined(device.calendars, old);
+      if (declined === old.declined) continue;
+      events = events.map((event) => (event === old ? { ...old, declined } : event));
+      await store(before, events);
+    }
   }
 
   async function sync() {
@@ -44,7 +60,7 @@ export function createCalendarSync(device, planner, publish) {
     if (!records) return;
     try {
       if (wanted) await reread(records);
-      else await store(records, await withDeclinedMeetings(device, records));
+      else await store(records, await withMissingAnswers(device, records));
     } catch (error) {
       if (error instanceof Problem) throw new Problem('storageTrouble', { cause: error });
       // The last good events stay in force.

@@ -6,12 +6,13 @@ const FILE = 'work-blocker.db';
 
 // Rows cross to SQLite as one bound JSON value, since a call per row is slow with thousands of events.
 async function replaceRows(db, table, rows) {
-  const names = TABLES[table].map((column) => `"${column}"`);
-  const values = TABLES[table].map((column) => `value ->> '$.${column}'`);
+  const columns = TABLES[table];
+  const names = columns.map((column) => `"${column}"`);
+  const values = columns.map((_, index) => `value ->> ${index}`);
   await db.execAsync(`DELETE FROM ${table}`);
   await db.runAsync(
     `INSERT INTO ${table} (${names}) SELECT ${values} FROM json_each(?)`,
-    JSON.stringify(rows),
+    JSON.stringify(rows.map((row) => columns.map((column) => row[column]))),
   );
 }
 

@@ -30,7 +30,7 @@ export function createPlanner(device, { publish, inBackground }) {
   let current = null;
   let cancelTimer;
 
-  function snapshotOf(records, now) {
+  function meaningOf(records, now) {
     const { entries, schedule } = scheduleOf(records, clock.zone());
     const [stored = null] = records.overrides;
     const override = reviseOverride(stored, schedule, now);
@@ -38,8 +38,12 @@ export function createPlanner(device, { publish, inBackground }) {
       records: override === stored ? records : { ...records, overrides: override ? [override] : [] },
       entries,
       schedule,
-      plan: buildPlan(schedule, override, now),
     };
+  }
+
+  function snapshotOf(records, now) {
+    const meaning = meaningOf(records, now);
+    return { ...meaning, plan: buildPlan(meaning.schedule, meaning.records.overrides[0], now) };
   }
 
   function show({ records, entries, schedule }, more) {
@@ -114,7 +118,7 @@ export function createPlanner(device, { publish, inBackground }) {
     restate,
 
     /** Shows the present from what is stored, asking neither calendars nor Screen Time. */
-    showPresent: () => saving(() => (current ? show(snapshotOf(current.records, clock.now())) : load())),
+    showPresent: () => saving(() => (current ? show(meaningOf(current.records, clock.now())) : load())),
 
     /** Resolves once the change is saved. If it rejects, nothing has changed. */
     edit: (change) =>
