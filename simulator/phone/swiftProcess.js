@@ -2,7 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 
-const MODEL_PHONE_COMMAND = ['scripts/with-swift', 'simulator/swift/.build/release/WorkBlocker'];
+export const MODEL_PHONE_COMMAND = ['scripts/with-swift', 'simulator/swift/.build/release/WorkBlocker'];
 
 /** The compiled Swift. `send` takes the cases of Request.swift; `scripts/build-model-phone` must have run. */
 export function startSwift() {
