@@ -23,6 +23,14 @@ export function driveApp(page) {
     await sheet.waitFor({ state: 'detached' });
   }
 
+  /** `system` seeds the simulated phone: `{ clockShift, calendarStatus, calendars }`. */
+  async function open(system = {}) {
+    await page.addInitScript((seed) => {
+      localStorage['simulated-phone'] ??= seed;
+    }, JSON.stringify(system));
+    await page.goto('/');
+  }
+
   const tab = (name) => page.getByRole('tab', { name }).click();
 
   return {
@@ -38,13 +46,12 @@ export function driveApp(page) {
       page.getByText(text, { exact: true }).and(page.locator('.phone :not([aria-hidden="true"] *)')).last(),
     shield: page.getByRole('status'),
 
-    /** `system` seeds the simulated phone: `{ calendarStatus, calendars }`. */
-    async launch(now, system = {}) {
+    open,
+
+    /** Opens the app under a clock that the test controls. */
+    async launch(now, system) {
       await page.clock.install({ time: now });
-      await page.addInitScript((seed) => {
-        localStorage['simulated-phone'] ??= seed;
-      }, JSON.stringify(system));
-      await page.goto('/');
+      await open(system);
     },
 
     async onboard() {
