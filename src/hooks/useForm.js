@@ -1,10 +1,11 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 /** What is typed into a sheet. A refused save keeps it, and gives the field at fault its `error`. */
 export function useForm(initial, save, onSaved) {
   const [values, setValues] = useState(initial);
   const [refusal, setRefusal] = useState(null);
-  const [saving, setSaving] = useState(false);
+  // Stays set after a save, since the sheet can still be tapped while it slides out.
+  const submitted = useRef(false);
 
   function change(changes) {
     setValues((old) => ({ ...old, ...changes }));
@@ -12,10 +13,10 @@ export function useForm(initial, save, onSaved) {
   }
 
   async function submit() {
-    if (saving) return;
-    setSaving(true);
+    if (submitted.current) return;
+    submitted.current = true;
     const result = await save(values);
-    setSaving(false);
+    submitted.current = result.ok;
     if (result.ok) onSaved();
     else setRefusal(result);
   }

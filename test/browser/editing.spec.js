@@ -32,6 +32,19 @@ test('an edit changes the shift in place, and moving its start keeps its length'
   await expect(app.text('Tue 2 Mar 18:00 – Wed 3 Mar 08:00')).toHaveCount(0);
 });
 
+test('a double tap on Save adds one shift', async ({ app, page }) => {
+  await start(app);
+  await app.tab('Schedule');
+  await app.tap('Add shift');
+  await app.button('Save').evaluate(async (button) => {
+    button.click();
+    await new Promise((resolve) => setTimeout(resolve, 150));
+    button.click();
+  });
+  await app.sheet.waitFor({ state: 'detached' });
+  await expect(page.getByText('Manual', { exact: true })).toHaveCount(1);
+});
+
 test('new hours and a day switched off reach Home', async ({ app, page }) => {
   await start(app);
   await app.tab('Schedule');
