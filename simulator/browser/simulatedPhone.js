@@ -7,6 +7,9 @@ import { sampleCalendars } from './sampleData';
 // The phone's own state, apart from the app's, so that it too survives a reload.
 const STORAGE_KEY = 'simulated-phone';
 const saved = JSON.parse(localStorage.getItem(STORAGE_KEY)) ?? {};
+// They can be large and never change, so they are written once.
+const CALENDARS_KEY = 'simulated-calendars';
+const ZONE = Intl.DateTimeFormat().resolvedOptions().timeZone;
 
 /** What the panel shows. `dialog` is the system dialog on screen, if any. */
 export const phoneState = createStore(() => ({ clockShift: saved.clockShift ?? 0, dialog: null }));
@@ -33,18 +36,16 @@ const screenTime = createScreenTimeStandIn({
   },
 });
 
+localStorage[CALENDARS_KEY] ??= JSON.stringify(sampleCalendars(now()));
 const calendar = createCalendarStandIn(
-  { status: saved.calendarStatus ?? 'undetermined', calendars: saved.calendars ?? sampleCalendars(now()) },
+  { status: saved.calendarStatus ?? 'undetermined', calendars: JSON.parse(localStorage[CALENDARS_KEY]) },
   // Redraw once the stand-in has taken the answer.
   () => showDialog('calendar').finally(() => setTimeout(redraw)),
 );
 
 phoneState.subscribe(({ clockShift }) => {
-  const { status: calendarStatus, calendars } = calendar.system;
-  localStorage.setItem(
-    STORAGE_KEY,
-    JSON.stringify({ clockShift, screenTime: screenTime.system, calendarStatus, calendars }),
-  );
+  const state = { clockShift, screenTime: screenTime.system, calendarStatus: calendar.system.status };
+  localStorage.setItem(STORAGE_KEY, JSON.stringify(state));
 });
 
 const thenAnnounce =
@@ -68,8 +69,12 @@ export const controls = {
 
 export const simulatedPhone = {
   screenTime: screenTime.screenTime,
-  calendars: calendar.calendars,
-  clock: { ...systemTimers, now, zone: () => Intl.DateTimeFormat().resolvedOptions().timeZone },
+  calendars: {
+    ...calendar.calendars,
+    // A native call answers in a later task, which lets the screen draw first.
+    getEventsAsync: (...args) => systemTimers.sleep(0).then(() => calendar.calendars.getEventsAsync(...args)),
+  },
+  clock: { ...systemTimers, now, zone: () => ZONE },
   openSettings: () => showDialog('settings'),
   restartIfZoneChanged: () => false,
 };

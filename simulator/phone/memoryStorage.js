@@ -22,7 +22,6 @@ export function createMemorySqlite(beforeCall) {
     return {
       execAsync,
       runAsync: query,
-      getAllAsync: query,
       getFirstAsync: async (sql) => (await query(sql))[0],
       closeAsync: () => beforeCall('sqlite close'),
       async withTransactionAsync(task) {

@@ -4,7 +4,8 @@ import { BOOLEAN_COLUMNS, MIGRATIONS, RECORD_TABLES, TABLES } from './schema';
 
 const FILE = 'work-blocker.db';
 
-// Rows cross to SQLite as one bound JSON value, since a call per row is slow with thousands of events.
+// Rows cross to and from SQLite as one JSON value, since one by one is slow with thousands of events.
+
 async function replaceRows(db, table, rows) {
   const columns = TABLES[table];
   const names = columns.map((column) => `"${column}"`);
@@ -17,7 +18,11 @@ async function replaceRows(db, table, rows) {
 }
 
 async function readRows(db, table) {
-  const rows = await db.getAllAsync(`SELECT * FROM ${table} ORDER BY rowid`);
+  const fields = TABLES[table].map((column) => `'${column}', "${column}"`);
+  const { json } = await db.getFirstAsync(
+    `SELECT json_group_array(json_object(${fields})) AS json FROM (SELECT * FROM ${table} ORDER BY rowid)`,
+  );
+  const rows = JSON.parse(json);
   for (const column of TABLES[table].filter((name) => BOOLEAN_COLUMNS.includes(name))) {
     for (const row of rows) row[column] = row[column] === null ? null : row[column] === 1;
   }

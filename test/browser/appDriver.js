@@ -24,10 +24,13 @@ export function driveApp(page) {
   }
 
   /** `system` seeds the simulated phone: `{ clockShift, calendarStatus, calendars }`. */
-  async function open(system = {}) {
-    await page.addInitScript((seed) => {
-      localStorage['simulated-phone'] ??= seed;
-    }, JSON.stringify(system));
+  async function open({ calendars, ...system } = {}) {
+    const seeds = { 'simulated-phone': system, ...(calendars && { 'simulated-calendars': calendars }) };
+    // Any file of the app's origin reaches its storage.
+    await page.goto('/metadata.json');
+    await page.evaluate((values) => {
+      for (const [key, value] of Object.entries(values)) localStorage.setItem(key, JSON.stringify(value));
+    }, seeds);
     await page.goto('/');
   }
 

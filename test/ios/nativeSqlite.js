@@ -43,12 +43,6 @@ export function createNativeSqlite(files) {
       return this.prepared.step() ? this.prepared.get() : null;
     }
 
-    async getAllAsync() {
-      const rows = [];
-      while (this.prepared.step()) rows.push(this.prepared.get());
-      return rows;
-    }
-
     async getColumnNamesAsync() {
       return this.prepared.getColumnNames();
     }
