@@ -1,15 +1,17 @@
 const expo = require('eslint-config-expo/flat');
 
 const globals = (...names) => ({ globals: Object.fromEntries(names.map((name) => [name, 'readonly'])) });
+// The simulator is always among them, since it must stay out of the iOS bundle.
 const forbid = (files, ...group) => ({
   files,
-  rules: { 'no-restricted-imports': ['error', { patterns: [{ group }] }] },
+  rules: { 'no-restricted-imports': ['error', { patterns: [{ group: [...group, '**/simulator/*'] }] }] },
 });
 const PLATFORM = ['react', 'react-native*', 'expo*', '**/components/*', '**/screens/*', '**/hooks/*'];
 
 module.exports = [
   ...expo,
   { ignores: ['dist/', 'ios/', 'simulator/swift/', 'test-results/'] },
+  { rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] } },
   {
     files: ['test/**'],
     languageOptions: globals('jest', 'test', 'expect', 'beforeEach', 'afterEach', 'beforeAll', 'afterAll'),
@@ -25,9 +27,9 @@ module.exports = [
         { property: 'toSorted' },
         { object: 'Object', property: 'groupBy' },
       ],
-      'import/no-cycle': ['error', { ignoreExternal: true }],
     },
   },
+  { ...forbid(['App.js', 'src/**', 'modules/**']), ignores: ['src/phone.web.js'] },
   // Imports run one way: screens, store, services, engine.
   forbid(['src/engine/**'], ...PLATFORM, '**/store/*', '**/services/*'),
   forbid(['src/services/**'], ...PLATFORM, '**/store/*'),

@@ -1,4 +1,4 @@
-/** Runs in the page. Lists controls that are too small, and text that is cut off or lies over other text. */
+/** Runs in the page. Lists missing icons, controls that are too small, and text that is cut off or lies over other text. */
 export function layoutFaults(phone, touchTarget) {
   const layer = phone.querySelector('[role="dialog"]') ?? phone;
   const shown = (selector) =>
@@ -30,6 +30,7 @@ export function layoutFaults(phone, touchTarget) {
     // A swipe's button waits far to the left.
     .filter(({ box }) => box.right > -frame.width);
   texts.forEach(({ element, box }, index) => {
+    if (element.textContent === '?') faults.push('an icon is missing from the font');
     const outside = box.left < frame.left || box.right > frame.right;
     if (outside || element.scrollWidth > element.clientWidth + 1) faults.push(`cut off: ${nameOf(element)}`);
     for (const other of texts.slice(index + 1)) {
