@@ -16,7 +16,9 @@ const time = z
   .string()
   .refine(
     (text) =>
-      /^.{10}T\d\d:\d\d/.test(text) && date.safeParse(text.slice(0, 10)).success && !isNaN(Date.parse(text)),
+      /^.{10}[T ]\d\d:\d\d/.test(text) &&
+      date.safeParse(text.slice(0, 10)).success &&
+      !isNaN(Date.parse(text)),
     'expected a time such as 2027-03-01T10:00',
   );
 const timeOfDay = z
