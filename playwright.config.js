@@ -4,6 +4,8 @@ module.exports = {
   testDir: 'test/browser',
   reporter: 'list',
   fullyParallel: true,
+  // The tests mostly wait for animations.
+  workers: 3,
   timeout: 120_000,
   expect: { timeout: 10_000 },
   use: {

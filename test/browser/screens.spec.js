@@ -1,10 +1,12 @@
 // Visits every screen and sheet, empty and full. The pictures land in test-results.
 import { AxeBuilder } from '@axe-core/playwright';
 import { march } from '../march';
+import { contrastFaults } from './contrastFaults';
 import { expect, test } from './fixtures';
 import { layoutFaults } from './layoutFaults';
 
 const TOUCH_TARGET = 44;
+const LOWEST_CONTRAST = 4.5;
 const SENTENCE = 'Quarterly disaster recovery rehearsal with the payments and the networking teams';
 const ONE_WORD = 'Wm'.repeat(40);
 
@@ -38,10 +40,12 @@ function inspector(page, info) {
     const { violations } = await new AxeBuilder({ page })
       .include('.phone')
       .withTags(['wcag2a', 'wcag2aa'])
+      .disableRules('color-contrast')
       .analyze();
     const faults = [
       ...violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`)),
       ...(await phone.evaluate(layoutFaults, TOUCH_TARGET)),
+      ...(await phone.evaluate(contrastFaults, LOWEST_CONTRAST)),
     ];
     expect.soft(faults, name).toEqual([]);
   };
