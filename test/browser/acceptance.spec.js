@@ -4,31 +4,26 @@ import { expect, test } from './fixtures';
 
 const calendarWith = (title, event) => ({ calendars: [{ id: 'chosen', title, events: [event] }] });
 
-async function start(app, time, system) {
-  await app.launch(march(time), system);
-  await app.onboard();
-}
-
 async function expectHome(app, status, reason, nextChange) {
   for (const text of [status, reason, nextChange]) await expect(app.text(text)).toBeVisible();
   await expect(app.shield).toHaveText(`Picked apps: ${status === 'Blocked' ? 'shielded' : 'not shielded'}`);
 }
 
 test('1. Weekday block', async ({ app }) => {
-  await start(app, '02T10:00');
+  await app.launchOnboarded(march('02T10:00'));
   await expectHome(app, 'Available', 'Work hours', 'Today 17:00');
   await app.waitUntil(march('02T18:00'));
   await expectHome(app, 'Blocked', 'Outside work hours', 'Wed 09:00');
 });
 
 test('2. Weekend block', async ({ app }) => {
-  await start(app, '02T10:00');
+  await app.launchOnboarded(march('02T10:00'));
   await app.waitUntil(march('06T10:00'));
   await expectHome(app, 'Blocked', 'Outside work hours', 'Mon 09:00');
 });
 
 test('3. Overnight on-call', async ({ app }) => {
-  await start(app, '02T20:00');
+  await app.launchOnboarded(march('02T20:00'));
   await app.tab('Schedule');
   await app.submit('Add shift', { Start: '2027-03-05T18:00', End: '2027-03-06T08:00' });
   await app.tab('Home');
@@ -37,7 +32,7 @@ test('3. Overnight on-call', async ({ app }) => {
 });
 
 test('4. Vacation', async ({ app }) => {
-  await start(app, '02T10:00');
+  await app.launchOnboarded(march('02T10:00'));
   await app.tab('Schedule');
   await app.submit('Add day off', { 'First day': '2027-03-03', 'Last day': '2027-03-04' });
   await app.tab('Home');
@@ -48,9 +43,8 @@ test('4. Vacation', async ({ app }) => {
 });
 
 test('5. Holiday calendar', async ({ app }) => {
-  await start(
-    app,
-    '02T10:00',
+  await app.launchOnboarded(
+    march('02T10:00'),
     calendarWith('Feasts', { title: 'National Day', allDay: true, start: '2027-03-08' }),
   );
   await app.grantCalendars();
@@ -63,7 +57,7 @@ test('5. Holiday calendar', async ({ app }) => {
 test('6. Keyword detection', async ({ app }) => {
   const event = { title: 'Pikett weekend', start: march('05T18:00'), end: march('08T08:00') };
   const card = app.text('Pikett weekend').locator('..');
-  await start(app, '02T10:00', calendarWith('Office', event));
+  await app.launchOnboarded(march('02T10:00'), calendarWith('Office', event));
   await app.grantCalendars();
   await app.chooseCalendar('Work', 'Office');
   await expect(card).toHaveText('Pikett weekendFri 5 Mar 18:00 – Mon 8 Mar 08:00On-call');
@@ -73,7 +67,7 @@ test('6. Keyword detection', async ({ app }) => {
 
 test('7. Meeting window', async ({ app, page }) => {
   const event = { title: 'Sync', start: march('02T19:00'), end: march('02T19:30') };
-  await start(app, '02T18:00', calendarWith('Office', event));
+  await app.launchOnboarded(march('02T18:00'), calendarWith('Office', event));
   await app.grantCalendars();
   await app.chooseCalendar('Work', 'Office');
   await page.getByRole('switch', { name: 'Meetings open work apps' }).click();
@@ -87,7 +81,7 @@ test('7. Meeting window', async ({ app, page }) => {
 });
 
 test('8. Allow for an hour', async ({ app }) => {
-  await start(app, '02T19:00');
+  await app.launchOnboarded(march('02T19:00'));
   await app.waitUntil(march('02T20:00'));
   await app.tap('Allow for 1 hour');
   await expectHome(app, 'Available', 'Allowed for 1 hour', 'Today 21:00');
@@ -97,7 +91,7 @@ test('8. Allow for an hour', async ({ app }) => {
 });
 
 test('9. Block early', async ({ app }) => {
-  await start(app, '02T16:00');
+  await app.launchOnboarded(march('02T16:00'));
   await app.tap('Block now');
   await expectHome(app, 'Blocked', 'Blocked early', 'Wed 09:00');
   await app.waitUntil(march('03T09:00'));
@@ -105,7 +99,7 @@ test('9. Block early', async ({ app }) => {
 });
 
 test('11. Denied calendar access', async ({ app, page }) => {
-  await start(app, '02T20:00', { calendarStatus: 'denied' });
+  await app.launchOnboarded(march('02T20:00'), { calendarStatus: 'denied' });
   await app.tab('Calendars');
   await expect(app.text(/^Calendar access is off, so calendar features are disabled/)).toBeVisible();
   await app.tap('Open Settings');
@@ -118,7 +112,7 @@ test('11. Denied calendar access', async ({ app, page }) => {
 });
 
 test('12. Revoked Screen Time access', async ({ app, page }) => {
-  await start(app, '02T20:00');
+  await app.launchOnboarded(march('02T20:00'));
   await app.tap('Revoke Screen Time');
   await page.reload();
   const banner = page.getByRole('alert');

@@ -67,6 +67,11 @@ export function driveApp(page) {
       await page.getByText('Next change').waitFor();
     },
 
+    async launchOnboarded(now, system) {
+      await this.launch(now, system);
+      await this.onboard();
+    },
+
     async swipeLeft(text) {
       await this.text(text).scrollIntoViewIfNeeded();
       const { x, y } = await this.text(text).boundingBox();

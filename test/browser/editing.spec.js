@@ -2,13 +2,8 @@ import { busyUser } from '../../simulator/lives/busyUser';
 import { march } from '../march';
 import { expect, test } from './fixtures';
 
-async function start(app, system) {
-  await app.launch(march('02T10:00'), system);
-  await app.onboard();
-}
-
 test('a swipe deletes a shift and a day off, for good', async ({ app, page }) => {
-  await start(app);
+  await app.launchOnboarded(march('02T10:00'));
   await app.tab('Schedule');
   await app.submit('Add shift', { 'Note (optional)': 'Release night' });
   await app.submit('Add day off', { 'Label (optional)': 'Moving house' });
@@ -24,7 +19,7 @@ test('a swipe deletes a shift and a day off, for good', async ({ app, page }) =>
 });
 
 test('an edit changes the shift in place, and moving its start keeps its length', async ({ app }) => {
-  await start(app);
+  await app.launchOnboarded(march('02T10:00'));
   await app.tab('Schedule');
   await app.submit('Add shift', {});
   await app.submit(/^Edit On-call shift/, { Start: '2027-03-04T20:00' });
@@ -33,7 +28,7 @@ test('an edit changes the shift in place, and moving its start keeps its length'
 });
 
 test('a double tap on Save adds one shift', async ({ app, page }) => {
-  await start(app);
+  await app.launchOnboarded(march('02T10:00'));
   await app.tab('Schedule');
   await app.tap('Add shift');
   await app.button('Save').evaluate(async (button) => {
@@ -46,7 +41,7 @@ test('a double tap on Save adds one shift', async ({ app, page }) => {
 });
 
 test('new hours and a day switched off reach Home', async ({ app, page }) => {
-  await start(app);
+  await app.launchOnboarded(march('02T10:00'));
   await app.tab('Schedule');
   await app.submit(/^Wednesday hours/, { Start: '07:30', End: '00:00' });
   await expect(app.text('07:30 – 24:00')).toBeVisible();
@@ -57,7 +52,7 @@ test('new hours and a day switched off reach Home', async ({ app, page }) => {
 
 test('a holiday can be hidden and unhidden, but not edited', async ({ app }) => {
   const events = [{ title: 'Halloween', allDay: true, start: '2027-03-02' }];
-  await start(app, { calendars: [{ id: 'feasts', title: 'Feasts', events }] });
+  await app.launchOnboarded(march('02T10:00'), { calendars: [{ id: 'feasts', title: 'Feasts', events }] });
   await app.grantCalendars();
   await app.chooseCalendar('Holidays', 'Feasts');
   await app.tab('Schedule');
@@ -70,7 +65,7 @@ test('a holiday can be hidden and unhidden, but not edited', async ({ app }) => 
 });
 
 test('keywords come and go, and the lead time stops at its ends', async ({ app, page }) => {
-  await start(app);
+  await app.launchOnboarded(march('02T10:00'));
   await app.grantCalendars();
   await app.submit('Add on-call keyword', { 'Word or phrase': ' Astreinte ' }, 'Add');
   await app.tap('Remove Pikett');
@@ -111,7 +106,7 @@ const BAD_INPUT = [
 
 for (const [tab, opener, field, typed, message] of BAD_INPUT) {
   test(`a refusal shows above the sheet and keeps the input: ${message}`, async ({ app, page }) => {
-    await start(app, { calendarStatus: 'granted' });
+    await app.launchOnboarded(march('02T10:00'), { calendarStatus: 'granted' });
     await app.tab(tab);
     await app.tap(opener);
     await app.fill({ [field]: typed });
@@ -125,7 +120,7 @@ for (const [tab, opener, field, typed, message] of BAD_INPUT) {
 
 test('200 shifts and 5,000 events are drawn only near the screen', async ({ app, page }) => {
   const { shifts, calendars } = busyUser({ now: march('02T10:00'), shiftCount: 200, eventCount: 5000 });
-  await start(app, { calendars });
+  await app.launchOnboarded(march('02T10:00'), { calendars });
   await app.addShifts(shifts);
   await app.grantCalendars();
   await app.chooseCalendar('Work', 'Office');

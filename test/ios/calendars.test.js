@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { span } from '../march';
 import { iphone } from './iphone';
 import { andWait, button, onboard, openTab, tap } from './user';
 
-const at = (time) => Date.parse(`2027-03-${time}+01:00`);
-const timed = (title, start, end, more) => ({ title, start: at(start), end: at(end), ...more });
+const timed = (title, start, end, more) => ({ title, ...span(start, end), ...more });
 
 async function chooseWorkCalendar(events) {
   iphone.calendar.system.calendars = [{ id: 'work', title: 'Calendar', account: 'Exchange', events }];

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { setZone } from '../../simulator/phone/zone';
+import { march } from '../march';
 import { iphone } from './iphone';
 import { andWait, button, comeToForeground, launch, onboard, tap } from './user';
 
@@ -22,7 +23,7 @@ test('onboarding leads to Home and a shield, and a second launch goes straight t
   expect(screen.getByText('Wed 09:00')).toBeVisible();
   const { shieldedIds, transitions } = iphone.screenTime.system;
   expect(shieldedIds).toEqual(['chat', 'mail', 'wiki']);
-  expect(transitions).toContainEqual({ at: Date.parse('2027-03-03T09:00+01:00'), blocked: false });
+  expect(transitions).toContainEqual({ at: march('03T09:00'), blocked: false });
 
   screen.unmount();
   await launch();

@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { App } from '../../App';
+import { march } from '../march';
 import { eraseIphone } from './iphone';
 import { sqliteEngine } from './nativeSqlite';
 
@@ -15,7 +16,7 @@ beforeAll(() => sqliteEngine);
 beforeEach(() => {
   eraseIphone();
   AppState.addEventListener.mockClear();
-  jest.useFakeTimers({ now: Date.parse('2027-03-02T18:00+01:00') });
+  jest.useFakeTimers({ now: march('02T18:00') });
 });
 
 /** Does something to the app, then lets its saves and animations finish. */
