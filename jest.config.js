@@ -21,7 +21,7 @@ module.exports = {
       // As in metro.config.js, every icon family is our own small one.
       moduleNameMapper: {
         '^(@expo/vector-icons|@?react-native-vector-icons)/(?!createIconSet$)':
-          '<rootDir>/src/components/Glyph',
+          '<rootDir>/src/components/ui/Glyph',
       },
       transformIgnorePatterns: [
         expoPackages.replace('(?!(', `(?!(${UNTRANSPILED}|toastify-react-native|`),

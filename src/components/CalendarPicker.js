@@ -2,9 +2,9 @@ import { useActions, useBlocker, useSetting } from '../hooks/useBlocker';
 import { useSheet } from '../hooks/useSheet';
 import { shortTitle } from '../i18n/describe';
 import { strings } from '../i18n/strings';
-import { InfoRow } from './Rows';
-import { Sheet } from './Sheet';
-import { Hint } from './Words';
+import { InfoRow } from './ui/Rows';
+import { Sheet } from './ui/Sheet';
+import { Hint } from './ui/Words';
 
 const text = strings.calendars;
 const NO_CALENDAR = { id: null, title: strings.common.none };

@@ -5,9 +5,9 @@ import { Icon, useTheme } from 'react-native-paper';
 import { create } from 'zustand';
 import { MINUTE } from '../engine';
 import { useDescriber } from '../hooks/useDescriber';
-import { Tappable } from './Buttons';
-import { DateFieldBox } from './Fields';
-import { Words } from './Words';
+import { Tappable } from './ui/Buttons';
+import { DateFieldBox } from './ui/Fields';
+import { Words } from './ui/Words';
 
 const DESCRIPTIONS = { time: 'time', date: 'date', datetime: 'dateAndTime' };
 

@@ -2,7 +2,7 @@ import { lightFormat } from 'date-fns/lightFormat';
 import { useTheme } from 'react-native-paper';
 import { textStyles, TOUCH_TARGET } from '../constants/theme';
 import { timeOfDay } from '../i18n/describe';
-import { DateFieldBox } from './Fields';
+import { DateFieldBox } from './ui/Fields';
 
 const INPUTS = {
   time: {

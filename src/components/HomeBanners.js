@@ -3,7 +3,7 @@ import { useActions, useBlocker, useSetting } from '../hooks/useBlocker';
 import { useGrantScreenTime } from '../hooks/useGrantScreenTime';
 import { strings } from '../i18n/strings';
 import { calendarsPaused, followsPlan } from '../store/selectors';
-import { Notice } from './Notice';
+import { Notice } from './ui/Notice';
 
 const text = strings.banners;
 

@@ -5,11 +5,11 @@ import { useActions, useBlocker } from '../hooks/useBlocker';
 import { useForm } from '../hooks/useForm';
 import { useSheet } from '../hooks/useSheet';
 import { strings } from '../i18n/strings';
-import { Tappable } from './Buttons';
-import { TitledCard } from './Cards';
-import { TextField } from './Fields';
-import { FormSheet } from './Sheet';
-import { Words } from './Words';
+import { Tappable } from './ui/Buttons';
+import { TitledCard } from './ui/Cards';
+import { TextField } from './ui/Fields';
+import { FormSheet } from './ui/Sheet';
+import { Words } from './ui/Words';
 
 const text = strings.calendars;
 

@@ -2,10 +2,10 @@ import { StyleSheet, View } from 'react-native';
 import { LIMITS } from '../constants/limits';
 import { useActions, useSetting } from '../hooks/useBlocker';
 import { strings } from '../i18n/strings';
-import { IconAction } from './Buttons';
-import { TitledCard } from './Cards';
-import { SwitchRow } from './Rows';
-import { LiveWords } from './Words';
+import { IconAction } from './ui/Buttons';
+import { TitledCard } from './ui/Cards';
+import { SwitchRow } from './ui/Rows';
+import { LiveWords } from './ui/Words';
 
 const text = strings.calendars;
 

@@ -1,9 +1,9 @@
 import { useActions } from '../hooks/useBlocker';
 import { useSheet } from '../hooks/useSheet';
 import { strings } from '../i18n/strings';
-import { InfoRow } from './Rows';
-import { Sheet } from './Sheet';
-import { Words } from './Words';
+import { InfoRow } from './ui/Rows';
+import { Sheet } from './ui/Sheet';
+import { Words } from './ui/Words';
 
 const text = strings.settings;
 

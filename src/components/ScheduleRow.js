@@ -3,8 +3,8 @@ import { Swipeable } from 'react-native-gesture-handler';
 import { radius, space } from '../constants/theme';
 import { useActions } from '../hooks/useBlocker';
 import { strings } from '../i18n/strings';
-import { ActionButton, IconAction } from './Buttons';
-import { EntryCard } from './EntryCard';
+import { ActionButton, IconAction } from './ui/Buttons';
+import { EntryCard } from './ui/EntryCard';
 
 const text = strings.schedule;
 const SOURCE_TONES = { manual: 'blue', calendar: 'green', holiday: 'orange' };

@@ -2,10 +2,10 @@ import { localDate, startOfDate } from '../engine';
 import { useActions } from '../hooks/useBlocker';
 import { useForm } from '../hooks/useForm';
 import { strings } from '../i18n/strings';
-import { ActionButton } from './Buttons';
+import { ActionButton } from './ui/Buttons';
 import { DateField } from './DateField';
-import { TextField } from './Fields';
-import { FormSheet } from './Sheet';
+import { TextField } from './ui/Fields';
+import { FormSheet } from './ui/Sheet';
 
 const text = strings.schedule;
 

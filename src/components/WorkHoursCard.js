@@ -6,12 +6,12 @@ import { useForm } from '../hooks/useForm';
 import { useSheet } from '../hooks/useSheet';
 import { timeOfDay } from '../i18n/describe';
 import { strings } from '../i18n/strings';
-import { Tappable } from './Buttons';
-import { TitledCard } from './Cards';
+import { Tappable } from './ui/Buttons';
+import { TitledCard } from './ui/Cards';
 import { DateField } from './DateField';
-import { SwitchRow } from './Rows';
-import { FormSheet } from './Sheet';
-import { Hint, Words } from './Words';
+import { SwitchRow } from './ui/Rows';
+import { FormSheet } from './ui/Sheet';
+import { Hint, Words } from './ui/Words';
 
 const text = strings.workHours;
 const nameOf = (day) => text.weekdays[day.weekday - 1];

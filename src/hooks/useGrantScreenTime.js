@@ -1,5 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { showToast } from '../components/Toasts';
+import { showToast } from '../components/ui/Toasts';
 import { strings } from '../i18n/strings';
 import { useBlockerStore } from './useBlocker';
 

@@ -1,7 +1,7 @@
-import { ButtonRow } from '../components/Buttons';
-import { TitledCard } from '../components/Cards';
-import { Emblem } from '../components/Emblem';
-import { Page } from '../components/Page';
+import { ButtonRow } from '../components/ui/Buttons';
+import { TitledCard } from '../components/ui/Cards';
+import { Emblem } from '../components/ui/Emblem';
+import { Page } from '../components/ui/Page';
 import { usePhone, useSetting } from '../hooks/useBlocker';
 import { useGrantScreenTime } from '../hooks/useGrantScreenTime';
 import { strings } from '../i18n/strings';

@@ -1,7 +1,7 @@
-import { ActionButton } from '../components/Buttons';
-import { TitledCard } from '../components/Cards';
-import { Emblem } from '../components/Emblem';
-import { Page } from '../components/Page';
+import { ActionButton } from '../components/ui/Buttons';
+import { TitledCard } from '../components/ui/Cards';
+import { Emblem } from '../components/ui/Emblem';
+import { Page } from '../components/ui/Page';
 import { ResetRow } from '../components/ResetRow';
 import { useActions } from '../hooks/useBlocker';
 import { strings } from '../i18n/strings';

@@ -1,12 +1,12 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider, Icon, useTheme } from 'react-native-paper';
-import { ActionButton } from '../components/Buttons';
-import { TitledCard } from '../components/Cards';
+import { ActionButton } from '../components/ui/Buttons';
+import { TitledCard } from '../components/ui/Cards';
 import { HomeBanners } from '../components/HomeBanners';
-import { Page } from '../components/Page';
-import { RoundButton } from '../components/RoundButton';
-import { Hint, LiveWords, Words } from '../components/Words';
+import { Page } from '../components/ui/Page';
+import { RoundButton } from '../components/ui/RoundButton';
+import { Hint, LiveWords, Words } from '../components/ui/Words';
 import { space } from '../constants/theme';
 import { useActions, useBlocker } from '../hooks/useBlocker';
 import { useDescriber } from '../hooks/useDescriber';

@@ -1,9 +1,9 @@
-import { ActionButton } from '../components/Buttons';
-import { TitledCard } from '../components/Cards';
-import { Emblem } from '../components/Emblem';
-import { Page } from '../components/Page';
-import { InfoRow } from '../components/Rows';
-import { Hint } from '../components/Words';
+import { ActionButton } from '../components/ui/Buttons';
+import { TitledCard } from '../components/ui/Cards';
+import { Emblem } from '../components/ui/Emblem';
+import { Page } from '../components/ui/Page';
+import { InfoRow } from '../components/ui/Rows';
+import { Hint } from '../components/ui/Words';
 import { useGrantScreenTime } from '../hooks/useGrantScreenTime';
 import { strings } from '../i18n/strings';
 

@@ -1,8 +1,8 @@
-import { ActionButton } from '../components/Buttons';
-import { TitledCard } from '../components/Cards';
-import { Notice } from '../components/Notice';
-import { Page } from '../components/Page';
-import { Hint, Words } from '../components/Words';
+import { ActionButton } from '../components/ui/Buttons';
+import { TitledCard } from '../components/ui/Cards';
+import { Notice } from '../components/ui/Notice';
+import { Page } from '../components/ui/Page';
+import { Hint, Words } from '../components/ui/Words';
 import { useActions, useSetting } from '../hooks/useBlocker';
 import { useGrantScreenTime } from '../hooks/useGrantScreenTime';
 import { describeSelection } from '../i18n/describe';

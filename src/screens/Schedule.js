@@ -1,7 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import { useMemo } from 'react';
-import { EmptyCard, ListHeading } from '../components/Cards';
-import { ListPage } from '../components/Page';
+import { EmptyCard, ListHeading } from '../components/ui/Cards';
+import { ListPage } from '../components/ui/Page';
 import { ScheduleRow } from '../components/ScheduleRow';
 import { DayOffSheet, ShiftSheet } from '../components/ScheduleSheets';
 import { WorkHoursCard } from '../components/WorkHoursCard';

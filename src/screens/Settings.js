@@ -1,8 +1,8 @@
-import { TitledCard } from '../components/Cards';
-import { Page } from '../components/Page';
+import { TitledCard } from '../components/ui/Cards';
+import { Page } from '../components/ui/Page';
 import { ResetRow } from '../components/ResetRow';
-import { InfoRow } from '../components/Rows';
-import { Hint } from '../components/Words';
+import { InfoRow } from '../components/ui/Rows';
+import { Hint } from '../components/ui/Words';
 import { useSetting } from '../hooks/useBlocker';
 import { useGrantScreenTime } from '../hooks/useGrantScreenTime';
 import { describeSelection } from '../i18n/describe';

@@ -1,5 +1,5 @@
-import { ActionButton } from '../components/Buttons';
-import { Page } from '../components/Page';
+import { ActionButton } from '../components/ui/Buttons';
+import { Page } from '../components/ui/Page';
 import { WorkHoursCard } from '../components/WorkHoursCard';
 import { useActions } from '../hooks/useBlocker';
 import { strings } from '../i18n/strings';

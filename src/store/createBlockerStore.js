@@ -1,10 +1,10 @@
 import { createStore } from 'zustand/vanilla';
 import { strings } from '../i18n/strings';
-import { createCalendarSync } from '../services/calendarSync';
-import * as edits from '../services/edits';
-import { createPlanner } from '../services/planner';
+import { createCalendarSync } from '../services/calendar/calendarSync';
+import * as edits from '../services/planning/edits';
+import { createPlanner } from '../services/planning/planner';
 import { Problem } from '../services/problem';
-import { createSelection } from '../services/selection';
+import { createSelection } from '../services/screenTime/selection';
 
 const NOTHING_TO_REPORT = { stale: false, calendarDeleted: false, selectionLost: false };
 

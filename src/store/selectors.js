@@ -1,6 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 import { byStart, localDate, MINUTE, PLAN_DAYS, startOfDate } from '../engine';
-import { hasWorkApps } from '../services/applyPlan';
+import { hasWorkApps } from '../services/screenTime/applyPlan';
 
 /** Home's headline. It is 'blocked' or 'available' only while Screen Time is known to agree. */
 export function statusOf({ records: { settings }, enforcement, moment }) {

@@ -1,5 +1,5 @@
-import { INITIAL_KEYWORDS, INITIAL_WORK_DAYS } from '../constants/initialRecords';
-import { Problem } from './problem';
+import { INITIAL_KEYWORDS, INITIAL_WORK_DAYS } from '../../constants/initialRecords';
+import { Problem } from '../problem';
 import { BOOLEAN_COLUMNS, MIGRATIONS, RECORD_TABLES, TABLES } from './schema';
 
 const FILE = 'work-blocker.db';

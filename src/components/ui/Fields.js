@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, TextInput, useTheme } from 'react-native-paper';
-import { radius, space } from '../constants/theme';
+import { radius, space } from '../../constants/theme';
 import { Hint, Words } from './Words';
 
 const WithError = ({ error, children }) => (

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon, useTheme } from 'react-native-paper';
-import { space } from '../constants/theme';
+import { space } from '../../constants/theme';
 import { Hint, Words } from './Words';
 
 /** The large icon, title and sentence with which a full-screen message begins. */

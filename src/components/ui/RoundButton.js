@@ -1,6 +1,6 @@
 import { Pressable, StyleSheet, useWindowDimensions } from 'react-native';
 import { Icon, useTheme } from 'react-native-paper';
-import { shadows, space } from '../constants/theme';
+import { shadows, space } from '../../constants/theme';
 import { Words } from './Words';
 
 const DIAMETER = 120;

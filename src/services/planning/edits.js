@@ -1,4 +1,4 @@
-import { newOverride } from '../engine';
+import { newOverride } from '../../engine';
 import { validCalendarSettings, validDayOff, validKeyword, validShift, validWorkDay } from './validation';
 
 // Each function makes an edit for the planner: `(records, { now, schedule, newId }) => the lists that change`.

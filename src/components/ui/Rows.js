@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon, Switch, useTheme } from 'react-native-paper';
-import { space } from '../constants/theme';
+import { space } from '../../constants/theme';
 import { Tappable } from './Buttons';
 import { Hint, Words } from './Words';
 

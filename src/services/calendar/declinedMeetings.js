@@ -1,6 +1,6 @@
-import { DAY, reachingIntoBlockedTime } from '../engine';
-import { withDeadline } from './deadline';
-import { meetingWindows, scheduleWithoutMeetings } from './scheduleOf';
+import { DAY, reachingIntoBlockedTime } from '../../engine';
+import { withDeadline } from '../deadline';
+import { meetingWindows, scheduleWithoutMeetings } from '../planning/scheduleOf';
 
 // An event's `declined` is null until asked. Each question can search a month of the calendar.
 

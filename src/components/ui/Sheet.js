@@ -2,8 +2,8 @@ import { AccessibilityInfo, KeyboardAvoidingView, ScrollView, StyleSheet, View }
 import Modal from 'react-native-modal';
 import { Portal, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { radius, space } from '../constants/theme';
-import { strings } from '../i18n/strings';
+import { radius, space } from '../../constants/theme';
+import { strings } from '../../i18n/strings';
 import { ButtonRow } from './Buttons';
 import { Words } from './Words';
 

@@ -1,6 +1,6 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon, useTheme } from 'react-native-paper';
-import { space, TOUCH_TARGET } from '../constants/theme';
+import { space, TOUCH_TARGET } from '../../constants/theme';
 import { Words } from './Words';
 
 /** A touch target that dims while pressed. */

@@ -1,7 +1,7 @@
 import { isMatch } from 'date-fns/isMatch';
-import { LIMITS } from '../constants/limits';
-import { fold, MINUTES_PER_DAY } from '../engine';
-import { Problem } from './problem';
+import { LIMITS } from '../../constants/limits';
+import { fold, MINUTES_PER_DAY } from '../../engine';
+import { Problem } from '../problem';
 
 // Each function returns its input ready to store, or throws a Problem that names the field.
 

@@ -1,9 +1,9 @@
 import { addDays } from 'date-fns/addDays';
 import { startOfDay } from 'date-fns/startOfDay';
-import { LIMITS } from '../constants/limits';
-import { byStart, datesOf, localDate } from '../engine';
-import { withDeadline } from './deadline';
-import { tidy } from './validation';
+import { LIMITS } from '../../constants/limits';
+import { byStart, datesOf, localDate } from '../../engine';
+import { withDeadline } from '../deadline';
+import { tidy } from '../planning/validation';
 
 const DAYS_AHEAD = { workCalendarId: 90, holidayCalendarId: 366 };
 // Room for a keyword late in a long title, without storing a pasted essay.

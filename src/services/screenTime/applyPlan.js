@@ -1,6 +1,6 @@
-import { NO_SELECTION } from '../constants/initialRecords';
-import { bareFlips, blockedAt, buildOutlook } from '../engine';
-import { withDeadline } from './deadline';
+import { NO_SELECTION } from '../../constants/initialRecords';
+import { bareFlips, blockedAt, buildOutlook } from '../../engine';
+import { withDeadline } from '../deadline';
 
 export const hasWorkApps = (settings) => settings.onboarded && settings.selectionToken !== null;
 

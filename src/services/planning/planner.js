@@ -1,11 +1,11 @@
 import pLimit from 'p-limit';
-import { blockedAt, buildPlan, DAY, describeMoment, reviseOverride } from '../engine';
-import { applyPlan, hasWorkApps } from './applyPlan';
-import { createDatabase } from './database';
-import { withDeadline } from './deadline';
-import { Problem, rethrowAs } from './problem';
+import { blockedAt, buildPlan, DAY, describeMoment, reviseOverride } from '../../engine';
+import { applyPlan, hasWorkApps } from '../screenTime/applyPlan';
+import { createDatabase } from '../storage/database';
+import { withDeadline } from '../deadline';
+import { Problem, rethrowAs } from '../problem';
 import { scheduleOf } from './scheduleOf';
-import { createSettingsStore } from './settingsStore';
+import { createSettingsStore } from '../storage/settingsStore';
 
 const STALE_AFTER = 7 * DAY;
 

@@ -1,7 +1,7 @@
 import { AccessibilityInfo, StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ToastManager, { Toast } from 'toastify-react-native';
-import { radius, shadows, space, textStyles } from '../constants/theme';
+import { radius, shadows, space, textStyles } from '../../constants/theme';
 
 export function showToast(message) {
   // A timer in proportion, since some messages run to three sentences.

@@ -1,5 +1,5 @@
 import memoizeOne from 'memoize-one';
-import { classifyEvents, compileSchedule, MINUTE } from '../engine';
+import { classifyEvents, compileSchedule, MINUTE } from '../../engine';
 
 // Both steps remember their last answer, so that a tap on Allow does not go through every event again.
 

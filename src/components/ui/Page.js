@@ -1,8 +1,8 @@
 import { ScrollView, SectionList, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { space, TOUCH_TARGET } from '../constants/theme';
-import { strings } from '../i18n/strings';
+import { space, TOUCH_TARGET } from '../../constants/theme';
+import { strings } from '../../i18n/strings';
 import { IconAction } from './Buttons';
 import { Words } from './Words';
 

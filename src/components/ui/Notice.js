@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon, useTheme } from 'react-native-paper';
-import { radius, space } from '../constants/theme';
+import { radius, space } from '../../constants/theme';
 import { ActionButton } from './Buttons';
 import { Words } from './Words';
 

@@ -1,5 +1,5 @@
-import { INITIAL_SETTINGS } from '../constants/initialRecords';
-import { Problem } from './problem';
+import { INITIAL_SETTINGS } from '../../constants/initialRecords';
+import { Problem } from '../problem';
 
 const KEY = 'work-blocker.settings';
 const VERSION = 1;

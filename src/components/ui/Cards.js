@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import { radius, shadows, space, TOUCH_TARGET } from '../constants/theme';
+import { radius, shadows, space, TOUCH_TARGET } from '../../constants/theme';
 import { ActionButton, IconAction } from './Buttons';
 import { Hint, Words } from './Words';
 

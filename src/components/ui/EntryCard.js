@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import { radius, space } from '../constants/theme';
-import { shortTitle } from '../i18n/describe';
+import { radius, space } from '../../constants/theme';
+import { shortTitle } from '../../i18n/describe';
 import { TitledCard } from './Cards';
 import { Hint, Words } from './Words';
 

@@ -1,8 +1,8 @@
 import pLimit from 'p-limit';
 import { isAnswered, isDeclined, withEarlierAnswers, withMissingAnswers } from './declinedMeetings';
-import { Problem, rethrowAs } from './problem';
+import { Problem, rethrowAs } from '../problem';
 import { readCalendars } from './readCalendars';
-import { RECORD_TABLES } from './schema';
+import { RECORD_TABLES } from '../storage/schema';
 
 const sameEvents = (old, fresh) =>
   old.length === fresh.length &&

@@ -1,8 +1,8 @@
-import { NO_SELECTION } from '../constants/initialRecords';
-import { LIMITS } from '../constants/limits';
-import { withDeadline } from './deadline';
-import { changeSettings } from './edits';
-import { Problem } from './problem';
+import { NO_SELECTION } from '../../constants/initialRecords';
+import { LIMITS } from '../../constants/limits';
+import { withDeadline } from '../deadline';
+import { changeSettings } from '../planning/edits';
+import { Problem } from '../problem';
 
 // The status starts out undetermined at each launch, and stays so only when access is gone.
 const SETTLE_POLLS = 10;

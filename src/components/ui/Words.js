@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
-import { textStyles } from '../constants/theme';
+import { textStyles } from '../../constants/theme';
 
 /** Text in one of the theme's styles and colour roles. */
 export function Words({ kind = 'body', color = 'onSurface', centered, style, ...props }) {
