@@ -2,31 +2,13 @@ import { addDays } from 'date-fns/addDays';
 import { flatten, flipsOf, nextFlipTo } from './flatten';
 import { newOverride } from './overrides';
 import { withOverride } from './schedule';
-import { DAY, dayNumber, localDate, nextMidnight } from './time';
+import { nextMidnight } from './time';
 
 export const PLAN_DAYS = 14;
-// The outlook keeps this much of the past, in case the clock is set back while the app is closed.
-const HINDSIGHT = 30 * DAY;
 
 /** The state now, then every change of state or reason for 14 local days. */
 export const buildPlan = (schedule, override, now) =>
   flatten(withOverride(schedule, override), now, addDays(now, PLAN_DAYS).getTime());
-
-const bareSpansAfter = (layer, from) =>
-  layer.filter((span) => span.end > from).map(({ start, end, blocked }) => ({ start, end, blocked }));
-
-/** The layers without their reasons: all that the extension needs to carry a plan on by itself. */
-export function buildOutlook(schedule, override, now) {
-  const { fixed, dates, week } = withOverride(schedule, override);
-  return {
-    fixed: bareSpansAfter(fixed, now - HINDSIGHT),
-    dates: bareSpansAfter(dates, dayNumber(localDate(now - HINDSIGHT))),
-    week: bareSpansAfter(week, 0),
-  };
-}
-
-/** A plan as Screen Time gets it. A change of reason alone wakes nothing. */
-export const bareFlips = (plan) => flipsOf(plan).map(({ at, blocked }) => ({ at, blocked }));
 
 export const blockedAt = (plan, instant) => (plan.findLast(({ at }) => at <= instant) ?? plan[0]).blocked;
 

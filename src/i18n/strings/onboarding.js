@@ -1,0 +1,31 @@
+export const intro = {
+  lead: 'Work apps stay blocked outside work hours, and open by themselves when you are needed.',
+  hours: {
+    title: 'Set your hours once',
+    detail: 'Evenings, weekends and days off are blocked, even with this app closed.',
+  },
+  onCall: { title: 'Ready for on-call', detail: 'Shifts and late meetings open your work apps on time.' },
+  privacy: {
+    title: 'Private',
+    detail: 'No account and no network. The app cannot see which apps you choose.',
+  },
+  why: 'Blocking works through Screen Time, so iOS will ask for your permission.',
+  grant: 'Grant Screen Time',
+};
+
+export const accessDenied = { title: 'Screen Time access', heading: 'Nothing can be blocked yet' };
+
+export const pickApps = {
+  title: 'Pick Apps',
+  heading: 'Work apps',
+  explanation: 'Choose apps, categories or websites. Work Blocker learns only how many, never which.',
+  leaveOut: 'Leave paging apps, and Work Blocker itself, unticked.',
+  choose: 'Choose work apps',
+  change: 'Change work apps',
+  nothing: 'Nothing chosen',
+  kinds: {
+    apps: ['app', 'apps'],
+    categories: ['category', 'categories'],
+    websites: ['website', 'websites'],
+  },
+};
