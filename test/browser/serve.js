@@ -1,4 +1,4 @@
 const { createServer } = require('node:http');
 const sirv = require('sirv');
 
-createServer(sirv('dist/web')).listen(8790, '127.0.0.1');
+createServer(sirv('dist/web')).listen(Number(process.argv[2]), '127.0.0.1');
