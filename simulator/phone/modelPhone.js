@@ -14,9 +14,10 @@ export async function bootPhone(swift, { zone, now, switches = {} }) {
     getAuthorizationStatus: () => swift.send('getAuthorizationStatus'),
     requestAuthorization: () => swift.send('requestAuthorization', { refusal: phone.refusal }),
     presentPicker: (token) => swift.send('presentPicker', { token, choice: phone.choice }),
-    registerIntervals: (plan) => swift.send('registerIntervals', { plan }),
+    registerIntervals: (plan, fromNothing) => swift.send('registerIntervals', { plan, fromNothing }),
     applyShield: (token, blocked) => swift.send('applyShield', { token, blocked }),
     clear: () => swift.send('clear'),
+    getWakeRecord: () => swift.send('getWakeRecord'),
   });
   const app = createAppHost({ screenTime, now: () => phone.now, onLaunch: () => swift.send('launchApp') });
 
@@ -24,6 +25,8 @@ export async function bootPhone(swift, { zone, now, switches = {} }) {
     now,
     app,
     appGroup,
+    /** The module's calls, for tests that go round the app. */
+    screenTime,
     send: swift.send,
     /** The error with which iOS answers a request for access, if any. */
     refusal: null,

@@ -105,6 +105,9 @@ const switches = z.strictObject({
   activitiesHangInMonitor: z.boolean(),
   killAfterShieldWrite: share,
   filesUnreadable: share,
+  appGroupMissing: z.boolean(),
+  appGroupReadOnly: z.boolean(),
+  statusNeverSettles: z.boolean(),
   staleStatusAfterRevoke: z.boolean(),
   startSucceedsWhenRevoked: z.boolean(),
 });

@@ -11,12 +11,13 @@ const ScreenTime = {
   getAuthorizationStatus: () => screenTime().getAuthorizationStatus(),
   requestAuthorization: () => screenTime().requestAuthorization(),
   presentPicker: async (token) => (await screenTime().presentPicker(token)) ?? {},
-  async registerIntervals(plan) {
+  async registerIntervals(plan, fromNothing) {
     const { transitions, outlook } = JSON.parse(plan);
-    return (await screenTime().registerIntervals(transitions, outlook)).vanished;
+    return (await screenTime().registerIntervals(transitions, outlook, { fromNothing })).vanished;
   },
   applyShield: (token, blocked) => screenTime().applyShield(token, blocked),
   clear: () => screenTime().clear(),
+  getWakeRecord: () => screenTime().getWakeRecord(),
   addListener: (event, listener) => event === 'systemChanged' && screenTime().onSystemChange(listener),
 };
 

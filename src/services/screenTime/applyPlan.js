@@ -27,7 +27,9 @@ export async function applyPlan({ screenTime, clock }, { records, schedule, plan
 
   const accessLost = { enforcement: 'failed', learned: { screenTimeAuthorized: false } };
   const outlook = buildOutlook(schedule, overrides[0], plan[0].at);
-  const intervals = await outcomeOf(screenTime.registerIntervals(bareFlips(plan), outlook));
+  const intervals = await outcomeOf(
+    screenTime.registerIntervals(bareFlips(plan), outlook, { fromNothing: true }),
+  );
   if (intervals.failure === 'unauthorized') return accessLost;
 
   // Registering can take seconds, and a transition may have passed meanwhile.
