@@ -50,11 +50,14 @@ async function blocking(makeSystem) {
 
 const liveCount = async (screenTime) => (await screenTime.getWakeRecord()).activities;
 
-describe.each([
+const BOTH = [
   ['the Swift', modelPhone],
   ['the stand-in', standIn],
-])('%s', (_, makeSystem) => {
-  test('keeps the sign of a revocation until told to register from nothing', async () => {
+];
+
+test.each(BOTH)(
+  '%s keeps the sign of a revocation until told to register from nothing',
+  async (_, makeSystem) => {
     const { screenTime, token, revoke, approve, isShielded } = await blocking(makeSystem);
     const register = (fromNothing) => screenTime.registerIntervals(...BLOCKED, { fromNothing });
     expect(await register(false)).toEqual({ vanished: false });
@@ -68,28 +71,28 @@ describe.each([
     expect([await register(false), await liveCount(screenTime)]).toEqual([{ vanished: true }, 0]);
     expect([await register(true), await register(false)]).toEqual([{ vanished: false }, { vanished: false }]);
     expect([await screenTime.applyShield(token, true), await isShielded()]).toEqual([true, false]);
-  });
+  },
+);
 
-  test('lifts with no token, with a void one, and without access', async () => {
-    const { screenTime, token, revoke, isShielded } = await blocking(makeSystem);
-    expect([await screenTime.applyShield(null, false), await isShielded()]).toEqual([false, false]);
-    await expect(screenTime.applyShield(null, true)).rejects.toMatchObject({ code: 'voidToken' });
+test.each(BOTH)('%s lifts with no token, with a void one, and without access', async (_, makeSystem) => {
+  const { screenTime, token, revoke, isShielded } = await blocking(makeSystem);
+  expect([await screenTime.applyShield(null, false), await isShielded()]).toEqual([false, false]);
+  await expect(screenTime.applyShield(null, true)).rejects.toMatchObject({ code: 'voidToken' });
 
-    await screenTime.applyShield(token, true);
-    await expect(screenTime.applyShield('void', false)).rejects.toMatchObject({ code: 'voidToken' });
-    expect(await isShielded()).toBe(false);
+  await screenTime.applyShield(token, true);
+  await expect(screenTime.applyShield('void', false)).rejects.toMatchObject({ code: 'voidToken' });
+  expect(await isShielded()).toBe(false);
 
-    await revoke();
-    expect(await screenTime.applyShield(token, false)).toBe(false);
-  });
+  await revoke();
+  expect(await screenTime.applyShield(token, false)).toBe(false);
+});
 
-  test('has nothing left after clear, and shields no more', async () => {
-    const { screenTime, token, isShielded } = await blocking(makeSystem);
-    await screenTime.clear();
-    expect(await screenTime.getWakeRecord()).toEqual({ activities: 0, wakes: [] });
-    await expect(screenTime.applyShield(token, true)).rejects.toMatchObject({ code: 'failed' });
-    expect([await screenTime.applyShield(token, false), await isShielded()]).toEqual([false, false]);
-  });
+test.each(BOTH)('%s has nothing left after clear, and shields no more', async (_, makeSystem) => {
+  const { screenTime, token, isShielded } = await blocking(makeSystem);
+  await screenTime.clear();
+  expect(await screenTime.getWakeRecord()).toEqual({ activities: 0, wakes: [] });
+  await expect(screenTime.applyShield(token, true)).rejects.toMatchObject({ code: 'failed' });
+  expect([await screenTime.applyShield(token, false), await isShielded()]).toEqual([false, false]);
 });
 
 test.each([
