@@ -11,6 +11,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import Glyph from './src/components/ui/Glyph';
+import { TapCover } from './src/components/ui/tapGuard';
 import { showToast, Toasts } from './src/components/ui/Toasts';
 import { themeFor } from './src/constants/theme';
 import { BlockerContext, useBlocker } from './src/hooks/useBlocker';
@@ -64,6 +65,7 @@ export function App() {
               <Content />
             </PaperProvider>
             <Toasts colors={theme.colors} />
+            <TapCover />
           </BlockerContext>
         </SafeAreaProvider>
       </GestureHandlerRootView>

@@ -1,33 +1,13 @@
-import { StyleSheet, View } from 'react-native';
-import { Icon, useTheme } from 'react-native-paper';
-import { radius, space } from '../constants/theme';
 import { useActions, useBlocker } from '../hooks/useBlocker';
 import { useForm } from '../hooks/useForm';
 import { useSheet } from '../hooks/useSheet';
 import { strings } from '../i18n/strings';
-import { Tappable } from './ui/Buttons';
 import { TitledCard } from './ui/Cards';
+import { ActionChip, ChipRow } from './ui/Chips';
 import { TextField } from './ui/Fields';
 import { FormSheet } from './ui/Sheet';
-import { Words } from './ui/Words';
 
 const text = strings.calendars;
-
-function Chip({ label, icon, outlined, ...props }) {
-  const { colors } = useTheme();
-  const color = outlined ? 'primary' : 'onPrimaryContainer';
-  const look = outlined
-    ? { borderColor: colors.outline, borderWidth: 1 }
-    : { backgroundColor: colors.primaryContainer };
-  return (
-    <Tappable style={[styles.chip, look]} {...props}>
-      <Words color={color} style={styles.label}>
-        {label}
-      </Words>
-      <Icon source={icon} size={18} color={colors[color]} />
-    </Tappable>
-  );
-}
 
 function KeywordSheet({ item: kind, visible, close }) {
   const { addKeyword } = useActions();
@@ -57,9 +37,9 @@ export function KeywordCard({ kind }) {
   const { key, ...sheet } = useSheet();
   return (
     <TitledCard title={text.keywords[kind]}>
-      <View style={styles.chips}>
+      <ChipRow>
         {keywords.map(({ id, text: word }) => (
-          <Chip
+          <ActionChip
             key={id}
             label={word}
             icon="close"
@@ -67,29 +47,15 @@ export function KeywordCard({ kind }) {
             onPress={() => removeKeyword(id)}
           />
         ))}
-        <Chip
+        <ActionChip
           outlined
           label={text.add}
           icon="plus"
           aria-label={text.addKeyword[kind]}
           onPress={() => sheet.open(kind)}
         />
-      </View>
+      </ChipRow>
       {sheet.item && <KeywordSheet key={key} {...sheet} />}
     </TitledCard>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  chip: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.xs,
-    maxWidth: '100%',
-    paddingHorizontal: space.sm + space.xs,
-    paddingVertical: space.xs,
-    borderRadius: radius.banner,
-  },
-  label: { flexShrink: 1, minWidth: 0 },
-});

@@ -26,12 +26,14 @@ export function MeetingsCard() {
             {text.lead(lead)}
           </LiveWords>
           <IconAction
+            repeatable
             icon="minus"
             label={text.shorterLead}
             disabled={lead === 0}
             onPress={() => stepMeetingLead(-1)}
           />
           <IconAction
+            repeatable
             icon="plus"
             label={text.longerLead}
             disabled={lead === LIMITS.meetingLeadMin}

@@ -11,6 +11,7 @@ export const textStyles = {
   cardTitle: { fontSize: 16, lineHeight: 24, fontWeight: 'bold' },
   value: { fontSize: 16, lineHeight: 24 },
   body: { fontSize: 14, lineHeight: 20 },
+  button: { fontSize: 14, lineHeight: 20, fontWeight: '600' },
   caption: { fontSize: 12, lineHeight: 16 },
   tag: { fontSize: 12, lineHeight: 16, fontWeight: 'bold' },
 };

@@ -9,7 +9,8 @@ export function contrastFaults(phone, lowest) {
 
   function groundOf(element) {
     const color = channels(getComputedStyle(element).backgroundColor);
-    return color[3] === 0 ? groundOf(element.parentElement) : color;
+    // A hover or a disabled button only tints what lies under it.
+    return color[3] < 0.5 ? groundOf(element.parentElement) : color;
   }
 
   return [...phone.querySelectorAll('[dir="auto"], input')].flatMap((element) => {

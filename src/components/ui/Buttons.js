@@ -1,73 +1,125 @@
-import { Pressable, StyleSheet, View } from 'react-native';
-import { Icon, useTheme } from 'react-native-paper';
-import { space, TOUCH_TARGET } from '../../constants/theme';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Button, Icon, IconButton, TouchableRipple, useTheme } from 'react-native-paper';
+import { radius, space, TOUCH_TARGET } from '../../constants/theme';
+import { guardTap } from './tapGuard';
 import { Words } from './Words';
 
-/** A touch target that dims while pressed. */
-export const Tappable = ({ style, disabled, ...props }) => (
-  <Pressable
+/** A touch target around anything. */
+export const Tappable = ({ style, onPress, children, ...props }) => (
+  <TouchableRipple
+    borderless
     role="button"
-    disabled={disabled}
-    style={({ pressed }) => [styles.target, style, (pressed || disabled) && styles.dimmed]}
+    style={[styles.target, style, props.disabled && styles.dimmed]}
+    onPress={guardTap(onPress)}
     {...props}
-  />
+  >
+    <>{children}</>
+  </TouchableRipple>
 );
 
-// Each is [fill, text]; without a fill, the button is outlined.
 const TONES = {
-  filled: ['primary', 'onPrimary'],
-  danger: ['error', 'onError'],
-  outlined: [null, 'primary'],
-  outlinedDanger: [null, 'error'],
+  filled: { mode: 'contained', fill: 'primary', text: 'onPrimary' },
+  tonal: { mode: 'contained', fill: 'primaryContainer', text: 'onPrimaryContainer' },
+  danger: { mode: 'contained', fill: 'error', text: 'onError' },
+  outlined: { mode: 'outlined', text: 'primary' },
+  outlinedDanger: { mode: 'outlined', text: 'error' },
+  plain: { mode: 'text', text: 'primary' },
 };
 
-/** Paper's own button is 40 pt high and cuts off a long label, so this one keeps its look and wraps. */
-export function ActionButton({ label, icon, tone = 'filled', color, style, ...props }) {
+/** `color` replaces the tone's text colour. While `busy`, it shows a spinner and takes no tap. */
+export function ActionButton({
+  label,
+  'aria-label': name = label,
+  icon,
+  tone = 'filled',
+  color,
+  busy,
+  disabled = busy,
+  style,
+  onPress,
+  ...props
+}) {
   const { colors } = useTheme();
-  const [fill, text] = [TONES[tone][0], color ?? TONES[tone][1]];
-  const look = { backgroundColor: colors[fill], borderColor: colors[fill ?? color ?? 'outline'] };
-  return (
-    <Tappable aria-label={label} style={[styles.button, look, style]} {...props}>
+  const { mode, fill, text: toneText } = TONES[tone];
+  const text = disabled ? 'onSurfaceVariant' : (color ?? toneText);
+  // Paper cuts its own label off after one line, so ours goes into the icon's slot, where it can wrap.
+  const face = () => (
+    <View style={styles.face}>
+      {busy && <ActivityIndicator aria-hidden color={colors[text]} />}
       {icon && <Icon source={icon} size={20} color={colors[text]} />}
-      <Words color={text} centered style={styles.label}>
+      <Words kind="button" color={text} centered selectable={false} style={styles.label}>
         {label}
       </Words>
-    </Tappable>
+    </View>
+  );
+  return (
+    <Button
+      compact
+      mode={mode}
+      icon={face}
+      accessibilityLabel={name}
+      buttonColor={colors[fill]}
+      textColor={colors[text]}
+      disabled={disabled}
+      onPress={guardTap(onPress)}
+      style={[styles.button, color && { borderColor: colors[color] }, style]}
+      contentStyle={styles.content}
+      labelStyle={styles.unusedLabel}
+      {...props}
+    />
   );
 }
 
-export function IconAction({ label, icon, color = 'primary', ...props }) {
+export function IconAction({ label, color = 'primary', repeatable, onPress, ...props }) {
   const { colors } = useTheme();
   return (
-    <Tappable aria-label={label} style={styles.icon} {...props}>
-      <Icon source={icon} size={24} color={colors[color]} />
-    </Tappable>
+    <IconButton
+      accessibilityLabel={label}
+      iconColor={colors[color]}
+      hitSlop={0}
+      onPress={guardTap(onPress, repeatable)}
+      style={styles.icon}
+      {...props}
+    />
   );
 }
 
-export const ButtonRow = ({ buttons }) => (
-  <View style={styles.row}>
-    {buttons.map((button) => (
-      <ActionButton key={button.label} style={styles.share} {...button} />
-    ))}
-  </View>
-);
+// Beyond this, half a row is too narrow for a word.
+const LARGEST_SCALE_SIDE_BY_SIDE = 1.5;
+
+export function ButtonRow({ buttons }) {
+  const stacked = useWindowDimensions().fontScale > LARGEST_SCALE_SIDE_BY_SIDE;
+  return (
+    <View style={stacked ? styles.stack : styles.row}>
+      {buttons.map((button) => (
+        <ActionButton key={button.label} style={!stacked && styles.share} {...button} />
+      ))}
+    </View>
+  );
+}
 
 const styles = StyleSheet.create({
-  target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET },
+  target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, borderRadius: radius.field },
   dimmed: { opacity: 0.6 },
-  button: {
+  button: { borderRadius: TOUCH_TARGET / 2, maxWidth: '100%' },
+  // Paper sets the icon's slot off by `space.sm` on the left.
+  content: {
+    flexDirection: 'column',
+    alignItems: 'stretch',
+    minHeight: TOUCH_TARGET,
+    paddingRight: space.sm,
+  },
+  face: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.sm,
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm,
-    borderRadius: TOUCH_TARGET / 2,
-    borderWidth: 1,
+    padding: space.sm,
   },
-  label: { fontWeight: '600', flexShrink: 1 },
-  icon: { alignItems: 'center', justifyContent: 'center' },
-  row: { flexDirection: 'row', gap: space.md },
+  label: { flexShrink: 1, minWidth: 0 },
+  unusedLabel: { display: 'none' },
+  icon: { width: TOUCH_TARGET, height: TOUCH_TARGET, borderRadius: TOUCH_TARGET / 2, margin: 0 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  stack: { gap: space.sm },
   share: { flex: 1 },
 });

@@ -1,15 +1,13 @@
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from 'react-native-paper';
+import { Card } from 'react-native-paper';
 import { radius, shadows, space, TOUCH_TARGET } from '../../constants/theme';
 import { ActionButton, IconAction } from './Buttons';
 import { Hint, Words } from './Words';
 
-export function TitledCard({ title, prominent, style, children }) {
-  const { colors } = useTheme();
-  return (
-    <View
-      style={[styles.card, prominent && styles.prominent, { backgroundColor: colors.surfaceVariant }, style]}
-    >
+/** `style` lays out what is inside it. */
+export const TitledCard = ({ title, prominent, style, children }) => (
+  <Card mode="contained" style={prominent ? styles.prominent : styles.card}>
+    <View style={[styles.inside, style]}>
       {title && (
         <Words kind="cardTitle" role="heading">
           {title}
@@ -17,8 +15,8 @@ export function TitledCard({ title, prominent, style, children }) {
       )}
       {children}
     </View>
-  );
-}
+  </Card>
+);
 
 /** The title over a list of cards. `add` is `{ label, onPress }`. */
 export const ListHeading = ({ title, add }) => (
@@ -40,7 +38,8 @@ export const EmptyCard = ({ message, add }) => (
 );
 
 const styles = StyleSheet.create({
-  card: { ...shadows.card, borderRadius: radius.card, padding: space.md, gap: space.sm },
+  card: { ...shadows.card, borderRadius: radius.card },
+  inside: { padding: space.md, gap: space.sm },
   prominent: { ...shadows.prominent, borderRadius: radius.prominent },
   heading: {
     flexDirection: 'row',

@@ -12,6 +12,7 @@ const BADGE_TONES = {
   grey: ['outlineVariant', 'onSurface'],
 };
 
+// Paper's Chip is a button to VoiceOver even without an action, and its Badge cannot wrap.
 function Badge({ label, tone }) {
   const { colors } = useTheme();
   const [fill, text] = BADGE_TONES[tone];
@@ -26,24 +27,28 @@ function Badge({ label, tone }) {
 
 /** A shift, day off or event in a list. A badge is `{ label, tone }`, and `children` is the row's button. */
 export const EntryCard = ({ title, when, badges, muted, children }) => (
-  <TitledCard style={styles.card}>
-    <View style={styles.text}>
-      <Words kind="cardTitle" color={muted ? 'onSurfaceVariant' : 'onSurface'}>
-        {shortTitle(title)}
-      </Words>
-      <Hint>{when}</Hint>
-      <View style={styles.badges}>
-        {badges.filter(Boolean).map((badge) => (
-          <Badge key={badge.label} {...badge} />
-        ))}
+  <View style={styles.spacing}>
+    {' '}
+    <TitledCard style={styles.card}>
+      <View style={styles.text}>
+        <Words kind="cardTitle" color={muted ? 'onSurfaceVariant' : 'onSurface'}>
+          {shortTitle(title)}
+        </Words>
+        <Hint>{when}</Hint>
+        <View style={styles.badges}>
+          {badges.filter(Boolean).map((badge) => (
+            <Badge key={badge.label} {...badge} />
+          ))}
+        </View>
       </View>
-    </View>
-    {children}
-  </TitledCard>
+      {children}
+    </TitledCard>
+  </View>
 );
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', marginBottom: space.sm, paddingRight: space.sm },
+  spacing: { marginBottom: space.sm },
+  card: { flexDirection: 'row', alignItems: 'center', paddingRight: space.sm },
   text: { flex: 1, gap: space.xs },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   badge: { borderRadius: radius.banner, paddingHorizontal: space.sm, paddingVertical: space.xs },

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { Icon, useTheme } from 'react-native-paper';
+import { Card, Icon, useTheme } from 'react-native-paper';
 import { radius, space } from '../../constants/theme';
 import { ActionButton } from './Buttons';
 import { Words } from './Words';
@@ -10,25 +10,28 @@ const TONES = {
   info: { icon: 'information', fill: 'primaryContainer', text: 'onPrimaryContainer' },
 };
 
-/** A banner. `action` is `{ label, onPress }`. */
+/** A banner. `action` is `{ label, onPress }`. Paper's Banner has one text colour, and buttons that cannot wrap. */
 export function Notice({ tone, message, action }) {
   const { colors } = useTheme();
   const { icon, fill, text } = TONES[tone];
   return (
-    <View role="alert" style={[styles.notice, { backgroundColor: colors[fill] }]}>
-      <View style={styles.line}>
-        <Icon source={icon} size={20} color={colors[text]} />
-        <Words color={text} style={styles.message}>
-          {message}
-        </Words>
+    <Card mode="contained" style={[styles.notice, { backgroundColor: colors[fill] }]}>
+      <View role="alert" style={styles.inside}>
+        <View style={styles.line}>
+          <Icon source={icon} size={20} color={colors[text]} />
+          <Words color={text} style={styles.message}>
+            {message}
+          </Words>
+        </View>
+        {action && <ActionButton tone="outlined" color={text} {...action} />}
       </View>
-      {action && <ActionButton tone="outlined" color={text} {...action} />}
-    </View>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  notice: { borderRadius: radius.banner, padding: space.md, gap: space.sm },
+  notice: { borderRadius: radius.banner },
+  inside: { padding: space.md, gap: space.sm },
   line: { flexDirection: 'row', gap: space.sm },
   message: { flex: 1 },
 });

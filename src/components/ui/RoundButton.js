@@ -1,10 +1,12 @@
 import { Pressable, StyleSheet, useWindowDimensions } from 'react-native';
 import { Icon, useTheme } from 'react-native-paper';
 import { shadows, space } from '../../constants/theme';
+import { guardTap } from './tapGuard';
 import { Words } from './Words';
 
 const DIAMETER = 120;
 
+/** Paper has no round button with a label under its icon. */
 export function RoundButton({ label, icon, color, onPress }) {
   const { colors } = useTheme();
   // It grows with large text, so that the label stays inside.
@@ -14,7 +16,7 @@ export function RoundButton({ label, icon, color, onPress }) {
     <Pressable
       role="button"
       aria-label={label}
-      onPress={onPress}
+      onPress={guardTap(onPress)}
       style={({ pressed }) => [styles.button, look, pressed && styles.pressed]}
     >
       <Icon source={icon} size={28} color={colors.onRoundButton} />
