@@ -1,4 +1,4 @@
-import { useCalendars } from 'expo-localization';
+import { useCalendars, useLocales } from 'expo-localization';
 import { useMemo } from 'react';
 import { createDescriber } from '../i18n/describe';
 import { localDate, startOfDate } from '../engine';
@@ -8,8 +8,9 @@ import { useBlocker } from './useBlocker';
 export function useDescriber(now) {
   const today = useBlocker((state) => localDate(state.moment.at));
   const uses24Hours = useCalendars()[0].uses24hourClock ?? true;
+  const region = useLocales()[0].regionCode;
   return useMemo(
-    () => createDescriber({ now: now ?? startOfDate(today), uses24Hours }),
-    [now, today, uses24Hours],
+    () => createDescriber({ now: now ?? startOfDate(today), uses24Hours, region }),
+    [now, today, uses24Hours, region],
   );
 }

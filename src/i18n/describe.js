@@ -1,9 +1,7 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { format } from 'date-fns/format';
 import { isSameDay } from 'date-fns/isSameDay';
-import { isSameYear } from 'date-fns/isSameYear';
 import { LIMITS } from '../constants/limits';
-import { DAY, MINUTES_PER_DAY, startOfDate } from '../engine';
+import { MINUTES_PER_DAY, startOfDate } from '../engine';
 import { strings } from './strings';
 
 /** "3 apps, 1 category, 2 websites". */
@@ -24,24 +22,52 @@ export function shortTitle(title) {
 /** A time of day as an instant, on a day when no clocks change. */
 export const timeOfDay = (minutes) => new Date(2001, 0, 17, 0, minutes % MINUTES_PER_DAY).getTime();
 
-/** Words for times, as seen from `now` in the phone's 12- or 24-hour setting. */
-export function createDescriber({ now, uses24Hours }) {
-  const time = (instant) => format(instant, uses24Hours ? 'HH:mm' : 'h:mm a');
-  const date = (instant) => format(instant, isSameYear(instant, now) ? 'EEE d MMM' : 'EEE d MMM yyyy');
+// The words are English everywhere, so a region decides only the order.
+const MONTH_FIRST = 'US CA PH PR GU VI AS MP JP KR CN TW MN HU LT'.split(' ');
+
+const twoDigits = (number) => String(number).padStart(2, '0');
+const weekday = (instant) => strings.dates.weekdays[new Date(instant).getDay()];
+
+/**
+ * Words for times, as seen from `now` in the phone's region and 12- or 24-hour setting.
+ * They are put together here because Home needs dozens at each draw, and a pattern is parsed anew for each.
+ */
+export function createDescriber({ now, uses24Hours, region }) {
+  const words = strings.dates;
+  const dateInOrder = MONTH_FIRST.includes(region) ? words.monthFirst : words.dayFirst;
+  const thisYear = new Date(now).getFullYear();
+
+  function time(instant) {
+    const local = new Date(instant);
+    const [hour, minute] = [local.getHours(), twoDigits(local.getMinutes())];
+    return uses24Hours
+      ? `${twoDigits(hour)}:${minute}`
+      : `${hour % 12 || 12}:${minute} ${hour < 12 ? words.am : words.pm}`;
+  }
+
+  function date(instant) {
+    const local = new Date(instant);
+    const year = local.getFullYear() !== thisYear && local.getFullYear();
+    return dateInOrder(weekday(instant), local.getDate(), words.months[local.getMonth()], year);
+  }
+
   const dateAndTime = (instant) => `${date(instant)} ${time(instant)}`;
-  const weekdayAndTime = (instant) => `${format(instant, 'EEE')} ${time(instant)}`;
   const minutes = (minute) => (uses24Hours && minute === MINUTES_PER_DAY ? '24:00' : time(timeOfDay(minute)));
+
+  // From a week ahead, a weekday alone would name the wrong day.
+  const isFar = (instant) => differenceInCalendarDays(instant, now) >= 7;
+  const dayAndTime = (instant) => `${isFar(instant) ? date(instant) : weekday(instant)} ${time(instant)}`;
+  const withToday = (today) => (instant) =>
+    isSameDay(instant, now) ? `${today} ${time(instant)}` : dayAndTime(instant);
 
   return {
     time,
+    weekday,
     date,
     dateAndTime,
-
-    upcoming(instant) {
-      const days = differenceInCalendarDays(instant, now);
-      if (days === 0) return `${strings.common.today} ${time(instant)}`;
-      return days < 7 ? weekdayAndTime(instant) : dateAndTime(instant);
-    },
+    upcoming: withToday(strings.common.today),
+    /** `upcoming`, for the middle of a sentence. */
+    until: withToday(words.today),
 
     hours: ({ startMin, endMin }) => `${minutes(startMin)} – ${minutes(endMin)}`,
 
@@ -53,10 +79,8 @@ export function createDescriber({ now, uses24Hours }) {
 
     reason({ code, until, title }) {
       const { reasons } = strings;
-      // More than a week ahead, a weekday alone would name the wrong day.
-      if (code === 'onCall')
-        return reasons.onCall((until - now > 7 * DAY ? dateAndTime : weekdayAndTime)(until));
-      if (code === 'meeting') return reasons.meeting(time(until));
+      if (code === 'onCall') return reasons.onCall(dayAndTime(until));
+      if (code === 'meeting') return reasons.meeting(isFar(until) ? dateAndTime(until) : time(until));
       return code === 'holiday' ? reasons.holiday(shortTitle(title)) : reasons[code];
     },
   };

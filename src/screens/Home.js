@@ -71,7 +71,7 @@ function PlanInForce({ status }) {
         ) : (
           <>
             <RoundButton label={text.block} icon="lock" color="blockButton" onPress={() => blockNow()} />
-            <Hint centered>{text.blocksUntil(describe.upcoming(blockWouldEnd))}</Hint>
+            <Hint centered>{text.blocksUntil(describe.until(blockWouldEnd))}</Hint>
           </>
         )}
         {hasOverride && (

@@ -11,6 +11,7 @@ export function eraseIphone() {
   Object.assign(iphone, {
     storedValues: new Map(),
     uses24Hours: true,
+    region: 'CH',
     splashVisible: true,
     restarts: 0,
     // What the user does in the system's picker; null is Cancel.

@@ -39,6 +39,7 @@ const ExpoCalendar = {
 
 const ExpoLocalization = Object.assign(new globalThis.expo.NativeModule(), {
   getCalendars: () => [{ timeZone: currentZone(), uses24hourClock: iphone.uses24Hours }],
+  getLocales: () => [{ regionCode: iphone.region }],
 });
 
 export const expoModules = {

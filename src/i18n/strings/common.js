@@ -18,3 +18,13 @@ export const common = {
   tryAgain: 'Try again',
   untitled: 'No title',
 };
+
+export const dates = {
+  weekdays: ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'],
+  months: ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'],
+  dayFirst: (weekday, day, month, year) => `${weekday} ${day} ${month}${year ? ` ${year}` : ''}`,
+  monthFirst: (weekday, day, month, year) => `${weekday}, ${month} ${day}${year ? `, ${year}` : ''}`,
+  today: 'today',
+  am: 'AM',
+  pm: 'PM',
+};
