@@ -15,6 +15,8 @@ module.exports = {
     appleTeamId: appleTeamId || undefined,
     buildNumber: String(buildNumber),
     config: { usesNonExemptEncryption: false },
+    // AsyncStorage keeps itself out of backups unless told, and a new phone would lose the settings.
+    infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
     entitlements: {
       'com.apple.developer.family-controls': true,
       // AppGroup.swift derives the same name from the bundle id.

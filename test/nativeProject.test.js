@@ -76,6 +76,22 @@ test('the app embeds the extension, which compiles the shared Swift', () => {
   expect(read(root, 'targets/monitor/Info.plist')).toContain('com.apple.deviceactivity.monitor-extension');
 });
 
+test('the extension compiles nothing that only the app runs', () => {
+  const appOnly = /AuthorizationCenter|\.activities\b|DispatchQueue|NotificationCenter|Answer</;
+  const compiled = filesOf(monitor.getSourcesBuildPhase());
+  const sources = SHIPPED.filter((file) => compiled.includes(path.basename(file)));
+  expect(sources).toHaveLength(compiled.length);
+  expect(sources.filter((file) => appOnly.test(read(file)))).toEqual([]);
+});
+
+test('the settings are included in backups, which AsyncStorage leaves out unless told', () => {
+  const key = 'RCTAsyncStorageExcludeFromBackup';
+  expect(read('node_modules/@react-native-async-storage/async-storage/ios/RNCAsyncStorage.mm')).toContain(
+    key,
+  );
+  expect(generated('WorkBlocker/Info.plist')).toMatch(new RegExp(`<key>${key}</key>\\s*<false/>`));
+});
+
 test('both targets take their bundle id and team from identity.json, in Debug and Release', () => {
   for (const [target, bundleId] of [
     [app, 'org.sample.quiet'],

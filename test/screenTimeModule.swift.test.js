@@ -1,3 +1,4 @@
+import { writeFileSync } from 'node:fs';
 import { createScreenTimeStandIn } from '../modules/screen-time/standIn';
 import { bootPhone } from '../simulator/phone/modelPhone';
 import { startSwift } from '../simulator/phone/swiftProcess';
@@ -124,4 +125,20 @@ test('a status that never settles reads approved only after a request', async ()
     expect(await screenTime.getAuthorizationStatus()).toBe('undetermined');
   await screenTime.requestAuthorization();
   expect(await screenTime.getAuthorizationStatus()).toBe('approved');
+});
+
+test('wakes reach JavaScript newest first, with nulls and nothing else, until clear', async () => {
+  const { screenTime } = await blocking(modelPhone);
+  await phone.pickUp(march('02T09:05'));
+  writeFileSync(`${phone.appGroup}/handover.json`, '{');
+  await phone.pickUp(march('02T20:00'));
+  const wakes = [
+    { at: march('02T20:00'), blocked: null, code: 'cannotRead' },
+    { at: march('02T09:05'), blocked: true, code: null },
+  ];
+  const { activities } = await phone.observe();
+  expect(await screenTime.getWakeRecord()).toEqual({ activities: activities.length, wakes });
+
+  await screenTime.clear();
+  expect(await screenTime.getWakeRecord()).toEqual({ activities: 0, wakes: [] });
 });

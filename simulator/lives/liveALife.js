@@ -17,7 +17,7 @@ function flipsByMinute(rules, from, to) {
   return flips;
 }
 
-// Random use rarely meets an early callback, so add a look just before each flip and several after it.
+// Random use rarely falls on a flip, so add a look just before each one and several after it.
 const aroundFlips = (flips, { between }) =>
   flips.flatMap((flip) =>
     [-between(1, 59), between(1, 119), 181, 961].map((seconds) => flip + seconds * 1000),
@@ -44,10 +44,11 @@ async function enterRules(phone, { workDays, shifts, daysOff }) {
 /**
  * Sets the app up, closes it for good, and compares the shield with the six rules at each pick-up.
  * With `flies`, the zone changes every nine days, and pick-ups before the first callback there are counted apart.
+ * With `usedAtFlips`, the phone is also in use around each change between blocked and available.
  */
-export async function liveALife(swift, seed, { days, switches = {}, flies = false }) {
+export async function liveALife(swift, seed, { days, switches = {}, flies = false, usedAtFlips = false }) {
   const { zone, start, rules, pickUps: ordinary, random } = randomLife(seed, days);
-  const flips = switches.earlySeconds ? flipsByMinute(rules, start, start + (days + 1) * DAY) : [];
+  const flips = usedAtFlips ? flipsByMinute(rules, start, start + (days + 1) * DAY) : [];
   const pickUps = [...ordinary, ...aroundFlips(flips, random)]
     .filter((instant) => instant > start && instant <= start + days * DAY)
     .sort((first, second) => first - second);

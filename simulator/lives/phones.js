@@ -23,9 +23,12 @@ export const PHONES = [
   exact('Callbacks doubled and reordered', { doubleCallbacks: 0.5, reorderCallbacks: true }),
   exact('Spent activities deleted', { spentActivitiesDeleted: true }),
   exact('Killed after the shield write in half of all callbacks', { killAfterShieldWrite: 0.5 }),
+  exact('A call that calls the extension back hangs', { echoHangs: true }, { usedAtFlips: true }),
+  exact('The same, with a flight every 9 days', { echoHangs: true }, { flies: true }),
   {
     name: 'Callbacks up to 60 s early',
     days: 120,
+    usedAtFlips: true,
     switches: { earlySeconds: 60 },
     target: 'at most 3 min late, 16 after a padded stretch',
     holds: ({ latest, latestPadded }) => latest <= 3 && latestPadded <= 16,

@@ -103,6 +103,7 @@ const switches = z.strictObject({
   monitorCannotRegister: z.boolean(),
   sameNameStartHangs: z.boolean(),
   activitiesHangInMonitor: z.boolean(),
+  echoHangs: z.boolean(),
   killAfterShieldWrite: share,
   filesUnreadable: share,
   appGroupMissing: z.boolean(),
