@@ -6,6 +6,7 @@ import { TitledCard } from './ui/Cards';
 import { ActionChip, ChipRow } from './ui/Chips';
 import { TextField } from './ui/Fields';
 import { FormSheet } from './ui/Sheet';
+import { useRemoveWithUndo } from './ui/Undo';
 
 const text = strings.calendars;
 
@@ -34,6 +35,7 @@ function KeywordSheet({ item: kind, visible, close }) {
 export function KeywordCard({ kind }) {
   const keywords = useBlocker((state) => state.records.keywords).filter((keyword) => keyword.kind === kind);
   const { removeKeyword } = useActions();
+  const removeWithUndo = useRemoveWithUndo();
   const { key, ...sheet } = useSheet();
   return (
     <TitledCard title={text.keywords[kind]}>
@@ -44,7 +46,7 @@ export function KeywordCard({ kind }) {
             label={word}
             icon="close"
             aria-label={text.removeKeyword(word)}
-            onPress={() => removeKeyword(id)}
+            onPress={() => removeWithUndo(() => removeKeyword(id), `“${word}”`)}
           />
         ))}
         <ActionChip

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useActions } from '../hooks/useBlocker';
 import { useSheet } from '../hooks/useSheet';
 import { strings } from '../i18n/strings';
@@ -10,7 +11,17 @@ const text = strings.settings;
 export function ResetRow() {
   const { reset } = useActions();
   const sheet = useSheet();
-  const confirm = { label: text.resetConfirm, tone: 'danger', onPress: () => reset().then(sheet.close) };
+  const [busy, setBusy] = useState(false);
+
+  async function start() {
+    setBusy(true);
+    await reset();
+    setBusy(false);
+    sheet.close();
+  }
+
+  const label = busy ? strings.common.resetting : text.resetConfirm;
+  const confirm = { label, tone: 'danger', busy, onPress: start };
   return (
     <>
       <InfoRow

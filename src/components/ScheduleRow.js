@@ -1,20 +1,23 @@
-import { StyleSheet } from 'react-native';
-import { Swipeable } from 'react-native-gesture-handler';
-import { radius, space } from '../constants/theme';
 import { useActions } from '../hooks/useBlocker';
+import { useDescriber } from '../hooks/useDescriber';
 import { strings } from '../i18n/strings';
-import { ActionButton, IconAction } from './ui/Buttons';
+import { IconAction } from './ui/Buttons';
 import { EntryCard } from './ui/EntryCard';
+import { SwipeToDelete } from './ui/SwipeToDelete';
+import { useRemoveWithUndo } from './ui/Undo';
 
 const text = strings.schedule;
 const SOURCE_TONES = { manual: 'blue', calendar: 'green', holiday: 'orange' };
 const DELETE_ACTION = [{ name: 'delete', label: strings.common.delete }];
 
 /** What the user entered can be edited and swiped away. What came from a calendar can only be hidden. */
-export function ScheduleRow({ row, fallbackTitle, when, onEdit, onRemove }) {
+export function ScheduleRow({ row, fallbackTitle, onEdit, onRemove }) {
   const { setHidden } = useActions();
+  const describe = useDescriber();
+  const removeWithUndo = useRemoveWithUndo();
   const { source, manual, mark, hidden } = row;
   const title = row.title || fallbackTitle;
+  const when = row.startDate ? describe.dates(row) : describe.span(row);
   const name = `${title}, ${when}`;
   const badges = [
     { label: text.sources[source], tone: SOURCE_TONES[source] },
@@ -33,39 +36,18 @@ export function ScheduleRow({ row, fallbackTitle, when, onEdit, onRemove }) {
     );
   }
 
-  const remove = () => onRemove(manual.id);
-  const deleteButton = () => (
-    <ActionButton
-      tone="danger"
-      label={strings.common.delete}
-      aria-label={text.delete(name)}
-      style={styles.delete}
-      onPress={remove}
-    />
-  );
+  const remove = () => removeWithUndo(() => onRemove(manual.id), name);
   return (
-    // With native animations, React Native misplaces a tap on the button until the spring has come to rest.
-    <Swipeable
-      renderRightActions={deleteButton}
-      overshootRight={false}
-      useNativeAnimations={false}
-      containerStyle={styles.swipe}
-    >
+    <SwipeToDelete name={text.delete(name)} onDelete={remove}>
       <EntryCard title={title} when={when} badges={badges}>
         <IconAction
           icon="pencil"
           label={text.edit(name)}
           accessibilityActions={DELETE_ACTION}
           onAccessibilityAction={remove}
-          onPress={() => onEdit(manual)}
+          onPress={() => onEdit(manual, remove)}
         />
       </EntryCard>
-    </Swipeable>
+    </SwipeToDelete>
   );
 }
-
-const styles = StyleSheet.create({
-  // Or the card's shadow is cut off.
-  swipe: { overflow: 'visible' },
-  delete: { borderRadius: radius.prominent, margin: 1, marginLeft: space.sm, marginBottom: space.sm + 1 },
-});

@@ -1,69 +1,85 @@
+import { addDays } from 'date-fns/addDays';
+import { getISODay } from 'date-fns/getISODay';
 import { localDate, startOfDate } from '../engine';
 import { useActions } from '../hooks/useBlocker';
 import { useForm } from '../hooks/useForm';
+import { BY_DAYS, BY_TIME, useStartAndEnd } from '../hooks/useStartAndEnd';
+import { minuteOfDay } from '../i18n/describe';
 import { strings } from '../i18n/strings';
-import { ActionButton } from './ui/Buttons';
 import { DateField } from './DateField';
+import { ActionButton } from './ui/Buttons';
 import { TextField } from './ui/Fields';
 import { FormSheet } from './ui/Sheet';
 
 const text = strings.schedule;
 
-const DeleteButton = ({ remove, onDeleted }) => (
-  <ActionButton
-    tone="outlinedDanger"
-    label={strings.common.delete}
-    onPress={async () => (await remove()).ok && onDeleted()}
-  />
-);
+/** A new shift starts as the commonest one, tonight's. */
+export const newShift = (now) => ({
+  start: new Date(now).setHours(18, 0, 0, 0),
+  end: addDays(now, 1).setHours(8, 0, 0, 0),
+  note: '',
+});
 
-export function ShiftSheet({ item: shift, visible, close }) {
-  const { saveShift, removeShift } = useActions();
-  const form = useForm(shift, saveShift, close);
-  const { start, end } = form.values;
-  // As in a calendar, moving the start keeps the length.
-  const moveStart = (to) => form.change({ start: to, end: end > start && to ? to + (end - start) : end });
+/** A new day off is today while there is work left to miss, as on a sick day, and else tomorrow. */
+export function newDayOff(now, workDays) {
+  const { enabled, endMin } = workDays.find(({ weekday }) => weekday === getISODay(now));
+  const date = localDate(enabled && minuteOfDay(now) < endMin ? now : addDays(now, 1).getTime());
+  return { startDate: date, endDate: date, label: '' };
+}
 
+/** `item` is `{ entry, remove, onSaved }`. Only a saved entry has `remove`, and `onSaved` is given its start. */
+function EntrySheet({ words, form, item: { remove }, visible, close, children }) {
   return (
-    <FormSheet
-      title={shift.id ? text.shifts.edit : text.shifts.add}
-      form={form}
-      visible={visible}
-      onClose={close}
-    >
-      <DateField label={strings.common.start} mode="datetime" {...form.field('start')} onChange={moveStart} />
-      <DateField label={strings.common.end} mode="datetime" {...form.field('end')} />
-      <TextField label={text.note} {...form.field('note')} />
-      {shift.id && <DeleteButton remove={() => removeShift(shift.id)} onDeleted={close} />}
+    <FormSheet title={remove ? words.edit : words.add} form={form} visible={visible} onClose={close}>
+      {children}
+      {remove && (
+        <ActionButton
+          tone="outlinedDanger"
+          label={strings.common.delete}
+          onPress={async () => (await remove()).ok && close()}
+        />
+      )}
     </FormSheet>
+  );
+}
+
+export function ShiftSheet(sheet) {
+  const { entry: shift, onSaved } = sheet.item;
+  const { saveShift } = useActions();
+  const form = useForm(shift, saveShift, ({ start }) => {
+    onSaved(start);
+    sheet.close();
+  });
+  const { start, end } = useStartAndEnd(form, BY_TIME, Boolean(shift.id));
+  return (
+    <EntrySheet words={text.shifts} form={form} {...sheet}>
+      <DateField label={strings.common.start} mode="datetime" {...start} />
+      <DateField label={strings.common.end} mode="datetime" {...end} />
+      <TextField label={text.note} {...form.field('note')} />
+    </EntrySheet>
   );
 }
 
 const dateOf = (instant) => (Number.isNaN(instant) ? '' : localDate(instant));
 
-export function DayOffSheet({ item: dayOff, visible, close }) {
-  const { saveDayOff, removeDayOff } = useActions();
+export function DayOffSheet(sheet) {
+  const { entry: dayOff, onSaved } = sheet.item;
+  const { saveDayOff } = useActions();
   const form = useForm(
     { start: startOfDate(dayOff.startDate), end: startOfDate(dayOff.endDate), label: dayOff.label },
     ({ start, end, label }) =>
       saveDayOff({ id: dayOff.id, startDate: dateOf(start), endDate: dateOf(end), label }),
-    close,
+    ({ start }) => {
+      onSaved(startOfDate(dateOf(start)));
+      sheet.close();
+    },
   );
-  const { start, end } = form.values;
-  // A single day stays a single day until the last day is set apart.
-  const moveStart = (to) => form.change({ start: to, end: dateOf(start) === dateOf(end) ? to : end });
-
+  const { start, end } = useStartAndEnd(form, BY_DAYS, Boolean(dayOff.id));
   return (
-    <FormSheet
-      title={dayOff.id ? text.daysOff.edit : text.daysOff.add}
-      form={form}
-      visible={visible}
-      onClose={close}
-    >
-      <DateField label={text.firstDay} mode="date" {...form.field('start')} onChange={moveStart} />
-      <DateField label={text.lastDay} mode="date" {...form.field('end')} />
+    <EntrySheet words={text.daysOff} form={form} {...sheet}>
+      <DateField label={text.firstDay} mode="date" {...start} />
+      <DateField label={text.lastDay} mode="date" {...end} />
       <TextField label={text.label} {...form.field('label')} />
-      {dayOff.id && <DeleteButton remove={() => removeDayOff(dayOff.id)} onDeleted={close} />}
-    </FormSheet>
+    </EntrySheet>
   );
 }

@@ -4,7 +4,7 @@ import { useActions, useBlocker } from '../hooks/useBlocker';
 import { useDescriber } from '../hooks/useDescriber';
 import { useForm } from '../hooks/useForm';
 import { useSheet } from '../hooks/useSheet';
-import { timeOfDay } from '../i18n/describe';
+import { minuteOfDay, timeOfDay } from '../i18n/describe';
 import { strings } from '../i18n/strings';
 import { Tappable } from './ui/Buttons';
 import { TitledCard } from './ui/Cards';
@@ -15,23 +15,26 @@ import { Hint, Words } from './ui/Words';
 
 const text = strings.workHours;
 const nameOf = (day) => text.weekdays[day.weekday - 1];
-const minuteOf = (instant) => new Date(instant).getHours() * 60 + new Date(instant).getMinutes();
 
 // Both times are saved together, so that moving a day later never passes through a refused state.
-function HoursSheet({ item: day, visible, close }) {
+function HoursSheet({ item: day, workDays, visible, close }) {
   const { changeWorkDays } = useActions();
-  const form = useForm(
-    { start: timeOfDay(day.startMin), end: timeOfDay(day.endMin) },
-    ({ start, end }) =>
-      changeWorkDays([
-        { weekday: day.weekday, enabled: true, startMin: minuteOf(start), endMin: minuteOf(end) },
-      ]),
-    close,
-  );
+
+  function save({ start, end, allWorkdays }) {
+    const hours = { enabled: true, startMin: minuteOfDay(start), endMin: minuteOfDay(end) };
+    const days = workDays.filter(
+      ({ weekday, enabled }) => weekday === day.weekday || (allWorkdays && enabled),
+    );
+    return changeWorkDays(days.map(({ weekday }) => ({ weekday, ...hours })));
+  }
+
+  const initial = { start: timeOfDay(day.startMin), end: timeOfDay(day.endMin), allWorkdays: false };
+  const form = useForm(initial, save, close);
   return (
     <FormSheet title={text.hoursOf(nameOf(day))} form={form} visible={visible} onClose={close}>
       <DateField label={strings.common.start} mode="time" {...form.field('start')} />
       <DateField label={strings.common.end} mode="time" {...form.field('end')} />
+      <SwitchRow label={text.allWorkdays} {...form.field('allWorkdays')} />
     </FormSheet>
   );
 }
@@ -70,7 +73,7 @@ export function WorkHoursCard() {
           );
         })}
       </View>
-      {sheet.item && <HoursSheet key={key} {...sheet} />}
+      {sheet.item && <HoursSheet key={key} workDays={workDays} {...sheet} />}
     </TitledCard>
   );
 }

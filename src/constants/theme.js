@@ -48,6 +48,7 @@ const PALETTE = {
   onSurfaceVariant: ['#5F6368', '#C4C4C4'],
   inverseSurface: ['#2D2D2D', '#E8E8E8'],
   inverseOnSurface: ['#FFFFFF', '#1A1A1A'],
+  inversePrimary: ['#90CAF9', '#0D47A1'],
   outline: ['#80868B', '#8E8E8E'],
   outlineVariant: ['#E8EAED', '#404040'],
   sheet: ['#FFFFFF', '#2C2C2C'],

@@ -4,7 +4,7 @@ import { useRef, useState } from 'react';
 export function useForm(initial, save, onSaved) {
   const [values, setValues] = useState(initial);
   const [refusal, setRefusal] = useState(null);
-  // Stays set after a save, since the sheet can still be tapped while it slides out.
+  // Stays set after a save, since the keyboard can still submit while the sheet slides out.
   const submitted = useRef(false);
 
   function change(changes) {
@@ -17,7 +17,7 @@ export function useForm(initial, save, onSaved) {
     submitted.current = true;
     const result = await save(values);
     submitted.current = result.ok;
-    if (result.ok) onSaved();
+    if (result.ok) onSaved(values);
     else setRefusal(result);
   }
 

@@ -22,6 +22,8 @@ export function shortTitle(title) {
 /** A time of day as an instant, on a day when no clocks change. */
 export const timeOfDay = (minutes) => new Date(2001, 0, 17, 0, minutes % MINUTES_PER_DAY).getTime();
 
+export const minuteOfDay = (instant) => new Date(instant).getHours() * 60 + new Date(instant).getMinutes();
+
 // The words are English everywhere, so a region decides only the order.
 const MONTH_FIRST = 'US CA PH PR GU VI AS MP JP KR CN TW MN HU LT'.split(' ');
 

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { Icon, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { UndoHost } from '../components/ui/Undo';
 import { space, textStyles } from '../constants/theme';
 import { strings } from '../i18n/strings';
 import { Calendars } from '../screens/Calendars';
@@ -30,20 +31,22 @@ export function Tabs() {
     tabBarStyle: { height: BAR_HEIGHT + bottom, paddingTop: space.xs },
   };
   return (
-    <Navigator screenOptions={screenOptions}>
-      {TABS.map(({ name, component, icons: [filled, outlined] }) => (
-        <Screen
-          key={name}
-          name={name}
-          component={component}
-          options={{
-            title: strings.tabs[name],
-            tabBarIcon: ({ focused, color, size }) => (
-              <Icon source={focused ? filled : outlined} color={color} size={size} />
-            ),
-          }}
-        />
-      ))}
-    </Navigator>
+    <UndoHost bottom={BAR_HEIGHT}>
+      <Navigator screenOptions={screenOptions}>
+        {TABS.map(({ name, component, icons: [filled, outlined] }) => (
+          <Screen
+            key={name}
+            name={name}
+            component={component}
+            options={{
+              title: strings.tabs[name],
+              tabBarIcon: ({ focused, color, size }) => (
+                <Icon source={focused ? filled : outlined} color={color} size={size} />
+              ),
+            }}
+          />
+        ))}
+      </Navigator>
+    </UndoHost>
   );
 }

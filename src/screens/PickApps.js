@@ -24,7 +24,7 @@ export function PickApps({ navigation }) {
   );
 
   return (
-    <Page pushed title={text.title} onBack={navigation.goBack} footer={hasSelection && footer}>
+    <Page pushed title={text.title} onBack={navigation.goBack} footer={(onboarded || hasSelection) && footer}>
       <TitledCard prominent title={text.heading}>
         <Words kind="screenTitle" color="primary">
           {describeSelection(counts)}

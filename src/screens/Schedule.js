@@ -1,86 +1,48 @@
-import { addDays } from 'date-fns/addDays';
-import { useMemo } from 'react';
-import { EmptyCard, ListHeading } from '../components/ui/Cards';
+import { useCallback, useMemo } from 'react';
+import { DayOffSheet, newDayOff, newShift, ShiftSheet } from '../components/ScheduleSheets';
 import { ListPage } from '../components/ui/Page';
-import { ScheduleRow } from '../components/ScheduleRow';
-import { DayOffSheet, ShiftSheet } from '../components/ScheduleSheets';
+import { useScheduleList } from '../components/useScheduleList';
 import { WorkHoursCard } from '../components/WorkHoursCard';
-import { localDate } from '../engine';
-import { useActions, useBlocker } from '../hooks/useBlocker';
-import { useDescriber } from '../hooks/useDescriber';
-import { useSheet } from '../hooks/useSheet';
+import { useActions, useBlocker, usePhone } from '../hooks/useBlocker';
 import { strings } from '../i18n/strings';
 import { currentMinute, upcomingDaysOff, upcomingShifts } from '../store/selectors';
 
 const text = strings.schedule;
 
-// A new entry starts as the commonest one: tonight's shift, or tomorrow off.
-const newShift = (now) => ({
-  start: new Date(now).setHours(18, 0, 0, 0),
-  end: addDays(now, 1).setHours(8, 0, 0, 0),
-  note: '',
-});
-
-function newDayOff(now) {
-  const tomorrow = localDate(addDays(now, 1).getTime());
-  return { startDate: tomorrow, endDate: tomorrow, label: '' };
-}
-
-function sectionOf({ words, data, when, add, onEdit, onRemove }) {
-  const addButton = { label: words.add, onPress: add };
-  return {
-    key: words.heading,
-    data,
-    header: <ListHeading title={words.heading} add={data.length > 0 && addButton} />,
-    empty: <EmptyCard message={words.empty} add={addButton} />,
-    renderItem: ({ item }) => (
-      <ScheduleRow
-        row={item}
-        fallbackTitle={words.untitled}
-        when={when(item)}
-        onEdit={onEdit}
-        onRemove={onRemove}
-      />
-    ),
-  };
-}
-
 export function Schedule() {
+  const workDays = useBlocker((state) => state.records.workDays);
   const shifts = useBlocker((state) => state.records.shifts);
   const daysOff = useBlocker((state) => state.records.daysOff);
   const entries = useBlocker((state) => state.entries);
   const now = useBlocker(currentMinute);
   const { removeShift, removeDayOff } = useActions();
-  const describe = useDescriber();
-  const { key: shiftKey, ...shiftSheet } = useSheet();
-  const { key: dayOffKey, ...dayOffSheet } = useSheet();
-  const [openShift, openDayOff] = [shiftSheet.open, dayOffSheet.open];
+  // The store's time moves only when the status does, which is too seldom for a new entry.
+  const { clock } = usePhone();
 
-  const list = useMemo(() => {
-    const sections = [
-      sectionOf({
-        words: text.shifts,
-        data: upcomingShifts(shifts, entries, now),
-        when: describe.span,
-        add: () => openShift(newShift(now)),
-        onEdit: openShift,
-        onRemove: removeShift,
-      }),
-      sectionOf({
-        words: text.daysOff,
-        data: upcomingDaysOff(daysOff, entries, now),
-        when: describe.dates,
-        add: () => openDayOff(newDayOff(now)),
-        onEdit: openDayOff,
-        onRemove: removeDayOff,
-      }),
-    ];
+  const shiftList = useScheduleList({
+    words: text.shifts,
+    rows: useMemo(() => upcomingShifts(shifts, entries, now), [shifts, entries, now]),
+    newEntry: useCallback(() => newShift(clock.now()), [clock]),
+    onRemove: removeShift,
+  });
+  const dayOffList = useScheduleList({
+    words: text.daysOff,
+    rows: useMemo(() => upcomingDaysOff(daysOff, entries, now), [daysOff, entries, now]),
+    newEntry: useCallback(() => newDayOff(clock.now(), workDays), [clock, workDays]),
+    onRemove: removeDayOff,
+  });
+  const { key: shiftKey, ...shiftSheet } = shiftList.sheet;
+  const { key: dayOffKey, ...dayOffSheet } = dayOffList.sheet;
+
+  // Opening a sheet leaves the lists as they are.
+  const page = useMemo(() => {
+    const sections = [...shiftList.sections, ...dayOffList.sections];
     return <ListPage title={strings.tabs.Schedule} top={<WorkHoursCard />} sections={sections} />;
-  }, [shifts, daysOff, entries, now, describe, openShift, openDayOff, removeShift, removeDayOff]);
+  }, [shiftList.sections, dayOffList.sections]);
 
   return (
     <>
-      {list}
+      {page}
       {shiftSheet.item && <ShiftSheet key={`shift ${shiftKey}`} {...shiftSheet} />}
       {dayOffSheet.item && <DayOffSheet key={`day off ${dayOffKey}`} {...dayOffSheet} />}
     </>

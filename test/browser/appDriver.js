@@ -1,3 +1,14 @@
+/** Runs in the page. */
+function findStore(root) {
+  let fiber = Object.values(root).find((value) => value?.stateNode?.current).stateNode.current;
+  const pending = [];
+  while (!fiber.memoizedProps?.value?.store) {
+    pending.push(...[fiber.sibling, fiber.child].filter(Boolean));
+    fiber = pending.pop();
+  }
+  return fiber.memoizedProps.value.store;
+}
+
 /** What a user can do to the app in a Playwright page. */
 export function driveApp(page) {
   const button = (name) => page.getByRole('button', { name, exact: true }).last();
@@ -34,6 +45,8 @@ export function driveApp(page) {
     await page.goto('/');
   }
 
+  const inStore = async (work, argument) =>
+    (await page.locator('#root').evaluateHandle(findStore)).evaluate(work, argument);
   const tab = (name) => page.getByRole('tab', { name }).click();
 
   return {
@@ -100,14 +113,11 @@ export function driveApp(page) {
 
     /** Stores shifts through the app's own action, since typing hundreds into the sheet takes minutes. */
     addShifts: (shifts) =>
-      page.locator('#root').evaluate(async (root, list) => {
-        let fiber = Object.values(root).find((value) => value?.stateNode?.current).stateNode.current;
-        const pending = [];
-        while (!fiber.memoizedProps?.value?.store) {
-          pending.push(...[fiber.sibling, fiber.child].filter(Boolean));
-          fiber = pending.pop();
-        }
-        for (const shift of list) await fiber.memoizedProps.value.store.actions.saveShift(shift);
+      inStore(async ({ actions }, list) => {
+        for (const shift of list) await actions.saveShift(shift);
       }, shifts),
+
+    /** What the app has saved. */
+    records: () => inStore((store) => store.getState().records),
   };
 }

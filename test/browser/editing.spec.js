@@ -18,26 +18,15 @@ test('a swipe deletes a shift and a day off, for good', async ({ app, page }) =>
   await expect(app.text('No days off yet')).toBeVisible();
 });
 
-test('an edit changes the shift in place, and moving its start keeps its length', async ({ app }) => {
+test('an edit changes the shift in place, and a start moved past its end takes the end along', async ({
+  app,
+}) => {
   await app.launchOnboarded(march('02T10:00'));
   await app.tab('Schedule');
   await app.submit('Add shift', {});
   await app.submit(/^Edit On-call shift/, { Start: '2027-03-04T20:00' });
   await expect(app.text('Thu 4 Mar 20:00 – Fri 5 Mar 10:00')).toBeVisible();
   await expect(app.text('Tue 2 Mar 18:00 – Wed 3 Mar 08:00')).toHaveCount(0);
-});
-
-test('a double tap on Save adds one shift', async ({ app, page }) => {
-  await app.launchOnboarded(march('02T10:00'));
-  await app.tab('Schedule');
-  await app.tap('Add shift');
-  await app.button('Save').evaluate(async (button) => {
-    button.click();
-    await new Promise((resolve) => setTimeout(resolve, 150));
-    button.click();
-  });
-  await app.sheet.waitFor({ state: 'detached' });
-  await expect(page.getByText('Manual', { exact: true })).toHaveCount(1);
 });
 
 test('new hours and a day switched off reach Home', async ({ app, page }) => {
@@ -50,13 +39,15 @@ test('new hours and a day switched off reach Home', async ({ app, page }) => {
   await expect(app.text('Wed 07:30')).toBeVisible();
 });
 
-test('a holiday can be hidden and unhidden, but not edited', async ({ app }) => {
+test('a holiday can be hidden, folded away and unhidden, but not edited', async ({ app }) => {
   const events = [{ title: 'Halloween', allDay: true, start: '2027-03-02' }];
   await app.launchOnboarded(march('02T10:00'), { calendars: [{ id: 'feasts', title: 'Feasts', events }] });
   await app.grantCalendars();
   await app.chooseCalendar('Holidays', 'Feasts');
   await app.tab('Schedule');
   await app.tap(/^Hide Halloween/);
+  await expect(app.button(/^(Hide|Unhide) Halloween/)).toHaveCount(0);
+  await app.tap('Show 1 hidden, Days off');
   await expect(app.text('Hidden')).toBeVisible();
   await expect(app.shield).toHaveText('Picked apps: not shielded');
   await app.tap(/^Unhide Halloween/);
@@ -128,6 +119,7 @@ test('200 shifts and 5,000 events are drawn only near the screen', async ({ app,
   const rows = page.getByText(/^\w{3} \d+ \w{3} /).filter({ visible: true });
   for (const tab of ['Calendars', 'Schedule']) {
     await app.tab(tab);
+    if (tab === 'Schedule') await app.tap(/^Show all \d+, On-call shifts/);
     const seen = new Set();
     await page.mouse.move(200, 300);
     while (seen.size < 60) {

@@ -3,6 +3,7 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { march } from '../march';
 import { contrastFaults } from './contrastFaults';
 import { expect, test } from './fixtures';
+import { enlargeText } from './largeText';
 import { layoutFaults } from './layoutFaults';
 
 const TOUCH_TARGET = 44;
@@ -30,12 +31,16 @@ const calendars = [
   },
 ];
 
-function inspector(page, info) {
+/** Gives `inspect(name, sign)`. The sign is a text that this stop must show, so that a blank page cannot pass. */
+function inspector(app, page, info) {
   const phone = page.locator('.phone');
   let count = 10;
-  return async (name) => {
+  return async (name, sign) => {
+    await expect(app.text(sign), name).toBeVisible();
     // Sheets and screens slide.
     await page.waitForTimeout(600);
+    await app.text(sign).scrollIntoViewIfNeeded();
+    await expect(app.text(sign), name).toBeInViewport();
     await phone.screenshot({ path: info.outputPath(`${count++} ${name}.png`) });
     const { violations } = await new AxeBuilder({ page })
       .include('.phone')
@@ -53,33 +58,32 @@ function inspector(page, info) {
 
 const TOURS = {
   async 'onboarding and empty lists'(app, page, inspect) {
-    await inspect('intro');
+    await inspect('intro', 'Set your hours once');
     await app.tap('Grant Screen Time');
     await app.tap('Don’t allow');
-    await inspect('access denied');
+    await inspect('access denied', 'Nothing can be blocked yet');
     await app.tap('Try again');
     await app.tap('Allow');
-    await inspect('pick apps, empty');
+    await inspect('pick apps, empty', 'Nothing chosen');
     await app.tap('Choose work apps');
     await app.pick('Quokka Mail');
-    await inspect('pick apps');
+    await inspect('pick apps', '1 app');
     await app.tap('Continue');
-    await inspect('work hours');
+    await inspect('work hours', 'Start blocking');
     await app.tap('Start blocking');
-    await inspect('home, available');
+    await inspect('home, available', 'Available');
     await app.tab('Schedule');
     await app.button('Add day off').scrollIntoViewIfNeeded();
-    await inspect('schedule, empty');
+    await inspect('schedule, empty', 'No days off yet');
     await app.tab('Calendars');
-    await inspect('calendars, not granted');
+    await inspect('calendars, not granted', 'Grant calendar access');
     await app.grantCalendars();
-    await inspect('calendars');
-    await app.text('Choose a calendar to see its events').scrollIntoViewIfNeeded();
-    await inspect('preview, empty');
+    await inspect('calendars', 'Holidays calendar');
+    await inspect('preview, empty', 'Choose a calendar to see its events');
     await app.tab('Settings');
-    await inspect('settings');
+    await inspect('settings', 'Re-pick apps');
     await app.tap(/^Reset all data/);
-    await inspect('reset sheet');
+    await inspect('reset sheet', 'Reset all data?');
     await app.tap('Cancel');
     await app.tap(/^Re-pick apps/);
     await app.tap('Change work apps');
@@ -87,11 +91,10 @@ const TOURS = {
     await app.sheet.getByRole('button', { name: 'Done' }).click();
     await app.tap('Back');
     await app.tab('Home');
-    await inspect('home, nothing chosen');
+    await inspect('home, nothing chosen', 'Pick apps');
     await page.evaluate(() => localStorage.setItem('work-blocker.settings', '{'));
     await page.reload();
-    await app.button('Try again').waitFor();
-    await inspect('failure');
+    await inspect('failure', 'Try again');
   },
 
   async 'sheets and full lists'(app, page, inspect) {
@@ -99,74 +102,76 @@ const TOURS = {
     await app.tab('Schedule');
     await app.submit('Add shift', { 'Note (optional)': ONE_WORD });
     await app.submit('Add day off', { 'Last day': '2028-01-02', 'Label (optional)': SENTENCE });
-    for (const [name, opener] of Object.entries({
-      hours: /^Wednesday hours/,
-      shift: /^Edit Wm/,
-      'day off': /^Edit Q/,
-    })) {
+    for (const [name, opener, title] of [
+      ['hours', /^Wednesday hours/, 'Wednesday hours'],
+      ['shift', /^Edit Wm/, 'Edit shift'],
+      ['day off', /^Edit Q/, 'Edit day off'],
+    ]) {
       await app.tap(opener);
-      await inspect(`${name} sheet`);
+      await inspect(`${name} sheet`, title);
       await app.tap('Cancel');
     }
     await app.grantCalendars();
     await app.tap(/^Work calendar/);
-    await inspect('calendar sheet');
+    await inspect('calendar sheet', 'Exchange');
     await app.tap('Cancel');
     await app.chooseCalendar('Work', 'Quarterly');
     await app.chooseCalendar('Holidays', 'Feasts');
     await app.submit('Add on-call keyword', { 'Word or phrase': ONE_WORD.slice(40) }, 'Add');
     await page.getByRole('switch', { name: 'Meetings open work apps' }).click();
-    await app.text('Your calendars').scrollIntoViewIfNeeded();
-    await inspect('calendars, full');
+    await inspect('calendars, full', 'Your calendars');
     await app.text('Next 14 days').evaluate((heading) => heading.scrollIntoView({ block: 'center' }));
-    await inspect('meetings');
-    await app.text('No title').scrollIntoViewIfNeeded();
-    await inspect('preview');
+    await inspect('meetings', '5 min before the start');
+    await inspect('preview', 'No title');
     await app.tab('Schedule');
     await app.tap(/^Hide On call/);
-    await inspect('shifts');
-    await app.text('Vacation').scrollIntoViewIfNeeded();
-    await inspect('days off');
+    await app.tap('Show 1 hidden, On-call shifts');
+    await inspect('shifts', 'Hidden');
+    await inspect('days off', 'Vacation');
+    await app.submit(/^Edit Q/, {}, 'Delete');
+    await inspect('undo', 'Undo');
+    await app.tap('Undo');
     await app.tab('Home');
-    await inspect('home, blocked');
+    await inspect('home, blocked', 'Blocked');
     await app.tap('Allow for 1 hour');
-    await inspect('home, override');
+    await inspect('home, override', 'Allowed for 1 hour');
     await app.tap('Turn calendars off');
     await app.waitUntil(march('12T10:00'));
-    await inspect('home, banners');
+    await inspect('home, banners', /^Open regularly/);
     await app.tab('Calendars');
-    await inspect('calendars, denied');
+    await inspect('calendars, denied', 'Open Settings');
     await app.tab('Home');
     await app.tap('Revoke Screen Time');
-    await app.text('Not active').waitFor();
-    await inspect('home, not active');
+    await inspect('home, not active', 'Not active');
     await app.tab('Schedule');
     await app.tap('Add shift');
     await app.fill({ End: '2027-03-01T08:00' });
     await app.tap('Save');
-    await inspect('refused shift');
+    await inspect('refused shift', 'Add shift');
     await app.tap('Cancel');
     await app.tap('Turn calendars on');
     await app.tab('Calendars');
     await app.tap('Add vacation keyword');
     await app.tap('Add');
-    await inspect('refused keyword');
+    await inspect('refused keyword', 'Add vacation keyword');
   },
 };
 
-// Layout depends on the size and contrast on the scheme, so two phones cover both.
+// Layout depends on the sizes and contrast on the scheme, so three phones cover both.
 const PHONES = [
-  { viewport: { width: 375, height: 667 }, colorScheme: 'light' },
-  { viewport: { width: 430, height: 932 }, colorScheme: 'dark' },
+  { viewport: { width: 375, height: 667 }, colorScheme: 'light', textScale: 1 },
+  { viewport: { width: 430, height: 932 }, colorScheme: 'dark', textScale: 1 },
+  { viewport: { width: 375, height: 667 }, colorScheme: 'dark', textScale: 1.65 },
 ];
 
-for (const phone of PHONES) {
-  test.describe(`${phone.viewport.width} wide, ${phone.colorScheme}`, () => {
+for (const { textScale, ...phone } of PHONES) {
+  test.describe(`${phone.viewport.width} wide, ${phone.colorScheme}, text ${textScale}`, () => {
     test.use(phone);
     for (const [name, tour] of Object.entries(TOURS)) {
       test(name, async ({ app, page }, info) => {
+        if (textScale !== 1) await enlargeText(page, textScale);
         await app.launch(march('02T10:00'), { calendars });
-        await tour(app, page, inspector(page, info));
+        await tour(app, page, inspector(app, page, info));
       });
     }
   });

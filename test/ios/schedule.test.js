@@ -73,6 +73,13 @@ test('VoiceOver’s Delete action removes a manual shift, and the shield returns
   expect(iphone.screenTime.system.shieldedIds).toHaveLength(3);
 });
 
+test('dates follow the iPhone’s region', async () => {
+  iphone.region = 'US';
+  await openSchedule();
+  await tap('Add day off');
+  expect(button('First day, Wed, Mar 3')).toBeVisible();
+});
+
 test('times follow the iPhone’s 12-hour setting, also when it changes', async () => {
   iphone.uses24Hours = false;
   await onboard();

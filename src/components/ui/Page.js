@@ -42,15 +42,17 @@ export const Page = ({ children, ...frame }) => (
 
 /**
  * Cards, then long lists of which only the part near the screen is drawn.
- * A section is `{ key, data, renderItem, header, empty }`.
+ * A section is `{ key, data, renderItem, header, empty, footer }`, and shows `empty` in place of no rows.
  */
 export const ListPage = ({ title, top, sections }) => (
   <Frame title={title}>
     <SectionList
       sections={sections}
       ListHeaderComponent={<View style={styles.cards}>{top}</View>}
-      renderSectionHeader={({ section }) => section.header}
-      renderSectionFooter={({ section }) => (section.data.length === 0 ? section.empty : null)}
+      renderSectionHeader={({ section }) => section.header || null}
+      renderSectionFooter={({ section }) =>
+        (section.data.length === 0 ? section.empty : section.footer) || null
+      }
       stickySectionHeadersEnabled={false}
       initialNumToRender={6}
       windowSize={3}
@@ -70,5 +72,6 @@ const styles = StyleSheet.create({
   slot: { width: TOUCH_TARGET },
   column: { padding: space.md, gap: space.md },
   cards: { gap: space.md },
-  list: { padding: space.md },
+  // The last row can be scrolled clear of an offer of Undo.
+  list: { padding: space.md, paddingBottom: TOUCH_TARGET + space.xl },
 });

@@ -5,20 +5,25 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space } from '../../constants/theme';
 import { strings } from '../../i18n/strings';
 import { ButtonRow } from './Buttons';
+import { useToastsAbove } from './Toasts';
 import { Words } from './Words';
 
 /**
- * The only use of react-native-modal. `confirm` is the button beside Cancel.
+ * The only use of react-native-modal. `confirm` is the button beside Cancel; while it is `busy`, there is no Cancel.
  * The backdrop takes no tap, so a slip of the thumb loses nothing typed.
  */
 export function Sheet({ title, visible, onClose, confirm, children }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const cancel = { label: strings.common.cancel, tone: 'outlined', onPress: onClose };
+  useToastsAbove(visible);
+  const buttons = [!confirm?.busy && cancel, confirm].filter(Boolean);
   const look = {
     backgroundColor: colors.sheet,
     marginTop: insets.top + space.xl,
     paddingBottom: insets.bottom + space.md,
+    // On its way out, its buttons pass under the finger.
+    pointerEvents: visible ? 'auto' : 'none',
   };
   return (
     <Portal>
@@ -36,7 +41,7 @@ export function Sheet({ title, visible, onClose, confirm, children }) {
             aria-modal
             accessibilityViewIsModal
             aria-label={title}
-            onAccessibilityEscape={onClose}
+            onAccessibilityEscape={confirm?.busy ? undefined : onClose}
             style={[styles.sheet, look]}
           >
             <Words kind="sheetTitle" role="heading" centered>
@@ -45,7 +50,7 @@ export function Sheet({ title, visible, onClose, confirm, children }) {
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fields}>
               {children}
             </ScrollView>
-            <ButtonRow buttons={confirm ? [cancel, confirm] : [cancel]} />
+            <ButtonRow buttons={buttons} />
           </View>
         </KeyboardAvoidingView>
       </Modal>

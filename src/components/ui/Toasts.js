@@ -1,24 +1,55 @@
-import { AccessibilityInfo, StyleSheet, Text, View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, Keyboard, StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ToastManager, { Toast } from 'toastify-react-native';
-import { radius, shadows, space, textStyles } from '../../constants/theme';
+import { radius, shadows, space, textStyles, TOUCH_TARGET } from '../../constants/theme';
+import { onEachTap } from './tapGuard';
+
+// Room for a screen's header, and for its tab bar or last button.
+const BAR_ROOM = TOUCH_TARGET + 2 * space.md;
+
+let openSheets = 0;
+
+/** A sheet takes the foot of the screen, so toasts then go under the header. */
+export function useToastsAbove(sheetIsOpen) {
+  useEffect(() => {
+    if (!sheetIsOpen) return;
+    openSheets += 1;
+    return () => void (openSheets -= 1);
+  }, [sheetIsOpen]);
+}
 
 export function showToast(message) {
-  // A timer in proportion, since some messages run to three sentences.
-  Toast.show({ type: 'info', text1: message, visibilityTime: 3000 + 40 * message.length });
+  // Or it would hide the toast, or push a sheet's title under it.
+  Keyboard.dismiss();
+  Toast.show({
+    type: 'info',
+    text1: message,
+    position: openSheets > 0 ? 'top' : 'bottom',
+    // In proportion, since some messages run to three sentences.
+    visibilityTime: 3000 + 40 * message.length,
+  });
   AccessibilityInfo.announceForAccessibility(message);
 }
 
-/** Render it after PaperProvider, so that it lies above an open sheet. */
+/** Render it after PaperProvider, so that it lies above a sheet's backdrop. */
 export function Toasts({ colors }) {
-  const { top } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
+  // The next tap mends the trouble or meets it again, and the old message is wrong either way.
+  useEffect(() => onEachTap(() => Toast.hide()), []);
   const info = ({ text1 }) => (
     <View style={[styles.toast, { backgroundColor: colors.inverseSurface }]}>
       <Text style={[textStyles.body, { color: colors.inverseOnSurface }]}>{text1}</Text>
     </View>
   );
   return (
-    <ToastManager useModal={false} showProgressBar={false} topOffset={top + space.sm} config={{ info }} />
+    <ToastManager
+      useModal={false}
+      showProgressBar={false}
+      topOffset={top + BAR_ROOM}
+      bottomOffset={bottom + BAR_ROOM}
+      config={{ info }}
+    />
   );
 }
 

@@ -10,6 +10,9 @@ const REACH = TOUCH_TARGET / 2;
 const useLastTap = create(() => ({ tap: null }));
 const forgetTap = () => useLastTap.setState({ tap: null });
 
+/** Calls `listener` before each guarded tap acts. Returns the function that stops this. */
+export const onEachTap = (listener) => useLastTap.subscribe(({ tap }) => tap && listener());
+
 /** A keyboard's press has no place. The time is the touch's own, counted from start-up and not by the clock. */
 function tapOf(event) {
   const { pageX: x, pageY: y, timestamp, timeStamp } = event?.nativeEvent ?? {};

@@ -7,15 +7,18 @@ export const common = {
   cancel: 'Cancel',
   continue: 'Continue',
   delete: 'Delete',
+  deleted: (name) => `Deleted ${name}`,
   dismiss: 'Dismiss',
   done: 'Done',
   end: 'End',
   none: 'None',
   openSettings: 'Open Settings',
+  resetting: 'Resetting…',
   save: 'Save',
   start: 'Start',
   today: 'Today',
   tryAgain: 'Try again',
+  undo: 'Undo',
   untitled: 'No title',
 };
 

@@ -6,6 +6,7 @@ export const workHours = {
   weekdays: ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'],
   off: 'Off',
   hoursOf: (day) => `${day} hours`,
+  allWorkdays: 'Use for all workdays',
 };
 
 export const schedule = {
@@ -29,6 +30,10 @@ export const schedule = {
   lastDay: 'Last day',
   sources: { manual: 'Manual', calendar: 'Calendar', holiday: 'Holiday' },
   hidden: 'Hidden',
+  showAll: (count) => `Show all ${count}`,
+  showFewer: 'Show fewer',
+  showHidden: (count) => `Show ${count} hidden`,
+  foldHidden: 'Fold hidden away',
   hide: (title) => `Hide ${title}`,
   unhide: (title) => `Unhide ${title}`,
   edit: (title) => `Edit ${title}`,
