@@ -1,11 +1,14 @@
 import { readdirSync } from 'node:fs';
 import { addDays } from 'date-fns/addDays';
+import { phoneWithLargestHandover } from '../simulator/lives/largestHandover';
 import { measurePhone, PHONES } from '../simulator/lives/phones';
 import { ZONES } from '../simulator/lives/randomLife';
 import { bootPhone } from '../simulator/phone/modelPhone';
 import { startSwift } from '../simulator/phone/swiftProcess';
+import { wakeKB } from '../simulator/phone/wakeMemory';
 import { runScenario } from '../simulator/runner/runScenario';
 import { bareFlips, buildOutlook, buildPlan, compileSchedule } from '../src/engine';
+import { march } from './march';
 import { randomRules } from './randomRules';
 
 let swift;
@@ -35,4 +38,11 @@ test.each(ZONES)("Swift flattens 150 outlooks into the engine's plans in %s", as
     );
   }
   phone.discard();
+});
+
+test('a wake with the largest handover adds at most 1,024 KB', async () => {
+  const phone = await phoneWithLargestHandover(swift, { zone: 'Europe/Zurich', now: march('02T20:00') });
+  const kilobytes = wakeKB(phone);
+  phone.discard();
+  expect(kilobytes).toBeLessThanOrEqual(1024);
 });

@@ -1,22 +1,75 @@
 import { flipsOf } from './flatten';
 import { withOverride } from './schedule';
+import { byStart } from './spans';
 import { DAY, dayNumber, localDate } from './time';
 
 // The outlook keeps this much of the past, in case the clock is set back while the app is closed.
 const HINDSIGHT = 30 * DAY;
+// The extension reads the whole handover at each wake, and iOS kills it if it takes too much memory.
+// The week needs no limit: it has at most seven spans.
+const MOST = { transitions: 100, fixed: 600, dates: 200 };
+// When the future overflows a layer, this many of its spans stand in for all that did not fit.
+const ROUGH_SPANS = 50;
 
-const bareSpansAfter = (layer, from) =>
-  layer.filter((span) => span.end > from).map(({ start, end, blocked }) => ({ start, end, blocked }));
+const bare = ({ start, end, blocked }) => ({ start, end, blocked });
+
+/** Without their reasons, touching spans of one state are one span. */
+function joined(layer) {
+  const spans = [];
+  for (const span of layer) {
+    const last = spans.at(-1);
+    if (last?.end === span.start && last.blocked === span.blocked) last.end = span.end;
+    else spans.push(bare(span));
+  }
+  return spans;
+}
+
+/** Covers available spans with at most `count` longer ones, by keeping only the widest gaps between them. */
+function roughened(spans, count) {
+  if (spans.length <= count) return spans;
+  const gaps = spans
+    .slice(1)
+    .map((span, index) => ({ start: spans[index].end, end: span.start }))
+    .sort((first, second) => second.end - second.start - (first.end - first.start))
+    .slice(0, count - 1)
+    .sort(byStart);
+  const starts = [spans[0].start, ...gaps.map((gap) => gap.end)];
+  return starts.map((start, index) => ({
+    start,
+    end: gaps[index]?.start ?? spans.at(-1).end,
+    blocked: false,
+  }));
+}
+
+/** What does not fit errs towards open: a dropped shift would lock someone out, a dropped block does not. */
+function nearest(future, most) {
+  if (future.length <= most) return future;
+  const exact = future.slice(0, most - ROUGH_SPANS);
+  const farOpen = future.slice(exact.length).filter((span) => !span.blocked);
+  return farOpen.length > 0 ? [...exact, ...roughened(farOpen, ROUGH_SPANS)] : future.slice(0, most);
+}
+
+/** At most `most` spans of a layer. The past gets only the room that the future leaves. */
+function capped(layer, most, { earliest, present }) {
+  const spans = joined(layer.filter((span) => span.end > earliest));
+  const past = spans.filter((span) => span.end <= present);
+  return [...past, ...nearest(spans.slice(past.length), most)].slice(-most);
+}
 
 /** The layers without their reasons: all that the extension needs to carry a plan on by itself. */
 export function buildOutlook(schedule, override, now) {
   const { fixed, dates, week } = withOverride(schedule, override);
+  const dayOf = (instant) => dayNumber(localDate(instant));
   return {
-    fixed: bareSpansAfter(fixed, now - HINDSIGHT),
-    dates: bareSpansAfter(dates, dayNumber(localDate(now - HINDSIGHT))),
-    week: bareSpansAfter(week, 0),
+    fixed: capped(fixed, MOST.fixed, { earliest: now - HINDSIGHT, present: now }),
+    dates: capped(dates, MOST.dates, { earliest: dayOf(now - HINDSIGHT), present: dayOf(now) }),
+    // Not joined, since each day's hours get a daily activity of their own.
+    week: week.map(bare),
   };
 }
 
-/** A plan as Screen Time gets it. A change of reason alone wakes nothing. */
-export const bareFlips = (plan) => flipsOf(plan).map(({ at, blocked }) => ({ at, blocked }));
+/** The start of a plan as Screen Time gets it. A change of reason alone wakes nothing. */
+export const bareFlips = (plan) =>
+  flipsOf(plan)
+    .slice(0, MOST.transitions)
+    .map(({ at, blocked }) => ({ at, blocked }));
