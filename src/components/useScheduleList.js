@@ -8,7 +8,7 @@ import { EmptyCard, ListHeading } from './ui/Cards';
 const text = strings.schedule;
 const FIRST_FEW = 3;
 
-const Fold = ({ open, setOpen, labels: [closedLabel, openLabel], of }) => {
+function Fold({ open, setOpen, labels: [closedLabel, openLabel], of }) {
   const label = open ? openLabel : closedLabel;
   return (
     <ActionButton
@@ -19,7 +19,7 @@ const Fold = ({ open, setOpen, labels: [closedLabel, openLabel], of }) => {
       onPress={() => setOpen(!open)}
     />
   );
-};
+}
 
 /**
  * One list of Schedule, as `sections` for a ListPage and the `sheet` that edits it. It shows the next few rows,
@@ -42,36 +42,35 @@ export function useScheduleList({ words, rows, newEntry, onRemove }) {
     const renderItem = ({ item }) => (
       <ScheduleRow row={item} fallbackTitle={words.untitled} onEdit={edit} onRemove={onRemove} />
     );
-    return [
-      {
-        key: words.heading,
-        data: showsAll ? counted : few,
-        renderItem,
-        header: <ListHeading title={words.heading} add={counted.length > 0 && add} />,
-        empty: <EmptyCard message={words.empty} add={add} />,
-        footer: few.length < counted.length && (
-          <Fold
-            open={showsAll}
-            setOpen={setShowsAll}
-            labels={[text.showAll(counted.length), text.showFewer]}
-            of={words.heading}
-          />
-        ),
-      },
-      {
-        key: `${words.heading}, hidden`,
-        data: showsHidden ? hidden : [],
-        renderItem,
-        header: hidden.length > 0 && (
-          <Fold
-            open={showsHidden}
-            setOpen={setShowsHidden}
-            labels={[text.showHidden(hidden.length), text.foldHidden]}
-            of={words.heading}
-          />
-        ),
-      },
-    ];
+    const main = {
+      key: words.heading,
+      data: showsAll ? counted : few,
+      renderItem,
+      header: <ListHeading title={words.heading} add={counted.length > 0 && add} />,
+      empty: <EmptyCard message={words.empty} add={add} />,
+      footer: few.length < counted.length && (
+        <Fold
+          open={showsAll}
+          setOpen={setShowsAll}
+          labels={[text.showAll(counted.length), text.showFewer]}
+          of={words.heading}
+        />
+      ),
+    };
+    const folded = {
+      key: `${words.heading}, hidden`,
+      data: showsHidden ? hidden : [],
+      renderItem,
+      header: (
+        <Fold
+          open={showsHidden}
+          setOpen={setShowsHidden}
+          labels={[text.showHidden(hidden.length), text.foldHidden]}
+          of={words.heading}
+        />
+      ),
+    };
+    return hidden.length > 0 ? [main, folded] : [main];
   }, [words, rows, newEntry, onRemove, open, showsAll, showsHidden, savedStart]);
 
   return { sections, sheet };

@@ -94,6 +94,15 @@ export function driveApp(page) {
       await page.mouse.up();
     },
 
+    /** A list draws only the rows near the screen, so a far one has to be scrolled to. */
+    async scrollDownTo(target) {
+      await page.locator('.phone').hover();
+      for (let turns = 0; turns < 30 && (await target.count()) === 0; turns += 1) {
+        await page.mouse.wheel(0, 300);
+        await page.waitForTimeout(100);
+      }
+    },
+
     /** Lets time pass with the app open. */
     async waitUntil(instant) {
       await page.clock.fastForward(instant - (await page.evaluate(() => Date.now())));

@@ -41,7 +41,8 @@ async function outcome(app, page) {
       ...Object.fromEntries(
         Object.entries({ shifts, daysOff, keywords }).map(([name, list]) => [name, withoutIds(list)]),
       ),
-      settings: { ...settings, planBuiltAt: null, selectionToken: settings.selectionToken !== null },
+      // These two follow the phone in the background.
+      settings: { ...settings, planBuiltAt: null, screenTimeAuthorized: null },
       workDays,
       override: others.override ?? others.overrides,
     },
@@ -127,6 +128,7 @@ test('the stepper counts every tap, and so does a quick tap somewhere else', asy
 
   await app.tab('Schedule');
   const switches = ['Monday', 'Tuesday'].map((day) => page.getByRole('switch', { name: day }));
+  await switches[0].click({ trial: true });
   const boxes = await Promise.all(switches.map((control) => control.boundingBox()));
   await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 1000);
   for (const { x, y } of boxes) await page.mouse.click(x + 22, y + 22);

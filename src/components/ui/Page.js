@@ -49,7 +49,7 @@ export const ListPage = ({ title, top, sections }) => (
     <SectionList
       sections={sections}
       ListHeaderComponent={<View style={styles.cards}>{top}</View>}
-      renderSectionHeader={({ section }) => section.header || null}
+      renderSectionHeader={({ section }) => section.header}
       renderSectionFooter={({ section }) =>
         (section.data.length === 0 ? section.empty : section.footer) || null
       }

@@ -33,7 +33,7 @@ export const schedule = {
   showAll: (count) => `Show all ${count}`,
   showFewer: 'Show fewer',
   showHidden: (count) => `Show ${count} hidden`,
-  foldHidden: 'Fold hidden away',
+  foldHidden: 'Put hidden away',
   hide: (title) => `Hide ${title}`,
   unhide: (title) => `Unhide ${title}`,
   edit: (title) => `Edit ${title}`,
