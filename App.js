@@ -10,6 +10,7 @@ import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { HideQuestion } from './src/components/HideButton';
 import Glyph from './src/components/ui/Glyph';
 import { TapCover } from './src/components/ui/tapGuard';
 import { showToast, Toasts } from './src/components/ui/Toasts';
@@ -26,11 +27,14 @@ SplashScreen.preventAutoHideAsync();
 // Icons only decorate: the control around each one has the name.
 const PAPER_SETTINGS = { icon: ({ name, color, size }) => <Glyph aria-hidden {...{ name, color, size }} /> };
 
+// eslint-disable-next-line no-console -- The one log, for development only. errorLog.js decides what it may hold.
+const log = (text) => __DEV__ && console.warn(text);
+
 // The composition root: the one place where the store meets the phone.
 function compose() {
   const { clock, calendars, screenTime } = phone;
   const device = { clock, calendars, screenTime, sqlite, keyValueStore: AsyncStorage, newId: randomUUID };
-  return { store: createBlockerStore({ ...device, notify: showToast }), phone };
+  return { store: createBlockerStore({ ...device, notify: showToast, log }), phone };
 }
 
 function Content() {
@@ -48,6 +52,7 @@ function Content() {
   return (
     <ErrorBoundary FallbackComponent={Failure}>
       <RootNavigator />
+      <HideQuestion />
     </ErrorBoundary>
   );
 }

@@ -1,6 +1,6 @@
 import { reloadAppAsync } from 'expo';
 import * as calendars from 'expo-calendar/legacy';
-import { openSettings } from 'expo-linking';
+import { openSettings, openURL } from 'expo-linking';
 import { getCalendars } from 'expo-localization';
 import { Fragment } from 'react';
 import { screenTime } from '../modules/screen-time';
@@ -15,6 +15,7 @@ export const phone = {
   screenTime,
   calendars,
   openSettings,
+  openURL,
   clock: { ...systemTimers, now: () => Date.now(), zone: () => launchZone },
 
   /** Hermes keeps the zone that it started in, so only a new runtime can plan for another. */

@@ -9,26 +9,54 @@ import { march } from './march';
 export function installed() {
   setZone('Europe/Zurich');
   const clock = { now: march('02T16:00') };
-  const standIn = createScreenTimeStandIn({ prompts: { authorize: () => true, pick: () => PICKER_ITEMS } });
+  const prompts = { authorize: () => true, pick: () => PICKER_ITEMS };
+  const standIn = createScreenTimeStandIn({ prompts });
   const app = createAppHost({ screenTime: standIn.screenTime, now: () => clock.now });
-  return { app, standIn, clock, screen: () => screenOf(app.state()) };
+  return { app, standIn, prompts, clock, screen: () => screenOf(app.state()) };
 }
 
-/** Onboarded, with both calendars chosen and meetings on. */
+/** Onboarded, with a work and a holidays calendar chosen, and meetings on. */
 export async function onboarded(workEvents = [], holidays = []) {
   const { app, ...rest } = installed();
-  app.calendar.system.calendars = [
-    { id: 'work', title: 'Work', events: workEvents },
-    { id: 'feasts', title: 'Feasts', events: holidays },
-  ];
+  const work = { id: 'work', title: 'Work', account: 'Office', events: workEvents };
+  const feasts = { id: 'feasts', title: 'Feasts', account: 'Feeds', readOnly: true, events: holidays };
+  app.calendar.system.calendars = [work, feasts];
   await app.open();
   for (const action of ['grantScreenTime', 'pickApps', 'finishOnboarding', 'grantCalendar']) {
     await app.act(action);
   }
-  await app.act('changeCalendarSettings', {
-    workCalendarId: 'work',
-    holidayCalendarId: 'feasts',
-    meetingsOpen: true,
-  });
-  return { app, ...rest };
+  await app.act('changeMeetings', { meetingsOpen: true });
+  await app.act('chooseCalendar', 'work', work);
+  await app.act('chooseCalendar', 'holiday', feasts);
+  return { app, work, feasts, ...rest };
+}
+
+export async function relaunch(app) {
+  await app.quit();
+  await app.open();
+}
+
+/** For `beforeCall`: the calls whose names match fail. */
+export const failing = (pattern) => (name) => pattern.test(name) && Promise.reject(new Error('injected'));
+
+/** Makes the first matching call wait in `hook`, which is 'beforeCall' or 'afterCall', until `release` is called. */
+export function holdUp(app, pattern, hook = 'beforeCall') {
+  let release, noteArrival;
+  const released = new Promise((resolve) => (release = resolve));
+  const arrived = new Promise((resolve) => (noteArrival = resolve));
+  app[hook] = (name) => {
+    if (!pattern.test(name)) return;
+    app[hook] = null;
+    noteArrival();
+    return released;
+  };
+  return { arrived, release };
+}
+
+export async function until(condition) {
+  for (let turn = 0; turn < 1000; turn += 1) {
+    if (condition()) return;
+    await new Promise(setImmediate);
+  }
+  throw new Error(`This never held: ${condition}`);
 }

@@ -1,6 +1,6 @@
 import { seededRandom } from '../simulator/lives/seededRandom';
 import { setZone } from '../simulator/phone/zone';
-import { DAY, HOUR, localDate, MINUTE } from '../src/engine';
+import { classifyEvents, DAY, HOUR, localDate, MINUTE, scheduleWith } from '../src/engine';
 
 function clockChanges() {
   const days = Array.from({ length: 365 }, (_, day) => Date.UTC(2027, 0, day + 1));
@@ -10,7 +10,7 @@ function clockChanges() {
   return changes.length > 0 ? changes : [days[90], days[270]];
 }
 
-/** Crowded rules, shortly before the year's first (even seeds) or second clock change. Sets the zone. */
+/** Crowded rules and timed events, shortly before the year's first (even seeds) or second clock change. Sets the zone. */
 export function randomRules(zone, seed) {
   setZone(zone);
   const { between, chance, listOf, oneOf } = seededRandom(seed * 1000 + zone.length);
@@ -45,5 +45,26 @@ export function randomRules(zone, seed) {
       holidays: dates(),
       override,
     },
+    calendar: {
+      vacations: spans(oneOf([100, 900])),
+      feasts: spans(150),
+      routine: [...spans(24), ...spans(24)],
+    },
   };
+}
+
+/** The engine's schedule for what `randomRules` gave, with all that is not manual as calendar events. */
+export function scheduleOf({ rules, calendar }) {
+  const asEvents = (list, fields) => list.map((event) => ({ title: 'Event', ...event, ...fields }));
+  const eventsByRole = {
+    holiday: [...asEvents(rules.holidays, { allDay: true }), ...asEvents(calendar.feasts)],
+    work: [
+      ...asEvents(rules.meetings),
+      ...asEvents(calendar.routine, { repeats: true }),
+      ...asEvents(calendar.vacations, { title: 'OOO' }),
+    ],
+  };
+  const keywords = [{ kind: 'vacation', text: 'OOO' }];
+  const entries = classifyEvents({ ...rules, eventsByRole, answers: {}, keywords, marks: [] });
+  return scheduleWith(entries, { ...rules, meetingsOpen: true, meetingLeadMin: 0 });
 }

@@ -15,7 +15,7 @@ test('a block shrinks for a new shift, and does not grow back', async () => {
   await app.act('saveShift', span('02T22:00', '02T23:00'));
   expect(screen().next).toBe('2027-03-02T22:00');
   await app.act('removeShift', app.state().records.shifts[0].id);
-  expect(app.state().records.overrides[0].until).toBe(march('02T22:00'));
+  expect(app.state().records.override.until).toBe(march('02T22:00'));
 });
 
 test('one timer moves an open Home on, also where only the reason changes', async () => {

@@ -6,6 +6,8 @@ const shift = span('03T18:00', '03T19:00');
 
 test.each([
   ['saveShift', span('03T18:00', '03T18:00'), 'shiftOrder'],
+  ['saveShift', span('02T10:00', '02T16:00'), 'shiftOver'],
+  ['saveDayOff', { startDate: '2027-02-20', endDate: '2027-03-01' }, 'dayOffOver'],
   ['saveShift', { ...shift, start: NaN }, 'timeMissing'],
   ['saveShift', { ...shift, note: '📟'.repeat(81) }, 'noteTooLong'],
   ['saveDayOff', { startDate: '2027-03-04', endDate: '2027-03-03' }, 'dateOrder'],
@@ -15,15 +17,39 @@ test.each([
   ['addKeyword', { kind: 'oncall', text: ' \u200B\n' }, 'keywordEmpty'],
   ['addKeyword', { kind: 'oncall', text: 'x'.repeat(41) }, 'keywordTooLong'],
   ['addKeyword', { kind: 'vacation', text: 'ON\u2013CALL ' }, 'keywordDuplicate'],
-  ['changeCalendarSettings', { meetingLeadMin: 31 }, 'leadOutOfRange'],
-  ['changeCalendarSettings', { holidayCalendarId: 'work' }, 'sameCalendar'],
-])('%s(%j) is refused as %s, and changes nothing', async (action, input, problem) => {
+])('%s(%j) is refused as %s beside its field, and changes nothing', async (action, input, problem) => {
   const { app } = await onboarded();
   const { records } = app.state();
   const message = strings.problems[problem];
-  expect(await app.act(action, input)).toMatchObject({ ok: false, message });
-  expect(app.toasts).toEqual([message]);
+  expect(await app.act(action, input)).toEqual({ ok: false, message, field: expect.any(String) });
+  expect(app.toasts).toEqual([]);
   expect(app.state().records).toBe(records);
+});
+
+test.each([
+  ['changeMeetings', [{ meetingLeadMin: 31 }], 'leadOutOfRange'],
+  ['stepMeetingLead', [-6], 'leadOutOfRange'],
+  ['chooseCalendar', ['holiday', { id: 'work' }], 'sameCalendar'],
+  ['chooseCalendar', ['oncall', { id: 'feasts' }], 'sameCalendar'],
+])('%s(%j) is refused as %s in a toast, and changes nothing', async (action, input, problem) => {
+  const { app } = await onboarded();
+  const { records } = app.state();
+  expect(await app.act(action, ...input)).toMatchObject({ ok: false });
+  expect(app.toasts).toEqual([strings.problems[problem]]);
+  expect(app.state().records).toBe(records);
+});
+
+test.each([
+  ['saveShift', span('02T10:00', '02T16:01')],
+  ['saveShift', { ...shift, note: '📟'.repeat(80) }],
+  ['saveDayOff', { startDate: '2027-02-20', endDate: '2027-03-02' }],
+  ['changeWorkDays', [{ weekday: 1, startMin: 0, endMin: 1 }]],
+  ['changeWorkDays', [{ weekday: 1, startMin: 1439, endMin: 0 }]],
+  ['changeMeetings', { meetingLeadMin: 30 }],
+  ['changeMeetings', { meetingLeadMin: 0 }],
+])('%s(%j) is just inside its limit', async (action, input) => {
+  const { app } = await onboarded();
+  expect(await app.act(action, input)).toEqual({ ok: true });
 });
 
 test.each(['(P1)', 'c++', '[a-z]+', '.*'])('the keyword %s is plain text', async (text) => {

@@ -51,11 +51,14 @@ function Panel() {
           </button>
         ))}
       </div>
-      <button disabled={!controls.hasScreenTime()} onClick={controls.revokeScreenTime}>
-        Revoke Screen Time
+      <button onClick={() => controls.setScreenTimeAccess(!controls.hasScreenTime())}>
+        {controls.hasScreenTime() ? 'Revoke Screen Time' : 'Turn Screen Time on'}
       </button>
       <button onClick={() => controls.setCalendarAccess(!controls.hasCalendars())}>
         Turn calendars {controls.hasCalendars() ? 'off' : 'on'}
+      </button>
+      <button onClick={() => controls.setAccount(!controls.hasAccount())}>
+        {controls.hasAccount() ? 'Remove' : 'Restore'} the calendar account
       </button>
     </aside>
   );

@@ -6,6 +6,11 @@ const QUESTIONS = {
   calendar: 'Allow Work Blocker to read your calendars?',
 };
 
+const OTHER_APPS = {
+  settings: 'An iPhone opens its Settings app now. Here, use the panel beside the phone.',
+  safari: 'An iPhone opens the page in its browser now.',
+};
+
 function Picker({ tickedIds, answer }) {
   const [ticked, setTicked] = useState(tickedIds);
   const toggle = (id) =>
@@ -31,9 +36,9 @@ export const SystemDialog = ({ dialog }) => (
     <div className="system-dialog" role="dialog" aria-label="Simulated system dialog">
       <strong>Simulated system dialog</strong>
       {dialog.kind === 'picker' && <Picker {...dialog} />}
-      {dialog.kind === 'settings' && (
+      {dialog.kind in OTHER_APPS && (
         <>
-          <p>An iPhone opens its Settings app now. Here, use the panel beside the phone.</p>
+          <p>{OTHER_APPS[dialog.kind]}</p>
           <button onClick={dialog.answer}>OK</button>
         </>
       )}

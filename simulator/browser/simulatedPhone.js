@@ -1,3 +1,4 @@
+import memoizeOne from 'memoize-one';
 import { createStore } from 'zustand/vanilla';
 import { createScreenTimeStandIn } from '../../modules/screen-time/standIn';
 import { systemTimers } from '../../src/services/systemTimers';
@@ -9,10 +10,18 @@ const STORAGE_KEY = 'simulated-phone';
 const saved = JSON.parse(localStorage.getItem(STORAGE_KEY)) ?? {};
 // They can be large and never change, so they are written once.
 const CALENDARS_KEY = 'simulated-calendars';
+const PERSONAL = { id: 'personal', title: 'Personal', account: 'On My iPhone', events: [] };
+// Safari lacks it.
+globalThis.requestIdleCallback ??= (callback) => setTimeout(callback, 50);
 const ZONE = Intl.DateTimeFormat().resolvedOptions().timeZone;
 
 /** What the panel shows. `dialog` is the system dialog on screen, if any. */
-export const phoneState = createStore(() => ({ clockShift: saved.clockShift ?? 0, dialog: null }));
+export const phoneState = createStore(() => ({
+  clockShift: saved.clockShift ?? 0,
+  accountRemoved: saved.accountRemoved ?? false,
+  syncs: saved.syncs ?? 0,
+  dialog: null,
+}));
 
 const now = () => Date.now() + phoneState.getState().clockShift;
 const redraw = () => phoneState.setState({});
@@ -37,14 +46,25 @@ const screenTime = createScreenTimeStandIn({
 });
 
 localStorage[CALENDARS_KEY] ??= JSON.stringify(sampleCalendars(now()));
+// Parsed when the app first asks, as EventKit costs nothing before then.
+const allCalendars = memoizeOne(() => JSON.parse(localStorage[CALENDARS_KEY]));
 const calendar = createCalendarStandIn(
-  { status: saved.calendarStatus ?? 'undetermined', calendars: JSON.parse(localStorage[CALENDARS_KEY]) },
+  {
+    status: saved.calendarStatus ?? 'undetermined',
+    get calendars() {
+      const { accountRemoved, syncs } = phoneState.getState();
+      const idSuffix = '+'.repeat(syncs);
+      return accountRemoved
+        ? [PERSONAL]
+        : allCalendars().map((old) => ({ ...old, id: old.id + idSuffix, idSuffix }));
+    },
+  },
   // Redraw once the stand-in has taken the answer.
   () => showDialog('calendar').finally(() => setTimeout(redraw)),
 );
 
-phoneState.subscribe(({ clockShift }) => {
-  const state = { clockShift, screenTime: screenTime.system, calendarStatus: calendar.system.status };
+phoneState.subscribe(({ dialog, ...lasting }) => {
+  const state = { ...lasting, screenTime: screenTime.system, calendarStatus: calendar.system.status };
   localStorage.setItem(STORAGE_KEY, JSON.stringify(state));
 });
 
@@ -63,7 +83,12 @@ export const controls = {
   hasScreenTime: () => screenTime.system.status === 'approved',
   hasCalendars: () => calendar.system.status === 'granted',
   setClock: thenAnnounce((to) => phoneState.setState({ clockShift: to - Date.now() })),
-  revokeScreenTime: thenAnnounce(screenTime.revoke),
+  setScreenTimeAccess: thenAnnounce((on) => (on ? screenTime.approve() : screenTime.revoke())),
+  hasAccount: () => !phoneState.getState().accountRemoved,
+  // As after a full sync, the calendars and events come back with new ids.
+  setAccount: thenAnnounce((on) =>
+    phoneState.setState(({ syncs }) => ({ accountRemoved: !on, syncs: syncs + Number(on) })),
+  ),
   setCalendarAccess: thenAnnounce((on) => (calendar.system.status = on ? 'granted' : 'denied')),
 };
 
@@ -76,5 +101,6 @@ export const simulatedPhone = {
   },
   clock: { ...systemTimers, now, zone: () => ZONE },
   openSettings: () => showDialog('settings'),
+  openURL: () => showDialog('safari'),
   restartIfZoneChanged: () => false,
 };

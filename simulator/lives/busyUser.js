@@ -12,7 +12,7 @@ const TOPICS = [
   '🚀 Launch',
 ];
 
-/** Manual shifts over a year, and a work calendar whose events fill the 90 days that the app reads. */
+/** Manual shifts over a year, and a work calendar whose events fill the 90 days in which meetings count. Half are invitations. */
 export function busyUser({ now, shiftCount, eventCount, seed = 1 }) {
   const { between, chance, listOf, oneOf } = seededRandom(seed);
 
@@ -27,7 +27,8 @@ export function busyUser({ now, shiftCount, eventCount, seed = 1 }) {
       return { title: 'OOO', allDay: true, start: localDate(addDays(now, day).getTime()) };
     if (index % 100 === 3) return { title: `On Call - Team ${index}`, ...spanOn(day, 17, 20, 48) };
     const span = chance(20) ? spanOn(day, 5, 22, 4) : spanOn(day, 9, 15, 4);
-    return { title: `${oneOf(TOPICS)} ${index}`, declined: chance(10), ...span };
+    const invited = index % 2 === 0;
+    return { title: `${oneOf(TOPICS)} ${index}`, invited, declined: chance(20) && invited, ...span };
   }
 
   return {

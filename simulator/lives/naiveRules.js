@@ -1,7 +1,10 @@
 import { lightFormat } from 'date-fns/lightFormat';
 
 /** The six rules read literally for one instant, with nothing shared with the engine. Gives the first that matches. */
-export function naiveStateAt(instant, { override, shifts, meetings, holidays, daysOff, workDays }) {
+export function naiveStateAt(
+  instant,
+  { override, shifts, meetings, holidays, daysOff, timeOff = [], workDays },
+) {
   const covers = ({ start, end }) => start <= instant && instant < end;
   const local = new Date(instant);
   const date = lightFormat(local, 'yyyy-MM-dd');
@@ -16,6 +19,7 @@ export function naiveStateAt(instant, { override, shifts, meetings, holidays, da
   if (meetings.some(covers)) return { blocked: false, code: 'meeting' };
   if (holidays.some(includesDate)) return { blocked: true, code: 'holiday' };
   if (daysOff.some(includesDate)) return { blocked: true, code: 'dayOff' };
+  if (timeOff.some(covers)) return { blocked: true, code: 'timeOff' };
   if (day.enabled && day.startMin <= minute && minute < day.endMin)
     return { blocked: false, code: 'workHours' };
   return { blocked: true, code: 'outsideHours' };

@@ -6,7 +6,8 @@ import { currentZone } from './zone';
 
 /**
  * Runs the app's real store and services in Node, with storage and calendars that outlive it.
- * Tests may set `beforeCall(name)` to fail, delay or count any call that leaves the app.
+ * Tests may set `beforeCall(name)` to fail, delay or count any call that leaves the app,
+ * and `afterCall(name)` to delay the answer of one that has taken effect.
  */
 export function createAppHost({ screenTime, now, onLaunch }) {
   const values = new Map();
@@ -23,7 +24,9 @@ export function createAppHost({ screenTime, now, onLaunch }) {
         name,
         async (...args) => {
           await beforeCall(name);
-          return call(...args);
+          const answer = await call(...args);
+          await host.afterCall?.(name);
+          return answer;
         },
       ]),
     );
@@ -37,10 +40,12 @@ export function createAppHost({ screenTime, now, onLaunch }) {
     screenTime: guarded(screenTime),
     newId: randomUUID,
     notify: (message) => !killed && host.toasts.push(message),
+    log: (text) => host.logs.push(text),
     clock: {
       now,
       zone: currentZone,
       sleep: async () => {},
+      whenIdle: async () => void (await host.beforeCall?.('whenIdle')),
       after(delay, fire) {
         const timer = { at: now() + delay, fire };
         host.timers.add(timer);
@@ -52,6 +57,7 @@ export function createAppHost({ screenTime, now, onLaunch }) {
   const host = {
     store: null,
     toasts: [],
+    logs: [],
     // Never fired from here, since the app's JavaScript does not run between steps.
     timers: new Set(),
     calendar,
@@ -60,11 +66,9 @@ export function createAppHost({ screenTime, now, onLaunch }) {
 
     state: () => host.store.getState(),
 
-    savedToken: () => [...values.values()].map((text) => JSON.parse(text).settings.selectionToken)[0] ?? null,
+    savedToken: () => [...values.values()].join().match(/"selectionToken":"(.*?)"/)?.[1] ?? null,
 
-    async settled() {
-      while (host.store?.getState().backgroundJobs > 0) await new Promise(setImmediate);
-    },
+    settled: () => host.store?.settled(),
 
     /** Launches the app, or brings it to the foreground. */
     async open() {
@@ -73,7 +77,7 @@ export function createAppHost({ screenTime, now, onLaunch }) {
         host.store = createBlockerStore(device);
       }
       host.store.actions.endVisit();
-      await host.act('refresh');
+      await host.act('beginVisit');
     },
 
     /** Does what a tap does, and waits for all that follows from it. */

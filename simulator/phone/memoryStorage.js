@@ -4,9 +4,9 @@ import initSqlJs from 'sql.js';
 export function createMemorySqlite(beforeCall) {
   const files = new Map();
 
-  function connect(file) {
+  function connect(file, name) {
     async function query(sql, ...parameters) {
-      await beforeCall(`sqlite ${sql}`);
+      await beforeCall(`sqlite ${name} ${sql}`);
       const statement = file.prepare(sql, parameters);
       const rows = [];
       while (statement.step()) rows.push(statement.getAsObject());
@@ -15,15 +15,15 @@ export function createMemorySqlite(beforeCall) {
     }
 
     async function execAsync(sql) {
-      await beforeCall(`sqlite ${sql}`);
+      await beforeCall(`sqlite ${name} ${sql}`);
       file.exec(sql);
     }
 
     return {
       execAsync,
       runAsync: query,
-      getFirstAsync: async (sql) => (await query(sql))[0],
-      closeAsync: () => beforeCall('sqlite close'),
+      getFirstAsync: async (...args) => (await query(...args))[0] ?? null,
+      closeAsync: () => beforeCall(`sqlite ${name} close`),
       async withTransactionAsync(task) {
         await execAsync('BEGIN');
         try {
@@ -40,13 +40,13 @@ export function createMemorySqlite(beforeCall) {
   return {
     files,
     async openDatabaseAsync(name) {
-      await beforeCall('sqlite open');
+      await beforeCall(`sqlite ${name} open`);
       const { Database } = await initSqlJs();
       if (!files.has(name)) files.set(name, new Database());
-      return connect(files.get(name));
+      return connect(files.get(name), name);
     },
     async deleteDatabaseAsync(name) {
-      await beforeCall('sqlite delete');
+      await beforeCall(`sqlite ${name} delete`);
       files.get(name)?.close();
       files.delete(name);
     },

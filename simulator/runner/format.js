@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { ROLES } from '../../src/constants/calendarRoles';
 
 export const WEEKDAYS = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'];
 
@@ -25,14 +26,20 @@ const timeOfDay = z
   .string()
   .regex(/^(([01]?\d|2[0-3]):[0-5]\d|24:00)$/, 'expected a time from 00:00 to 24:00');
 const count = z.int().min(0).max(10_000).optional();
+const flag = z.boolean().optional();
 const share = z.number().min(0).max(1);
-const role = z.enum(['work', 'holiday']);
+const role = z.enum(ROLES);
 
 const eventFields = {
   title: z.string().nullish(),
   id: z.string().optional(),
   status: z.string().optional(),
-  declined: z.boolean().optional(),
+  notes: z.string().nullish(),
+  free: flag,
+  repeats: flag,
+  invited: flag,
+  unanswered: flag,
+  declined: flag,
 };
 const events = z.array(
   z.discriminatedUnion('allDay', [
@@ -48,13 +55,16 @@ const STEP_FIELDS = {
   travel: { zone },
   setClock: { to: time },
   revoke: {},
+  approve: {},
   denyCalendar: {},
   editCalendar: { role, events },
   deleteCalendar: { role },
+  resyncCalendar: { role },
+  emptyListing: { on: z.boolean() },
   open: {},
   onboard: {},
   grant: {},
-  pick: { apps: count, categories: count, websites: count, cancel: z.boolean().optional() },
+  pick: { apps: count, categories: count, websites: count, cancel: flag },
   hours: { days: z.partialRecord(z.enum(WEEKDAYS), z.tuple([timeOfDay, timeOfDay])) },
   addOnCall: { start: time, end: time, note: z.string().optional() },
   addDayOff: { from: date, to: date.optional(), label: z.string().optional() },
@@ -62,10 +72,11 @@ const STEP_FIELDS = {
   blockNow: {},
   cancelOverride: {},
   reset: {},
-  calendar: { role, events: events.optional(), ics: z.string().optional() },
+  calendar: { role, events: events.optional(), ics: z.string().optional(), subscribed: flag },
   meetings: { leadMin: z.number().optional() },
   addKeyword: { kind: z.enum(['oncall', 'vacation']), text: z.string() },
-  hide: { title: z.string() },
+  hide: { title: z.string(), on: date.optional() },
+  unhide: { title: z.string(), on: date.optional() },
 };
 
 const EXPECTABLE = ['shielded', 'activities', 'faults', 'refused', 'status', 'reason', 'next', 'selection'];

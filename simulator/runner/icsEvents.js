@@ -1,26 +1,35 @@
 import { readFileSync } from 'node:fs';
+import { addDays } from 'date-fns/addDays';
 import ical from 'node-ical';
-import { datesOf, localDate } from '../../src/engine';
+import { DAY, localDate } from '../../src/engine';
 
 const textOf = (property) => property?.val ?? property;
 
-// The library silently loses events to blank lines and trailing spaces. A space before a fold is part of the text.
+// The library silently loses events to blank lines and trailing spaces, and refuses an empty rule.
+// A space before a fold is part of the text.
 const tidyLines = (text) =>
   text
     .replace(/[\r\n](\s*[\r\n])?/g, '\n')
     .replace(/\n[ \t]/g, '')
-    .replace(/[ \t]+$/gm, '');
+    .replace(/[ \t]+$/gm, '')
+    .replace(/^RRULE:\n/gim, '');
+
+/** The library adds whole days as 24 hours each, which is an hour off when the clocks change. */
+function inclusiveDates(start, end) {
+  const days = Math.max(1, Math.round((end - start) / DAY));
+  return { start: localDate(start.getTime()), end: localDate(addDays(start, days - 1).getTime()) };
+}
 
 function toEvent({ start, end, isFullDay, summary, event }) {
-  const span = { start: start.getTime(), end: end.getTime() };
-  const { startDate, endDate } = datesOf(span);
   const original = event.recurrenceid?.getTime();
   return {
     id: event.uid,
     title: textOf(summary),
     status: textOf(event.status)?.toLowerCase(),
+    notes: textOf(event.description),
+    repeats: Boolean(event.rrule),
     allDay: isFullDay,
-    ...(isFullDay ? { start: startDate, end: endDate } : span),
+    ...(isFullDay ? inclusiveDates(start, end) : { start: start.getTime(), end: end.getTime() }),
     originalStart: original && isFullDay ? localDate(original) : original,
   };
 }

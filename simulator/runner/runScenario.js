@@ -3,7 +3,7 @@ import path from 'node:path';
 import { format } from 'date-fns/format';
 import { createDescriber, describeSelection } from '../../src/i18n/describe';
 import { strings } from '../../src/i18n/strings';
-import { followsPlan, statusOf } from '../../src/store/selectors';
+import { followsPlan, statusOf, usableCounts } from '../../src/store/selectors';
 import { bootPhone } from '../phone/modelPhone';
 import { setZone } from '../phone/zone';
 import { parseScenario } from './format';
@@ -13,14 +13,14 @@ const localTime = (instant) => format(instant, "yyyy-MM-dd'T'HH:mm");
 
 /** What Home and Pick Apps show. */
 export function screenOf(state) {
-  const { moment, records } = state;
+  const { moment } = state;
   const status = statusOf(state);
   const planned = followsPlan(status);
   return {
     status: strings.home.status[status],
     reason: planned ? createDescriber({ now: moment.at, uses24Hours: true }).reason(moment.reason) : null,
     next: planned && moment.nextChange !== null ? localTime(moment.nextChange) : null,
-    selection: describeSelection(records.settings.selectionCounts),
+    selection: describeSelection(usableCounts(state)),
   };
 }
 

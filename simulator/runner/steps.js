@@ -1,27 +1,10 @@
-import path from 'node:path';
 import { INITIAL_WORK_DAYS } from '../../src/constants/initialRecords';
-import { upcomingDaysOff, upcomingShifts } from '../../src/store/selectors';
+import { CALENDAR_APP_STEPS, CALENDAR_PHONE_STEPS } from './calendarSteps';
 import { WEEKDAYS } from './format';
-import { icsEvents } from './icsEvents';
 
 function minuteOf(time) {
   const [hours, minutes] = time.split(':').map(Number);
   return hours * 60 + minutes;
-}
-
-const toEvents = (events) =>
-  events.map((event) =>
-    event.allDay ? event : { ...event, start: Date.parse(event.start), end: Date.parse(event.end) },
-  );
-
-function calendarIn({ app }, role) {
-  const found = app.calendar.system.calendars.find(({ id }) => id === role);
-  if (!found) throw new Error(`the phone has no ${role} calendar`);
-  return found;
-}
-
-function removeCalendar({ app: { calendar } }, role) {
-  calendar.system.calendars = calendar.system.calendars.filter(({ id }) => id !== role);
 }
 
 /** The app's JavaScript does not run during these. */
@@ -32,13 +15,8 @@ export const PHONE_STEPS = {
   travel: (phone, { zone }) => phone.travel(zone),
   setClock: (phone, { to }) => phone.setClock(Date.parse(to)),
   revoke: (phone) => phone.send('revoke'),
-  denyCalendar(phone) {
-    phone.app.calendar.system.status = 'denied';
-  },
-  editCalendar(phone, { role, events }) {
-    calendarIn(phone, role).events = toEvents(events);
-  },
-  deleteCalendar: (phone, { role }) => removeCalendar(phone, calendarIn(phone, role).id),
+  approve: (phone) => phone.send('approve'),
+  ...CALENDAR_PHONE_STEPS,
 };
 
 /** Each runs with the app in the foreground, and gives the result of its last action. */
@@ -70,30 +48,5 @@ export const APP_STEPS = {
   blockNow: ({ app }) => app.act('blockNow'),
   cancelOverride: ({ app }) => app.act('cancelOverride'),
   reset: ({ app }) => app.act('reset'),
-
-  async calendar(phone, { role, events, ics }, folder) {
-    const { system } = phone.app.calendar;
-    removeCalendar(phone, role);
-    system.calendars.push({
-      id: role,
-      title: role,
-      account: 'Model phone',
-      events: ics ? icsEvents(path.resolve(folder, ics)) : toEvents(events),
-    });
-    system.status = 'undetermined';
-    await phone.app.act('grantCalendar');
-    return phone.app.act('changeCalendarSettings', { [`${role}CalendarId`]: role });
-  },
-
-  meetings: ({ app }, { leadMin = app.state().records.settings.meetingLeadMin }) =>
-    app.act('changeCalendarSettings', { meetingsOpen: true, meetingLeadMin: leadMin }),
-  addKeyword: ({ app }, { kind, text }) => app.act('addKeyword', { kind, text }),
-
-  async hide({ app, now }, { title }) {
-    const { entries } = app.state();
-    const rows = [...upcomingShifts([], entries, now), ...upcomingDaysOff([], entries, now)];
-    let result = { ok: false };
-    for (const row of rows) if (row.title === title) result = await app.act('setHidden', row.mark, true);
-    return result;
-  },
+  ...CALENDAR_APP_STEPS,
 };

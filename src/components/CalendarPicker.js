@@ -1,4 +1,5 @@
-import { useActions, useBlocker, useSetting } from '../hooks/useBlocker';
+import { idSetting, ROLES } from '../constants/calendarRoles';
+import { useActions, useBlocker } from '../hooks/useBlocker';
 import { useSheet } from '../hooks/useSheet';
 import { shortTitle } from '../i18n/describe';
 import { strings } from '../i18n/strings';
@@ -7,21 +8,54 @@ import { Sheet } from './ui/Sheet';
 import { Hint } from './ui/Words';
 
 const text = strings.calendars;
-const NO_CALENDAR = { id: null, title: strings.common.none };
 
-/** `role` is the name of the setting: 'holidayCalendarId' or 'workCalendarId'. */
-export function CalendarPicker({ role, icon }) {
-  const { changeCalendarSettings } = useActions();
-  const list = useBlocker((state) => state.calendarList);
-  const chosenId = useSetting(role);
+// Titles such as "Calendar" repeat from account to account.
+const fullName = ({ title, account }) => [shortTitle(title), account].filter(Boolean).join(' · ');
+
+/** From the settings, so that it stays while the calendars are slow or cannot be read. */
+function describeChoice(settings, role) {
+  if (settings[idSetting(role)] === null) return strings.common.none;
+  return settings.calendarNames[role] ? fullName(settings.calendarNames[role]) : text.unnamed;
+}
+
+const Option = ({ chosen, ...props }) => (
+  <InfoRow
+    role="radio"
+    aria-checked={chosen}
+    icon={chosen ? 'radiobox-marked' : 'radiobox-blank'}
+    color={chosen ? 'primary' : 'onSurface'}
+    trailing={null}
+    {...props}
+  />
+);
+
+/** `onChosen` is called when the role has been given a calendar. */
+export function CalendarPicker({ role, icon, onChosen }) {
+  const { chooseCalendar } = useActions();
+  const listing = useBlocker((state) => state.calendarListing);
+  const settings = useBlocker((state) => state.records.settings);
   const sheet = useSheet();
-  const options = [NO_CALENDAR, ...list];
-  const chosen = options.find(({ id }) => id === chosenId);
-  // Titles such as "Calendar" repeat from account to account.
-  const detail = chosen && [shortTitle(chosen.title), chosen.account].filter(Boolean).join(' · ');
+  const chosenId = settings[idSetting(role)];
 
-  async function choose(id) {
-    if ((await changeCalendarSettings({ [role]: id })).ok) sheet.close();
+  async function choose(calendar) {
+    if (!(await chooseCalendar(role, calendar)).ok) return;
+    sheet.close();
+    if (calendar) onChosen?.();
+  }
+
+  function optionFor(calendar) {
+    const otherRole = ROLES.find((other) => other !== role && settings[idSetting(other)] === calendar.id);
+    return (
+      <Option
+        key={calendar.id}
+        chosen={calendar.id === chosenId}
+        title={shortTitle(calendar.title)}
+        detail={[calendar.account, otherRole && text.inUse(text.roles[otherRole])]
+          .filter(Boolean)
+          .join(' · ')}
+        onPress={() => choose(calendar)}
+      />
+    );
   }
 
   return (
@@ -29,26 +63,15 @@ export function CalendarPicker({ role, icon }) {
       <InfoRow
         icon={icon}
         title={text.roles[role]}
-        detail={detail}
+        detail={describeChoice(settings, role)}
         trailing="chevron-down"
         onPress={() => sheet.open(role)}
       />
       {sheet.item && (
         <Sheet title={text.roles[role]} visible={sheet.visible} onClose={sheet.close}>
           <Hint>{text.hints[role]}</Hint>
-          {options.map(({ id, title, account }) => (
-            <InfoRow
-              key={id ?? 'none'}
-              role="radio"
-              aria-checked={id === chosenId}
-              icon={id === chosenId ? 'radiobox-marked' : 'radiobox-blank'}
-              color={id === chosenId ? 'primary' : 'onSurface'}
-              title={shortTitle(title)}
-              detail={account}
-              trailing={null}
-              onPress={() => choose(id)}
-            />
-          ))}
+          <Option chosen={chosenId === null} title={strings.common.none} onPress={() => choose(null)} />
+          {listing.map(optionFor)}
         </Sheet>
       )}
     </>

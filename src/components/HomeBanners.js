@@ -2,41 +2,45 @@ import { useNavigation } from '@react-navigation/native';
 import { useActions, useBlocker, useSetting } from '../hooks/useBlocker';
 import { useGrantScreenTime } from '../hooks/useGrantScreenTime';
 import { strings } from '../i18n/strings';
-import { calendarsPaused, followsPlan } from '../store/selectors';
+import { CalendarNotices } from './CalendarNotices';
 import { Notice } from './ui/Notice';
 
 const text = strings.banners;
 
-export function CalendarDeletedNotice() {
-  const deleted = useBlocker((state) => state.calendarDeleted);
-  const { dismiss } = useActions();
-  const action = { label: strings.common.dismiss, onPress: () => dismiss('calendarDeleted') };
-  return deleted && <Notice tone="warning" message={text.calendarDeleted} action={action} />;
-}
-
-export function HomeBanners({ status }) {
+/** Why Home cannot say Blocked or Available, or why the next change may be late. One at most. */
+export function ScreenTimeBanner() {
   const navigation = useNavigation();
   const grant = useGrantScreenTime();
   const { refresh } = useActions();
-  const enforcement = useBlocker((state) => state.enforcement);
-  const stale = useBlocker((state) => state.stale);
-  const paused = useBlocker(calendarsPaused);
-  const needsCheck = useSetting('selectionNeedsCheck');
-  const retry = { label: strings.common.tryAgain, onPress: refresh };
-  const check = { label: text.check, onPress: () => navigation.navigate('PickApps') };
+  const { state, problem } = useBlocker(({ enforcement }) => enforcement);
+  const authorized = useSetting('screenTimeAuthorized');
+  const doubted = useSetting('selectionTrouble') === 'doubted';
+  const retry = { label: strings.common.tryAgain, onPress: () => refresh() };
 
-  if (status === 'notActive') {
+  if (!authorized) {
     return <Notice tone="error" message={text.revoked} action={{ label: text.regrant, onPress: grant }} />;
   }
+  if (doubted) {
+    const pick = { label: text.pickAgain, onPress: () => navigation.navigate('PickApps') };
+    return <Notice tone="error" message={text.doubted} action={pick} />;
+  }
+  if (state === 'failed') {
+    return <Notice tone="error" message={text.failed[problem] ?? text.failed.other} action={retry} />;
+  }
+  return problem && <Notice tone="warning" message={text.unscheduled(problem)} action={retry} />;
+}
+
+const whatIsUnsaved = ({ unsaved, records }) =>
+  unsaved === 'override' && records.override?.kind === 'allow' ? 'allow' : unsaved;
+
+/** They go under the round button, so that no number of them pushes it off the screen. */
+export function OtherBanners() {
+  const unsaved = useBlocker(whatIsUnsaved);
+  const stale = useBlocker((state) => state.stale);
   return (
     <>
-      {enforcement === 'failed' && <Notice tone="error" message={text.failed} action={retry} />}
-      {enforcement === 'unscheduled' && <Notice tone="warning" message={text.unscheduled} action={retry} />}
-      {needsCheck && followsPlan(status) && (
-        <Notice tone="warning" message={text.checkSelection} action={check} />
-      )}
-      {paused && <Notice tone="warning" message={text.calendarsPaused} />}
-      <CalendarDeletedNotice />
+      {unsaved && <Notice tone="warning" message={text.unsaved[unsaved]} />}
+      <CalendarNotices />
       {stale && <Notice tone="info" message={text.stale} />}
     </>
   );

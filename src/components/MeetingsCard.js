@@ -10,7 +10,7 @@ import { LiveWords } from './ui/Words';
 const text = strings.calendars;
 
 export function MeetingsCard() {
-  const { changeCalendarSettings, stepMeetingLead } = useActions();
+  const { changeMeetings, stepMeetingLead } = useActions();
   const open = useSetting('meetingsOpen');
   const lead = useSetting('meetingLeadMin');
   return (
@@ -18,7 +18,7 @@ export function MeetingsCard() {
       <SwitchRow
         label={text.meetingsOpen}
         value={open}
-        onChange={(meetingsOpen) => changeCalendarSettings({ meetingsOpen })}
+        onChange={(meetingsOpen) => changeMeetings({ meetingsOpen })}
       />
       {open && (
         <View style={styles.stepper}>

@@ -1,6 +1,6 @@
-import { useActions } from '../hooks/useBlocker';
 import { useDescriber } from '../hooks/useDescriber';
 import { strings } from '../i18n/strings';
+import { HideButton } from './HideButton';
 import { IconAction } from './ui/Buttons';
 import { EntryCard } from './ui/EntryCard';
 import { SwipeToDelete } from './ui/SwipeToDelete';
@@ -12,10 +12,9 @@ const DELETE_ACTION = [{ name: 'delete', label: strings.common.delete }];
 
 /** What the user entered can be edited and swiped away. What came from a calendar can only be hidden. */
 export function ScheduleRow({ row, fallbackTitle, onEdit, onRemove }) {
-  const { setHidden } = useActions();
   const describe = useDescriber();
   const removeWithUndo = useRemoveWithUndo();
-  const { source, manual, mark, hidden } = row;
+  const { source, manual, hidden } = row;
   const title = row.title || fallbackTitle;
   const when = row.startDate ? describe.dates(row) : describe.span(row);
   const name = `${title}, ${when}`;
@@ -27,11 +26,7 @@ export function ScheduleRow({ row, fallbackTitle, onEdit, onRemove }) {
   if (!manual) {
     return (
       <EntryCard title={title} when={when} badges={badges} muted={hidden}>
-        <IconAction
-          icon={hidden ? 'eye-off' : 'eye'}
-          label={(hidden ? text.unhide : text.hide)(name)}
-          onPress={() => setHidden(mark, !hidden)}
-        />
+        <HideButton entry={row} name={name} />
       </EntryCard>
     );
   }

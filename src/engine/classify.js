@@ -1,5 +1,13 @@
-import { fold, phraseMatcher } from './keywords';
-import { DAY, datesOf, HOUR, nextMidnight, startOfDate } from './time';
+import { fold, keywordMatcher } from './keywords';
+import { judgeLeave } from './leave';
+import { markReader, occurrenceMarkOf, titleMarkOf } from './marks';
+import { isOnLeave, leaveOf, weekOf } from './schedule';
+import { byStart } from './spans';
+import { DAY, HOUR, nextMidnight, startOfDate } from './time';
+
+const STARTS_HIDDEN = ['someoneElses', 'observance'];
+
+const ignored = (why) => ({ kind: 'ignored', why });
 
 const isMidnight = (instant) => nextMidnight(instant - 1) === instant;
 
@@ -13,39 +21,68 @@ const instantsOf = (event) =>
     ? { start: startOfDate(event.startDate), end: nextMidnight(startOfDate(event.endDate)) }
     : event;
 
-function toEntry(event, kind, mark, hidden) {
-  const { start, end } = instantsOf(event);
-  const { startDate, endDate } =
-    !event.allDay && ['vacation', 'holiday'].includes(kind) ? datesOf(event) : event;
-  const { key, title, allDay } = event;
-  return { key, kind, title, allDay, start, end, startDate, endDate, mark, hidden };
+/** Gives a function from an event, its role, its folded title and the user's answer to `{ kind, why }`. */
+function classifier({ keywords, workDays }) {
+  const [isOnCall, isVacation] = ['oncall', 'vacation'].map((kind) =>
+    keywordMatcher(keywords.filter((keyword) => keyword.kind === kind)),
+  );
+  const week = weekOf(workDays);
+
+  function asLeave(event, kind, why) {
+    const leave = judgeLeave(event, week);
+    return leave.daysOff.length + leave.timeOff.length > 0 ? { kind, why, leave } : ignored('tooShort');
+  }
+
+  return (event, role, title, answer) => {
+    if (event.cancelled) return ignored('cancelled');
+    if (answer === 'declined') return ignored('declined');
+    if (role === 'oncall') return { kind: 'oncall', why: 'calendar' };
+    if (role === 'holiday') return asLeave(event, 'holiday', event.observance ? 'observance' : 'calendar');
+    if (isOnCall(title)) return { kind: 'oncall', why: 'keyword' };
+    if (isVacation(title)) return asLeave(event, 'vacation', event.someoneElses ? 'someoneElses' : 'keyword');
+    if (event.allDay || fillsADay(event)) return ignored('dayLong');
+    const isRoutine = event.repeats || (event.invited && answer === 'pending');
+    return { kind: 'meeting', why: isRoutine ? 'routine' : 'single' };
+  };
+}
+
+export const counted = (entries, kind) => entries.filter((entry) => entry.kind === kind && !entry.hidden);
+
+/** The user's own days off and the entries' leave, as `compileSchedule` takes them. */
+export function leaveRules(entries, daysOff) {
+  const [holidays, vacations] = [counted(entries, 'holiday'), counted(entries, 'vacation')];
+  return {
+    holidays: holidays.flatMap(({ leave, title }) => leave.daysOff.map((dates) => ({ ...dates, title }))),
+    daysOff: [...daysOff, ...vacations.flatMap(({ leave }) => leave.daysOff)],
+    timeOff: [...holidays, ...vacations].flatMap(({ leave }) => leave.timeOff),
+  };
 }
 
 /**
- * Gives each event of the two chosen calendars one kind: 'oncall', 'vacation', 'meeting', 'holiday' or 'ignored'.
- * Putting an entry's `mark` into `hiddenMarks` hides it.
+ * Turns the events of each role into entries, sorted by start. An entry's `kind` is 'oncall', 'vacation', 'holiday',
+ * 'meeting' or 'ignored', and `why` is the code of the cause.
  */
-export function classifyEvents({ events, keywords, hiddenMarks, workCalendarId, holidayCalendarId }) {
-  const marks = new Set(hiddenMarks.map(({ mark }) => mark));
-  const [isOnCall, isVacation] = ['oncall', 'vacation'].map((kind) =>
-    phraseMatcher(keywords.filter((keyword) => keyword.kind === kind).map(({ text }) => text)),
-  );
+export function classifyEvents({ eventsByRole, answers, keywords, marks, workDays, daysOff }) {
+  const classOf = classifier({ keywords, workDays });
+  const userHid = markReader(marks);
 
-  function kindOf(event, title, hidden) {
-    if (event.cancelled) return 'ignored';
-    if (event.calendarId === holidayCalendarId) return 'holiday';
-    if (isOnCall(title)) return 'oncall';
-    if (isVacation(title)) return 'vacation';
-    return hidden || event.allDay || event.declined || fillsADay(event) ? 'ignored' : 'meeting';
+  function toEntry(event, role) {
+    const { key, title, allDay, startDate, endDate } = event;
+    const { start, end } = instantsOf(event);
+    const folded = fold(title);
+    const answer = event.hasAttendees ? answers[key]?.answer : undefined;
+    const { kind, why, leave } = classOf(event, role, folded, answer);
+    const titleMark = titleMarkOf(role, folded);
+    const mark = occurrenceMarkOf(titleMark, event.occurrence);
+    const hidden = userHid({ mark, titleMark, key }) ?? STARTS_HIDDEN.includes(why);
+    return { key, kind, why, title, allDay, start, end, startDate, endDate, leave, mark, titleMark, hidden };
   }
 
-  return events
-    .filter(({ calendarId }) => calendarId === workCalendarId || calendarId === holidayCalendarId)
-    .map((event) => {
-      const title = fold(event.title);
-      // By title, a hidden holiday stays hidden next year.
-      const mark = event.calendarId === holidayCalendarId ? `holiday ${title}` : event.key;
-      const hidden = marks.has(mark);
-      return toEntry(event, kindOf(event, title, hidden), mark, hidden);
-    });
+  const entries = Object.entries(eventsByRole)
+    .flatMap(([role, events]) => events.map((event) => toEntry(event, role)))
+    .sort(byStart);
+  const leave = leaveOf(leaveRules(entries, daysOff));
+  return entries.map((entry) =>
+    entry.why === 'routine' && isOnLeave(leave, entry.start) ? { ...entry, ...ignored('onLeave') } : entry,
+  );
 }

@@ -6,6 +6,9 @@ const WEEK = 7 * DAY;
 const FIRST_MONDAY = 4 * DAY;
 const OUTSIDE_HOURS = { blocked: true, reason: { code: 'outsideHours' } };
 
+const sameReason = (first, second) =>
+  first.code === second.code && first.until === second.until && first.title === second.title;
+
 function datesAsInstants(dates, { start, end, offset }) {
   const days = clip(dates, Math.floor((start + offset) / DAY), Math.ceil((end + offset) / DAY));
   const instants = days.map((span) => resized(span, span.start * DAY - offset, span.end * DAY - offset));
@@ -40,11 +43,17 @@ export function flatten({ fixed, dates, week }, from, to) {
   const transitions = [];
   let previous;
   for (const { start, blocked, reason } of overlay(clip(fixed, from, to), wallClock)) {
-    if (reason !== previous) transitions.push({ at: start, blocked, reason });
+    if (!previous || !sameReason(reason, previous)) transitions.push({ at: start, blocked, reason });
     previous = reason;
   }
   return transitions;
 }
+
+/** The same as `flatten`, as spans that leave no gap. */
+export const stretchesOf = (schedule, from, to) =>
+  flatten(schedule, from, to).map((transition, index, all) =>
+    resized(transition, transition.at, all[index + 1]?.at ?? to),
+  );
 
 /** Leaves out the changes of reason alone. */
 export const flipsOf = (transitions) =>

@@ -1,8 +1,11 @@
 export { classifyEvents } from './classify';
+export { planDays } from './days';
+export { entriesBehind, keysWorthAsking, scheduleWith } from './entries';
 export { bareFlips, buildOutlook } from './handover';
-export { fold } from './keywords';
+export { fold, keywordMatcher } from './keywords';
+export { occurrenceMarkOf, titleMarkOf, withMark } from './marks';
 export { newOverride, reviseOverride } from './overrides';
-export { blockedAt, buildPlan, describeMoment, PLAN_DAYS, reachingIntoBlockedTime } from './plan';
+export { buildPlan, describeMoment, planEnd } from './plan';
 export { compileSchedule } from './schedule';
-export { byStart } from './spans';
-export { DAY, datesOf, HOUR, localDate, MINUTE, MINUTES_PER_DAY, startOfDate } from './time';
+export { byStart, overlaps } from './spans';
+export { DAY, datesOf, HOUR, localDate, MINUTE, MINUTES_PER_DAY, startOfDate, startOfDayAt } from './time';

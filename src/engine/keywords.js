@@ -1,6 +1,11 @@
 const PLAIN_ASCII = /^[ -~]*$/;
+// Thai, kana and Han are written without spaces, so each of their characters is a word boundary.
+const UNSPACED =
+  '[\\u0E00-\\u0E7F\\u3005-\\u30FF\\u31F0-\\u31FF\\u3400-\\u9FFF\\uF900-\\uFAFF\\u{20000}-\\u{3FFFF}]';
 // Combining marks belong to the letter before them.
-const WORD_CHARACTER = '[\\p{L}\\p{N}\\p{M}]';
+const WORD_CHARACTER = `(?!${UNSPACED})[\\p{L}\\p{N}\\p{M}]`;
+const STARTS_IN_A_WORD = new RegExp(`^${WORD_CHARACTER}`, 'u');
+const ENDS_IN_A_WORD = new RegExp(`${WORD_CHARACTER}$`, 'u');
 
 const foldUnicode = (text) =>
   text
@@ -20,12 +25,22 @@ export const fold = (text) =>
 
 const escapeRegExp = (text) => text.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
 
-/** A test for folded text that holds any of the phrases as whole words. */
-export function phraseMatcher(phrases) {
-  if (phrases.length === 0) return () => false;
-  const alternatives = phrases.map((phrase) => escapeRegExp(fold(phrase))).join('|');
-  const anywhere = new RegExp(alternatives);
-  const asWords = new RegExp(`(?<!${WORD_CHARACTER})(?:${alternatives})(?!${WORD_CHARACTER})`, 'u');
+/** A space or dash inside a phrase stands for either, or for nothing. */
+const spellingsOf = (phrase) =>
+  escapeRegExp(phrase).replace(/(?<=[^ -])[ -]+(?=[^ -])/g, (gap) => `[ \\-]{0,${gap.length}}`);
+
+function asWholeWords(phrase) {
+  const before = STARTS_IN_A_WORD.test(phrase) ? `(?<!${WORD_CHARACTER})` : '';
+  const after = ENDS_IN_A_WORD.test(phrase) ? `(?!${WORD_CHARACTER})` : '';
+  return before + spellingsOf(phrase) + after;
+}
+
+/** A test for folded text that holds, as whole words, one of the keywords. */
+export function keywordMatcher(keywords) {
+  if (keywords.length === 0) return () => false;
+  const phrases = keywords.map(({ text }) => fold(text));
+  const anywhere = new RegExp(phrases.map(spellingsOf).join('|'));
+  const asWords = new RegExp(phrases.map(asWholeWords).join('|'), 'u');
   // Most titles hold no keyword at all, and the plain search is several times faster.
   return (folded) => anywhere.test(folded) && asWords.test(folded);
 }

@@ -1,15 +1,16 @@
 import { nextFlipTo } from './flatten';
+import { withoutShiftsAndMeetings } from './schedule';
 import { HOUR, MINUTE, nextMidnight } from './time';
 
 const YEAR = 366 * 24 * HOUR;
 
 function endOfBlock(schedule, start) {
-  // A block must not swallow a shift that follows work hours without a gap.
-  const nextShift = schedule.shifts.reduce(
-    (soonest, shift) => (shift.start > start ? Math.min(soonest, shift.start) : soonest),
-    Infinity,
+  // A block swallows neither a shift that follows work hours without a gap, nor the rest of an on-call week.
+  const end = Math.min(
+    nextFlipTo(false, schedule, start) ?? Infinity,
+    nextFlipTo(false, withoutShiftsAndMeetings(schedule), start) ?? Infinity,
+    schedule.shiftStarts.reduce((soonest, at) => (at > start ? Math.min(soonest, at) : soonest), Infinity),
   );
-  const end = Math.min(nextShift, nextFlipTo(false, schedule, start) ?? Infinity);
   return end <= start + YEAR ? end : (nextFlipTo(true, schedule, start) ?? nextMidnight(start));
 }
 

@@ -1,8 +1,9 @@
-import { layerOf, overlay, runsOf } from './spans';
-import { dayNumber, MINUTES_PER_DAY } from './time';
+import { layerOf, overlay, runsOf, spanAt } from './spans';
+import { dayNumber, dayNumberAt, MINUTES_PER_DAY } from './time';
 
 const WORK_HOURS = { code: 'workHours' };
 const DAY_OFF = { code: 'dayOff' };
+const TIME_OFF = { code: 'timeOff' };
 
 const openRuns = (spans, code) =>
   runsOf(spans).map(({ start, end }) => ({ start, end, blocked: false, reason: { code, until: end } }));
@@ -22,21 +23,39 @@ function openMinutes({ weekday, startMin, endMin }) {
   return { start: dayStart + startMin, end: dayStart + endMin, blocked: false, reason: WORK_HOURS };
 }
 
+/** Rule 5, as minutes of the local week. `workDays` run from Monday to Sunday. */
+export const weekOf = (workDays) => workDays.filter((day) => day.enabled).map(openMinutes);
+
+/** Rule 4, as whole `dates` and instants of `timeOff`. Each span of time off lies within one date. */
+export function leaveOf({ holidays, daysOff, timeOff }) {
+  const dates = overlay(
+    closedDates(holidays, ({ title }) => ({ code: 'holiday', title })),
+    closedDates(daysOff, () => DAY_OFF),
+  );
+  const onOtherDates = timeOff.filter(({ start }) => !spanAt(dates, dayNumberAt(start)));
+  return { dates, timeOff: runsOf(onOtherDates).map((run) => ({ ...run, blocked: true, reason: TIME_OFF })) };
+}
+
+export const isOnLeave = ({ dates, timeOff }, instant) =>
+  Boolean(spanAt(dates, dayNumberAt(instant)) ?? spanAt(timeOff, instant));
+
 /**
  * Turns rules 2 to 6 into three layers: `fixed` instants over local `dates` over minutes of the local `week`.
- * `workDays` run from Monday to Sunday. Shifts and meetings are `{ start, end }`, a meeting's lead included.
+ * Shifts and meetings are `{ start, end }`, a meeting's lead included.
  */
-export function compileSchedule({ workDays, shifts, meetings, daysOff, holidays }) {
+export function compileSchedule({ workDays, shifts, meetings, holidays, daysOff, timeOff = [] }) {
+  const leave = leaveOf({ holidays, daysOff, timeOff });
   return {
-    fixed: overlay(openRuns(shifts, 'onCall'), openRuns(meetings, 'meeting')),
-    dates: overlay(
-      closedDates(holidays, ({ title }) => ({ code: 'holiday', title })),
-      closedDates(daysOff, () => DAY_OFF),
-    ),
-    week: workDays.filter((day) => day.enabled).map(openMinutes),
-    shifts,
+    fixed: overlay(openRuns(shifts, 'onCall'), overlay(openRuns(meetings, 'meeting'), leave.timeOff)),
+    dates: leave.dates,
+    week: weekOf(workDays),
+    timeOff: leave.timeOff,
+    shiftStarts: shifts.map(({ start }) => start),
   };
 }
+
+/** Rules 4 to 6 alone. */
+export const withoutShiftsAndMeetings = (schedule) => ({ ...schedule, fixed: schedule.timeOff });
 
 /** Lays rule 1 over the others. */
 export function withOverride(schedule, override) {

@@ -5,6 +5,10 @@ export const byStart = (first, second) => first.start - second.start;
 
 export const resized = ({ blocked, reason }, start, end) => ({ start, end, blocked, reason });
 
+export const overlaps = (first, second) => first.start < second.end && second.start < first.end;
+
+export const spanAt = (spans, point) => spans.find(({ start, end }) => start <= point && point < end);
+
 /** Joins spans that touch or overlap into sorted `{ start, end }` runs. */
 export function runsOf(spans) {
   const runs = [];

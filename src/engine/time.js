@@ -11,10 +11,14 @@ const offsetAt = (instant) => Math.round(-new Date(instant).getTimezoneOffset() 
 /** Dates are 'YYYY-MM-DD' in storage, and days since 1 January 1970 in arithmetic. */
 export const dayNumber = (date) => Date.parse(date) / DAY;
 
+export const dayNumberAt = (instant) => Math.floor((instant + offsetAt(instant)) / DAY);
+
 export const localDate = (instant) => new Date(instant + offsetAt(instant)).toISOString().slice(0, 10);
 
 /** The first instant of a date on the phone's clock, which is 01:00 where midnight is skipped. */
 export const startOfDate = (date) => new Date(`${date}T00:00`).getTime();
+
+export const startOfDayAt = (instant) => startOfDate(localDate(instant));
 
 /** The dates from a span's start to its last instant. */
 export const datesOf = ({ start, end }) => ({

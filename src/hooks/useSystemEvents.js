@@ -8,15 +8,16 @@ export function useSystemEvents() {
   const phone = usePhone();
 
   useEffect(() => {
-    const refresh = () => phone.restartIfZoneChanged() || actions.refresh();
+    const unlessRestarting = (action) => () => phone.restartIfZoneChanged() || action();
+    const beginVisit = unlessRestarting(actions.beginVisit);
     const subscriptions = [
-      phone.screenTime.onSystemChange(refresh),
+      phone.screenTime.onSystemChange(unlessRestarting(actions.refresh)),
       AppState.addEventListener('change', (state) => {
-        if (state === 'active') refresh();
+        if (state === 'active') beginVisit();
         if (state === 'background') actions.endVisit();
       }),
     ];
-    refresh();
+    beginVisit();
     return () => subscriptions.forEach((subscription) => subscription.remove());
   }, [actions, phone]);
 }

@@ -65,6 +65,7 @@ export function createDescriber({ now, uses24Hours, region }) {
   return {
     time,
     weekday,
+    endOfDay: minutes(MINUTES_PER_DAY),
     date,
     dateAndTime,
     upcoming: withToday(strings.common.today),

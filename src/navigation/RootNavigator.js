@@ -3,8 +3,10 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useTheme } from 'react-native-paper';
 import { useSetting } from '../hooks/useBlocker';
 import { AccessDenied } from '../screens/AccessDenied';
+import { HolidayReview } from '../screens/HolidayReview';
 import { Intro } from '../screens/Intro';
 import { PickApps } from '../screens/PickApps';
+import { RecentChecks } from '../screens/RecentChecks';
 import { WorkHours } from '../screens/WorkHours';
 import { Tabs } from './Tabs';
 
@@ -28,7 +30,11 @@ export function RootNavigator() {
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
       <Navigator screenOptions={SCREEN_OPTIONS}>
         {onboarded ? (
-          <Screen name="Tabs" component={Tabs} />
+          <>
+            <Screen name="Tabs" component={Tabs} />
+            <Screen name="HolidayReview" component={HolidayReview} />
+            <Screen name="RecentChecks" component={RecentChecks} />
+          </>
         ) : (
           <>
             <Screen name="Intro" component={Intro} />

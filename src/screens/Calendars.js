@@ -1,78 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
-import { ActionButton } from '../components/ui/Buttons';
+import { CalendarNotices, useCalendarAccessButton } from '../components/CalendarNotices';
 import { CalendarPicker } from '../components/CalendarPicker';
-import { EmptyCard, ListHeading, TitledCard } from '../components/ui/Cards';
-import { EntryCard } from '../components/ui/EntryCard';
-import { CalendarDeletedNotice } from '../components/HomeBanners';
 import { KeywordCard } from '../components/KeywordCard';
 import { MeetingsCard } from '../components/MeetingsCard';
-import { Notice } from '../components/ui/Notice';
+import { NoEventsCard } from '../components/NoEventsCard';
+import { PreviewRow } from '../components/PreviewRow';
+import { ActionButton } from '../components/ui/Buttons';
+import { EmptyCard, ListHeading, TitledCard } from '../components/ui/Cards';
 import { ListPage, Page } from '../components/ui/Page';
+import { InfoRow } from '../components/ui/Rows';
 import { Hint } from '../components/ui/Words';
-import { useActions, useBlocker, usePhone, useSetting } from '../hooks/useBlocker';
-import { useDescriber } from '../hooks/useDescriber';
+import { useBlocker, useSetting } from '../hooks/useBlocker';
 import { strings } from '../i18n/strings';
 import { currentMinute, hasCalendar, previewEntries } from '../store/selectors';
 
 const text = strings.calendars;
-const KIND_TONES = {
-  oncall: 'green',
-  meeting: 'blue',
-  vacation: 'orange',
-  holiday: 'orange',
-  ignored: 'grey',
-};
 
-function NoAccess() {
-  const denied = useBlocker((state) => state.calendarAccess === 'denied');
-  const { grantCalendar } = useActions();
-  const { openSettings } = usePhone();
-  return (
-    <Page title={strings.tabs.Calendars}>
-      <TitledCard title={text.heading}>
-        <Hint>{denied ? text.denied : text.offer}</Hint>
-        {/* iOS asks only once, so after a refusal only its settings can help. */}
-        {denied ? (
-          <ActionButton label={strings.common.openSettings} onPress={() => openSettings()} />
-        ) : (
-          <ActionButton label={text.grant} onPress={grantCalendar} />
-        )}
-      </TitledCard>
-    </Page>
-  );
-}
+const NoAccess = () => (
+  <Page title={strings.tabs.Calendars}>
+    <TitledCard title={text.heading}>
+      <Hint>{useSetting('calendarAccess') === 'denied' ? text.denied : text.offer}</Hint>
+      <ActionButton {...useCalendarAccessButton()} />
+    </TitledCard>
+  </Page>
+);
 
 function Choices() {
-  const unreadable = useBlocker((state) => state.calendarUnreadable);
+  const navigation = useNavigation();
+  const hasHolidays = useSetting('holidayCalendarId') !== null;
+  const review = () => navigation.navigate('HolidayReview');
   return (
     <>
-      <CalendarDeletedNotice />
-      {unreadable && <Notice tone="warning" message={strings.banners.calendarUnreadable} />}
+      <CalendarNotices />
       <TitledCard title={text.heading}>
-        <CalendarPicker role="holidayCalendarId" icon="beach" />
-        <CalendarPicker role="workCalendarId" icon="briefcase-outline" />
+        <CalendarPicker role="holiday" icon="party-popper" onChosen={review} />
+        {hasHolidays && (
+          <InfoRow icon="checkbox-marked" title={strings.holidayReview.open} onPress={review} />
+        )}
+        <CalendarPicker role="work" icon="briefcase-outline" />
+        <CalendarPicker role="oncall" icon="bell-ring-outline" />
+        <Hint>{text.addAccount}</Hint>
         <Hint>{text.pickedUp}</Hint>
       </TitledCard>
       <KeywordCard kind="oncall" />
       <KeywordCard kind="vacation" />
       <MeetingsCard />
     </>
-  );
-}
-
-function PreviewRow({ entry }) {
-  const describe = useDescriber();
-  const { title, kind, hidden, startDate } = entry;
-  return (
-    <EntryCard
-      title={title || strings.common.untitled}
-      when={startDate ? describe.dates(entry) : describe.span(entry)}
-      badges={[
-        { label: text.kinds[kind], tone: KIND_TONES[kind] },
-        hidden && { label: strings.schedule.hidden, tone: 'grey' },
-      ]}
-      muted={hidden || kind === 'ignored'}
-    />
   );
 }
 
@@ -84,10 +58,10 @@ function WithAccess() {
     key: 'preview',
     data: useMemo(() => previewEntries(entries, now), [entries, now]),
     header: <ListHeading title={text.preview} />,
-    empty: <EmptyCard message={chosen ? text.noEvents : text.noCalendar} />,
+    empty: chosen ? <NoEventsCard message={text.noEvents} /> : <EmptyCard message={text.noCalendar} />,
     renderItem: ({ item }) => <PreviewRow entry={item} />,
   };
   return <ListPage title={strings.tabs.Calendars} top={<Choices />} sections={[preview]} />;
 }
 
-export const Calendars = () => (useSetting('calendarAuthorized') ? <WithAccess /> : <NoAccess />);
+export const Calendars = () => (useSetting('calendarAccess') === 'granted' ? <WithAccess /> : <NoAccess />);

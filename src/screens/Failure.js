@@ -1,22 +1,70 @@
+import { useState } from 'react';
+import { ResetRow } from '../components/ResetRow';
 import { ActionButton } from '../components/ui/Buttons';
 import { TitledCard } from '../components/ui/Cards';
 import { Emblem } from '../components/ui/Emblem';
 import { Page } from '../components/ui/Page';
-import { ResetRow } from '../components/ResetRow';
+import { InfoRow } from '../components/ui/Rows';
+import { Sheet } from '../components/ui/Sheet';
+import { Hint, LiveWords, Words } from '../components/ui/Words';
 import { useActions } from '../hooks/useBlocker';
+import { useSheet } from '../hooks/useSheet';
 import { strings } from '../i18n/strings';
 
-/** For unreadable data and for a crashed screen. It shows no error text, which could hold the token. */
-export function Failure({ problem = 'unexpected', resetErrorBoundary }) {
-  const { refresh } = useActions();
-  const message = `${strings.problems[problem]} ${strings.failure.shieldKept}`;
+const text = strings.failure;
+
+function DiscardRow({ title, detail, warning }) {
+  const { discardUnreadable } = useActions();
+  const sheet = useSheet();
+  function discard() {
+    sheet.close();
+    discardUnreadable();
+  }
+  const confirm = { label: strings.common.continue, tone: 'danger', onPress: discard };
+  return (
+    <>
+      <InfoRow icon="history" title={title} detail={detail} onPress={() => sheet.open(true)} />
+      {sheet.item && (
+        <Sheet title={`${title}?`} visible={sheet.visible} onClose={sheet.close} confirm={confirm}>
+          <Words centered>{warning}</Words>
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+/**
+ * For data that cannot be loaded, and without a `problem` for a crashed screen.
+ * It shows no error text, which could hold the token.
+ */
+export function Failure({ problem, resetErrorBoundary }) {
+  const { allowForAnHour, refresh, unblock } = useActions();
+  const [isOpened, setOpened] = useState(false);
+  // Behind a crashed screen the plan still runs, and would block again at its next rebuild.
+  const wayOut = problem
+    ? { action: unblock, label: text.unblock, done: text.unblocked }
+    : { action: allowForAnHour, label: strings.home.allow, done: text.allowed };
+
   return (
     <Page pushed>
       <TitledCard>
-        <Emblem icon="alert" color="error" title={strings.failure.title} message={message} />
+        <Emblem
+          icon="alert"
+          color="error"
+          title={text.title}
+          message={strings.problems[problem ?? 'unexpected']}
+        />
+        {problem !== 'resetFailed' && !isOpened && <Hint centered>{text.shieldKept}</Hint>}
         <ActionButton label={strings.common.tryAgain} onPress={() => refresh().then(resetErrorBoundary)} />
+        <ActionButton
+          tone="outlined"
+          label={wayOut.label}
+          onPress={async () => setOpened((await wayOut.action()).ok)}
+        />
+        <LiveWords centered>{isOpened ? wayOut.done : ''}</LiveWords>
       </TitledCard>
       <TitledCard>
+        {problem in text.discard && <DiscardRow {...text.discard[problem]} />}
         <ResetRow />
       </TitledCard>
     </Page>

@@ -1,9 +1,9 @@
-import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider, Icon, useTheme } from 'react-native-paper';
 import { ActionButton } from '../components/ui/Buttons';
 import { TitledCard } from '../components/ui/Cards';
-import { HomeBanners } from '../components/HomeBanners';
+import { DecidingEntry } from '../components/DecidingEntry';
+import { OtherBanners, ScreenTimeBanner } from '../components/HomeBanners';
 import { Page } from '../components/ui/Page';
 import { RoundButton } from '../components/ui/RoundButton';
 import { Hint, LiveWords, Words } from '../components/ui/Words';
@@ -18,7 +18,7 @@ const text = strings.home;
 const STATUS_LOOKS = {
   blocked: { icon: 'lock', color: 'primary' },
   available: { icon: 'lock-open-variant', color: 'secondary' },
-  applying: { icon: 'timer-sand', color: 'onSurfaceVariant' },
+  checking: { icon: 'timer-sand', color: 'onSurfaceVariant' },
   unconfirmed: { icon: 'alert', color: 'tertiary' },
   notActive: { icon: 'alert', color: 'error' },
   noSelection: { icon: 'apps', color: 'primary' },
@@ -43,15 +43,19 @@ function StatusCard({ status, children }) {
 
 function PlanInForce({ status }) {
   const { at, blocked, reason, nextChange, blockWouldEnd } = useBlocker((state) => state.moment);
-  const hasOverride = useBlocker((state) => state.records.overrides.length > 0);
+  const entries = useBlocker((state) => state.entries);
+  const hasOverride = useBlocker((state) => state.records.override !== null);
   const { allowForAnHour, blockNow, cancelOverride } = useActions();
   const describe = useDescriber(at);
   const why = describe.reason(reason);
+  // Without Screen Time's word, work apps may be blocked whatever the plan says.
+  const mayBeBlocked = blocked || status === 'unconfirmed';
 
   return (
     <>
       <StatusCard status={status}>
         <Hint kind="value">{status === 'unconfirmed' ? text.intended(blocked, why) : why}</Hint>
+        <DecidingEntry stretch={{ start: at, end: at + 1, reason }} entries={entries} />
         <Divider style={styles.divider} />
         <View accessible style={styles.heading}>
           <Hint kind="value">{text.nextChange}</Hint>
@@ -61,7 +65,7 @@ function PlanInForce({ status }) {
         </View>
       </StatusCard>
       <View style={styles.overrides}>
-        {blocked ? (
+        {mayBeBlocked ? (
           <RoundButton
             label={text.allow}
             icon="lock-open-variant"
@@ -89,18 +93,9 @@ function PlanInForce({ status }) {
 
 export function Home({ navigation }) {
   const status = useBlocker(statusOf);
-  const selectionLost = useBlocker((state) => state.selectionLost);
-  const { dismiss } = useActions();
-
-  useEffect(() => {
-    if (!selectionLost) return;
-    dismiss('selectionLost');
-    navigation.navigate('PickApps');
-  }, [selectionLost, dismiss, navigation]);
-
   return (
     <Page>
-      <HomeBanners status={status} />
+      <ScreenTimeBanner />
       {followsPlan(status) ? (
         <PlanInForce status={status} />
       ) : (
@@ -111,12 +106,13 @@ export function Home({ navigation }) {
           )}
         </StatusCard>
       )}
+      <OtherBanners />
     </Page>
   );
 }
 
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.md },
-  divider: { marginVertical: space.sm },
-  overrides: { alignItems: 'center', gap: space.md, marginVertical: space.lg },
+  divider: { marginVertical: space.xs },
+  overrides: { alignItems: 'center', gap: space.sm, marginVertical: space.xs },
 });

@@ -1,18 +1,34 @@
+import { privacyPolicyUrl } from '../../identity.json';
 import { TitledCard } from '../components/ui/Cards';
 import { Page } from '../components/ui/Page';
 import { ResetRow } from '../components/ResetRow';
 import { InfoRow } from '../components/ui/Rows';
 import { Hint } from '../components/ui/Words';
-import { useSetting } from '../hooks/useBlocker';
+import { useBlocker, usePhone, useSetting } from '../hooks/useBlocker';
+import { useDescriber } from '../hooks/useDescriber';
 import { useGrantScreenTime } from '../hooks/useGrantScreenTime';
+import { useWakeRecord } from '../hooks/useWakeRecord';
 import { describeSelection } from '../i18n/describe';
 import { strings } from '../i18n/strings';
+import { usableCounts } from '../store/selectors';
 
 const text = strings.settings;
 
+function LastCheckRow({ onPress }) {
+  const record = useWakeRecord();
+  const describe = useDescriber();
+  const { lastChecked, never, summary } = strings.wakes;
+  const last = record?.wakes?.[0];
+  const detail = record?.ok
+    ? summary(last ? describe.dateAndTime(last.at) : never, record.activities)
+    : record?.message;
+  return <InfoRow icon="history" title={lastChecked} detail={detail} onPress={onPress} />;
+}
+
 export function Settings({ navigation }) {
   const grant = useGrantScreenTime();
-  const counts = useSetting('selectionCounts');
+  const { openURL } = usePhone();
+  const counts = useBlocker(usableCounts);
   const authorized = useSetting('screenTimeAuthorized');
   return (
     <Page title={strings.tabs.Settings}>
@@ -29,6 +45,7 @@ export function Settings({ navigation }) {
           detail={authorized ? text.granted : text.notGranted}
           onPress={grant}
         />
+        <LastCheckRow onPress={() => navigation.navigate('RecentChecks')} />
       </TitledCard>
       <TitledCard title={text.data}>
         <ResetRow />
@@ -37,6 +54,14 @@ export function Settings({ navigation }) {
         {text.statement.map((sentence) => (
           <Hint key={sentence}>{sentence}</Hint>
         ))}
+        {Boolean(privacyPolicyUrl) && (
+          <InfoRow
+            icon="shield-check-outline"
+            title={text.privacyPolicy}
+            trailing="open-in-new"
+            onPress={() => openURL(privacyPolicyUrl)}
+          />
+        )}
       </TitledCard>
     </Page>
   );

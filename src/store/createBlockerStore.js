@@ -1,111 +1,140 @@
 import { createStore } from 'zustand/vanilla';
 import { strings } from '../i18n/strings';
 import { createCalendarSync } from '../services/calendar/calendarSync';
+import { withDeadline } from '../services/deadline';
+import { errorLogger } from '../services/errorLog';
 import * as edits from '../services/planning/edits';
 import { createPlanner } from '../services/planning/planner';
-import { Problem } from '../services/problem';
+import { Problem, rethrowAs } from '../services/problem';
+import { PENDING } from '../services/screenTime/enforcer';
 import { createSelection } from '../services/screenTime/selection';
 
-const NOTHING_TO_REPORT = { stale: false, calendarDeleted: false, selectionLost: false };
-
 const INITIAL_STATE = {
-  ...NOTHING_TO_REPORT,
   records: null,
   entries: [],
   moment: null,
+  days: [],
+  enforcement: PENDING,
   loadProblem: null,
-  // The extension has kept the shield while the app was closed.
-  enforcement: 'applied',
-  calendarAccess: null,
-  calendarList: [],
-  calendarUnreadable: false,
-  backgroundJobs: 0,
+  // What holds for now but could not be written: 'override', 'other' or null.
+  unsaved: null,
+  stale: false,
+  calendarListing: [],
+  readingCalendars: true,
+  calendarsUnreadable: false,
 };
 
 const messageOf = (error) => strings.problems[error instanceof Problem ? error.code : 'unexpected'];
 
 /**
  * What the screens read, and the actions that they call. An action never rejects: it resolves to
- * `{ ok: true }` once saved, or to `{ ok: false, message, field }` with nothing changed.
+ * `{ ok: true }` once it holds, or to `{ ok: false, message, field }` with nothing changed.
  *
- * `device` is everything outside: clock, newId, notify, sqlite, keyValueStore, calendars and screenTime.
+ * `outside` is the phone: clock, newId, notify, log, sqlite, keyValueStore, calendars and screenTime.
  */
-export function createBlockerStore(device) {
+export function createBlockerStore(outside) {
+  const device = { ...outside, logError: errorLogger(outside.log) };
   const store = createStore(() => INITIAL_STATE);
   const publish = (changes) => store.setState(changes);
-  const countJob = (step) => publish({ backgroundJobs: store.getState().backgroundJobs + step });
+  const backgroundJobs = new Set();
 
-  const quietly = (work) =>
-    work.then(
-      () => ({ ok: true }),
-      (error) => ({ ok: false, message: messageOf(error), field: error.field }),
-    );
+  async function quietly(work) {
+    try {
+      return { ok: true, ...(await work) };
+    } catch (error) {
+      if (!(error instanceof Problem) || error.cause) device.logError(error);
+      return { ok: false, message: messageOf(error), field: error.field };
+    }
+  }
 
+  /** A refusal that names a field is shown there, by its form. */
   async function withToast(work) {
     const result = await quietly(work);
-    if (!result.ok) device.notify(result.message);
+    if (!result.ok && !result.field) device.notify(result.message);
     return result;
   }
 
   function inBackground(work) {
-    countJob(1);
-    withToast(work).finally(() => countJob(-1));
+    const job = withToast(work).finally(() => backgroundJobs.delete(job));
+    backgroundJobs.add(job);
   }
 
   const planner = createPlanner(device, { publish, inBackground });
   const selection = createSelection(device, planner);
-  const calendarSync = createCalendarSync(device, planner, publish);
+  const calendarSync = createCalendarSync(device, planner, { publish, inBackground });
 
+  const thenInBackground = (work, followUp) => work.then(() => inBackground(followUp()));
   const editAction =
-    (makeEdit, followUp) =>
+    (makeChange, followUp = calendarSync.recheckAnswers) =>
     (...args) =>
-      withToast(planner.edit(makeEdit(...args)).then(() => followUp && inBackground(followUp())));
-  const scheduleAction = (makeEdit) => editAction(makeEdit, calendarSync.recheckMeetings);
-  const calendarAction = (makeEdit) => editAction(makeEdit, calendarSync.read);
+      withToast(thenInBackground(planner.edit(makeChange(...args)), followUp));
 
-  /** For launch, foreground, and a change of calendars, zone or clock. Resolves once Home can show. */
-  async function refresh() {
-    await planner.showPresent();
-    inBackground(selection.checkAccess());
-    inBackground(calendarSync.read());
-  }
+  /** Its result has `undo`, an action that puts the item back. */
+  const removeAction = (list, followUp) => async (id) => {
+    const before = store.getState().records[list];
+    const result = await editAction(edits.removeFrom, followUp)(list, id);
+    // No form is open by then to show a refusal.
+    async function undo() {
+      const undone = await editAction(edits.putBack, followUp)(list, id, before);
+      if (undone.field) device.notify(undone.message);
+      return undone;
+    }
+    return result.ok ? { ...result, undo } : result;
+  };
 
-  async function reset() {
-    const result = await withToast(planner.reset());
-    if (result.ok) publish(NOTHING_TO_REPORT);
-    // After a failure, this puts back the plan that Screen Time may already have dropped.
-    await refresh();
-    return result;
+  /** For anything that loads the records anew. What cannot be loaded shows as `loadProblem`. */
+  async function thenReadCalendars(loading) {
+    const result = await withToast(thenInBackground(loading, calendarSync.read));
+    return { ...result, ok: result.ok && store.getState().loadProblem === null };
   }
 
   const actions = {
-    refresh,
-    reset,
+    /** For a change of calendars, zone or clock, and for Try again. */
+    refresh: () => thenReadCalendars(planner.refresh()),
+    /** For launch and foreground. Anything may have happened meanwhile, so Screen Time has to confirm again. */
+    beginVisit() {
+      planner.withdrawClaim();
+      return actions.refresh();
+    },
     endVisit: () => publish({ stale: false }),
-    dismiss: (notice) => publish({ [notice]: false }),
+    reset: () => thenReadCalendars(planner.reset().then(actions.endVisit)),
+    discardUnreadable: () => thenReadCalendars(planner.discard(store.getState().loadProblem)),
+    unblock: () => withToast(planner.unblock()),
 
     // Its failures get a screen of their own, not a toast.
     grantScreenTime: () => quietly(selection.grantAccess()),
     pickApps: () => withToast(selection.pickApps()),
-    finishOnboarding: editAction(() => edits.changeSettings({ onboarded: true })),
+    finishOnboarding: editAction(edits.finishOnboarding),
+    /** Its result has `activities` and `wakes`. */
+    readWakeRecord: () =>
+      quietly(withDeadline(device.screenTime.getWakeRecord()).catch(rethrowAs('noWakeRecord'))),
 
-    allowForAnHour: editAction(() => edits.startOverride('allow')),
-    blockNow: editAction(() => edits.startOverride('block')),
-    cancelOverride: editAction(edits.cancelOverride),
+    allowForAnHour: () => withToast(planner.impose(edits.startOverride('allow'))),
+    blockNow: () => withToast(planner.impose(edits.startOverride('block'))),
+    cancelOverride: () => withToast(planner.impose(edits.cancelOverride)),
 
-    changeWorkDays: scheduleAction(edits.changeWorkDays),
-    saveShift: scheduleAction(edits.saveShift),
-    removeShift: scheduleAction((id) => edits.removeFrom('shifts', id)),
-    saveDayOff: scheduleAction(edits.saveDayOff),
-    removeDayOff: scheduleAction((id) => edits.removeFrom('daysOff', id)),
-    setHidden: scheduleAction(edits.setHidden),
+    changeWorkDays: editAction(edits.changeWorkDays),
+    saveShift: editAction(edits.saveShift),
+    removeShift: removeAction('shifts'),
+    saveDayOff: editAction(edits.saveDayOff),
+    removeDayOff: removeAction('daysOff'),
+    setHidden: editAction(edits.setHidden),
 
     grantCalendar: () => withToast(calendarSync.requestAccess()),
-    changeCalendarSettings: calendarAction(edits.changeCalendarSettings),
-    stepMeetingLead: calendarAction(edits.stepMeetingLead),
-    addKeyword: calendarAction(edits.addKeyword),
-    removeKeyword: calendarAction((id) => edits.removeFrom('keywords', id)),
+    chooseCalendar: editAction(edits.chooseCalendar, calendarSync.read),
+    stopUsingCalendars: editAction(edits.stopUsingCalendars, calendarSync.read),
+    dismissGoneCalendar: editAction(edits.dismissGoneCalendar),
+    changeMeetings: editAction(edits.changeMeetings),
+    stepMeetingLead: editAction(edits.stepMeetingLead),
+    // Far events are stored only if they have a keyword.
+    addKeyword: editAction(edits.addKeyword, calendarSync.read),
+    removeKeyword: removeAction('keywords', calendarSync.read),
   };
 
-  return { ...store, actions };
+  /** Resolves once no work is left in the background. */
+  async function settled() {
+    while (backgroundJobs.size > 0) await Promise.all(backgroundJobs);
+  }
+
+  return { ...store, actions, settled };
 }

@@ -1,27 +1,49 @@
-import { addDays } from 'date-fns/addDays';
-import { byStart, localDate, MINUTE, PLAN_DAYS, startOfDate } from '../engine';
-import { hasWorkApps } from '../services/screenTime/applyPlan';
+import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
+import { getISODay } from 'date-fns/getISODay';
+import { chosenRoles, idSetting, ROLES } from '../constants/calendarRoles';
+import { NO_SELECTION } from '../constants/initialRecords';
+import { byStart, localDate, MINUTE, overlaps, planEnd, startOfDate } from '../engine';
 
 /** Home's headline. It is 'blocked' or 'available' only while Screen Time is known to agree. */
 export function statusOf({ records: { settings }, enforcement, moment }) {
   if (!settings.screenTimeAuthorized) return 'notActive';
-  if (!hasWorkApps(settings)) return 'noSelection';
-  if (enforcement === 'applying') return 'applying';
-  if (enforcement === 'failed') return 'unconfirmed';
+  if (!settings.onboarded || settings.selectionToken === null) return 'noSelection';
+  if (settings.selectionTrouble === 'doubted' || enforcement.state === 'failed') return 'unconfirmed';
+  if (enforcement.state === 'pending') return 'checking';
   return moment.blocked ? 'blocked' : 'available';
 }
 
 export const followsPlan = (status) => status !== 'notActive' && status !== 'noSelection';
 
-export const hasCalendar = ({ records: { settings } }) =>
-  (settings.workCalendarId ?? settings.holidayCalendarId) !== null;
+export const hasUsableSelection = ({ records: { settings } }) =>
+  settings.selectionToken !== null && settings.selectionTrouble === null;
 
-export const calendarsPaused = (state) => hasCalendar(state) && !state.records.settings.calendarAuthorized;
+export const usableCounts = (state) =>
+  (hasUsableSelection(state) ? state.records.settings : NO_SELECTION).selectionCounts;
+
+export function onboardingStep(state) {
+  const { screenTimeAuthorized, hoursLost } = state.records.settings;
+  if (hoursLost) return 'hours';
+  if (!screenTimeAuthorized) return 'access';
+  return hasUsableSelection(state) ? 'hours' : 'pick';
+}
+
+export const hasCalendar = ({ records }) => chosenRoles(records.settings).length > 0;
+
+export const calendarsPaused = (state) =>
+  hasCalendar(state) && state.records.settings.calendarAccess !== 'granted';
+
+/** The roles whose calendar was deleted, until the user dismisses the notice or chooses another. */
+export const goneRoles = (settings) =>
+  ROLES.filter((role) => {
+    const name = settings.calendarNames[role];
+    return settings[idSetting(role)] === null && name && !name.dismissed;
+  });
 
 /** Coarser than the time of the last rebuild, so that lists do not redraw at each one. */
 export const currentMinute = ({ moment }) => moment.at - (moment.at % MINUTE);
 
-// Rows of the Schedule lists have `key`, `title` and `source`, and either `manual` or a calendar entry's `mark`.
+// Rows of the Schedule lists have `key`, `title` and `source`. One that the user entered has `manual`; any other is an entry.
 const manualRow = (manual, title) => ({ ...manual, key: manual.id, title, source: 'manual', manual });
 const calendarRow = (entry) => ({ ...entry, source: entry.kind === 'holiday' ? 'holiday' : 'calendar' });
 
@@ -35,18 +57,37 @@ export const upcomingShifts = (shifts, entries, now) =>
 
 export function upcomingDaysOff(daysOff, entries, now) {
   const today = localDate(now);
+  const isAhead = ({ endDate }) => endDate >= today;
   return [
-    ...daysOff.map((dayOff) => ({
-      ...manualRow(dayOff, dayOff.label),
-      start: startOfDate(dayOff.startDate),
-    })),
-    ...entries.filter(({ kind }) => kind === 'vacation' || kind === 'holiday').map(calendarRow),
-  ]
-    .filter(({ endDate }) => endDate >= today)
-    .sort(byStart);
+    ...daysOff
+      .filter(isAhead)
+      .map((dayOff) => ({ ...manualRow(dayOff, dayOff.label), start: startOfDate(dayOff.startDate) })),
+    ...entries
+      .filter(({ leave, end }) => leave && (end > now || leave.daysOff.some(isAhead)))
+      .map(calendarRow),
+  ].sort(byStart);
 }
 
 export function previewEntries(entries, now) {
-  const horizon = addDays(now, PLAN_DAYS).getTime();
-  return entries.filter(({ start, end }) => end > now && start < horizon);
+  const previewed = { start: now, end: planEnd(now) };
+  return entries.filter((entry) => overlaps(entry, previewed));
+}
+
+/** How many entries that have not ended share this one's title, itself included. */
+export const countNamesakes = ({ titleMark }, { entries, moment }) =>
+  entries.filter((entry) => entry.titleMark === titleMark && entry.end > moment.at).length;
+
+/** The mark for this entry alone. A holiday that comes once a year goes by its title, which also covers next year. */
+export const ownMark = (entry, state) =>
+  entry.kind === 'holiday' && countNamesakes(entry, state) <= 1 ? entry.titleMark : entry.mark;
+
+/** The coming holidays that would block work hours. */
+export function holidaysToReview(entries, workDays, now) {
+  const isWorkday = (day) => workDays[getISODay(day) - 1].enabled;
+  const takesAWorkday = ({ startDate, endDate }) =>
+    eachDayOfInterval({ start: startOfDate(startDate), end: startOfDate(endDate) }).some(isWorkday);
+  return entries.filter(
+    ({ kind, end, leave }) =>
+      kind === 'holiday' && end > now && (leave.timeOff.length > 0 || leave.daysOff.some(takesAWorkday)),
+  );
 }

@@ -118,6 +118,7 @@ export function driveApp(page) {
       await tap(new RegExp(`^${role} calendar`));
       await page.getByRole('radio', { name: title }).click();
       await sheet.waitFor({ state: 'detached' });
+      if (role === 'Holidays') await tap('Done');
     },
 
     /** Stores shifts through the app's own action, since typing hundreds into the sheet takes minutes. */

@@ -34,7 +34,7 @@ test('unreadable storage gives up the splash for the failure screen, whose reset
   await onboard();
   screen.unmount();
   iphone.splashVisible = true;
-  iphone.databases.forEach((database) => database.exec('DROP TABLE shifts'));
+  iphone.databases.get('/Documents/SQLite/work-blocker.db').exec('DROP TABLE shifts');
 
   await launch();
   expect(iphone.splashVisible).toBe(false);

@@ -10,6 +10,7 @@ for (const name of ['requireNativeModule', 'requireOptionalNativeModule']) {
 }
 
 NativeModules.RNCAsyncStorage = RNCAsyncStorage;
+globalThis.requestIdleCallback = (callback) => setTimeout(callback);
 globalThis.expo.reloadAppAsync = async () => void (iphone.restarts += 1);
 
 // In development it would open a socket to the bundler.

@@ -10,8 +10,8 @@ const TONES = {
   info: { icon: 'information', fill: 'primaryContainer', text: 'onPrimaryContainer' },
 };
 
-/** A banner. `action` is `{ label, onPress }`. Paper's Banner has one text colour, and buttons that cannot wrap. */
-export function Notice({ tone, message, action }) {
+/** A banner. An action is `{ label, onPress }`. Paper's Banner has one text colour, and buttons that cannot wrap. */
+export function Notice({ tone, message, action, otherAction }) {
   const { colors } = useTheme();
   const { icon, fill, text } = TONES[tone];
   return (
@@ -24,6 +24,7 @@ export function Notice({ tone, message, action }) {
           </Words>
         </View>
         {action && <ActionButton tone="outlined" color={text} {...action} />}
+        {otherAction && <ActionButton tone="plain" color={text} {...otherAction} />}
       </View>
     </Card>
   );

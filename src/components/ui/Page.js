@@ -44,8 +44,8 @@ export const Page = ({ children, ...frame }) => (
  * Cards, then long lists of which only the part near the screen is drawn.
  * A section is `{ key, data, renderItem, header, empty, footer }`, and shows `empty` in place of no rows.
  */
-export const ListPage = ({ title, top, sections }) => (
-  <Frame title={title}>
+export const ListPage = ({ top, sections, ...frame }) => (
+  <Frame {...frame}>
     <SectionList
       sections={sections}
       ListHeaderComponent={<View style={styles.cards}>{top}</View>}

@@ -5,11 +5,15 @@ export const calendars = {
   grant: 'Grant calendar access',
   denied:
     'Calendar access is off, so calendar features are disabled. Shifts and days off that you add yourself still work. To turn it on, allow full access in Settings.',
-  roles: { holidayCalendarId: 'Holidays calendar', workCalendarId: 'Work calendar' },
+  roles: { holiday: 'Holidays calendar', work: 'Work calendar', oncall: 'On-call calendar' },
   hints: {
-    holidayCalendarId: 'Each of its events is a day off. You can hide single holidays in Schedule.',
-    workCalendarId: 'For on-call, use your personal feed: a team feed lists everyone’s shifts.',
+    holiday: 'Each of its events is a day off. Next, you untick those on which you work.',
+    work: 'Keywords find shifts and vacations in it. Its other events are meetings.',
+    oncall: 'Each of its events is a shift. Use your personal feed: a team feed lists everyone’s shifts.',
   },
+  addAccount: 'An Outlook or Google account, or a feed, must first be added to iOS Calendar.',
+  unnamed: 'Chosen',
+  inUse: (role) => `Already your ${role.toLowerCase()}`,
   pickedUp: 'Calendar changes are picked up when the app is opened.',
   keywords: { oncall: 'On-call keywords', vacation: 'Vacation keywords' },
   addKeyword: { oncall: 'Add on-call keyword', vacation: 'Add vacation keyword' },
@@ -23,6 +27,8 @@ export const calendars = {
   longerLead: 'One minute more',
   preview: 'Next 14 days',
   noEvents: 'No events in the next 14 days',
+  reading: 'Reading your calendars…',
+  notRead: 'Events show here once your calendars can be read',
   noCalendar: 'Choose a calendar to see its events',
   kinds: {
     oncall: 'On-call',
@@ -31,4 +37,37 @@ export const calendars = {
     holiday: 'Holiday',
     ignored: 'Ignored',
   },
+  timeOff: 'Time off',
+  whys: {
+    cancelled: 'Cancelled',
+    declined: 'Declined',
+    someoneElses: 'Someone else’s leave',
+    observance: 'Not a public holiday',
+    tooShort: 'Too short for time off',
+    onLeave: 'On a day off',
+    dayLong: 'Lasts all day',
+  },
+  paused: 'Calendar access is off. Shifts, days off and meetings from your calendars do not count.',
+  stopUsing: 'Stop using calendars',
+  unreadable: 'A calendar could not be read. Its events from the last read still count.',
+  gone: (role, title) =>
+    `Your ${role.toLowerCase()}${title && ` “${title}”`} is no longer on this iPhone, so its events do not count.`,
+};
+
+export const hiding = {
+  hide: 'Hide',
+  unhide: 'Unhide',
+  named: (verb, name) => `${verb} ${name}`,
+  question: (verb, title) => `${verb} “${title}”?`,
+  thisOne: 'This one',
+  all: 'All with this title',
+  allDetail: (count) => `${count} so far, and any that are added later`,
+};
+
+export const holidayReview = {
+  open: 'Review holidays',
+  title: 'Your Holidays',
+  explanation:
+    'These fall on your workdays in the coming year. Work apps stay blocked on the ticked ones, so untick those on which you work.',
+  none: 'No holiday in this calendar falls on one of your workdays in the coming year',
 };

@@ -3,7 +3,7 @@ export const home = {
   status: {
     notActive: 'Not active',
     noSelection: 'Choose work apps',
-    applying: 'Applying…',
+    checking: 'Checking…',
     unconfirmed: 'Not confirmed',
     blocked: 'Blocked',
     available: 'Available',
@@ -27,19 +27,55 @@ export const reasons = {
   meeting: (time) => `Meeting until ${time}`,
   holiday: (title) => (title ? `Holiday: ${title}` : 'Holiday'),
   dayOff: 'Day off',
+  timeOff: 'Time off',
   workHours: 'Work hours',
   outsideHours: 'Outside work hours',
+};
+
+export const plan = {
+  heading: '14-day plan',
+  kinds: { workHours: 'workday', onCall: 'on call', dayOff: 'day off', holiday: 'holiday', free: 'free day' },
+  today: (date) => `Today, ${date}`,
+  tile: (date, kind, openings) => `${date}, ${kind}. Work apps are ${openings}.`,
+  openings: (ranges) => `available ${ranges.join(', ')}`,
+  opening: (start, end) => `from ${start} to ${end}`,
+  openAllDay: 'available all day',
+  blockedAllDay: 'blocked all day',
+  allDay: 'All day',
+  stretch: (state, reason) => `${state}, ${reason}`,
+  reasons: {
+    allow: 'allowed for 1 hour',
+    block: 'blocked early',
+    onCall: 'on call',
+    meeting: 'meeting',
+    holiday: 'holiday',
+    dayOff: 'day off',
+    timeOff: 'time off',
+    workHours: 'work hours',
+    outsideHours: 'outside work hours',
+  },
+  fromCalendar: 'In your calendar',
+  fromCalendarWith: (others) => `In your calendar, with ${others} more`,
 };
 
 export const banners = {
   revoked: 'Screen Time access is off, so nothing can be blocked.',
   regrant: 'Re-grant Screen Time',
-  failed: 'Screen Time did not confirm the last change. Your schedule is saved.',
-  unscheduled: 'Screen Time did not take the whole schedule, so the next change may come late.',
-  checkSelection: 'Screen Time was reset and may have forgotten your work apps.',
-  check: 'Check work apps',
+  doubted: 'Screen Time was reset and may have forgotten your work apps. Pick them again.',
+  pickAgain: 'Pick apps again',
+  failed: {
+    noAnswer: 'Screen Time is not answering. If that lasts, restart your iPhone.',
+    cannotWrite: 'Screen Time did not get your latest plan, because storage is full or cannot be written.',
+    noAppGroup: 'Screen Time cannot get your plan, because this build of the app has no App Group.',
+    clockDiffers: 'iOS reads the local time differently from this app, and Screen Time follows iOS.',
+    other: 'Screen Time did not confirm the last change.',
+  },
+  unscheduled: (code) => `Screen Time refused part of the plan (${code}), so a change may come late.`,
+  unsaved: {
+    allow: 'The hour could not be saved, so it may end early. Check that your iPhone has free storage.',
+    override:
+      'Your last tap could not be saved, so it may be undone. Check that your iPhone has free storage.',
+    other: 'Work Blocker could not write to storage. Check that your iPhone has free storage.',
+  },
   stale: 'Open regularly to keep calendar changes current',
-  calendarsPaused: 'Calendar access is off. Shifts, days off and meetings from your calendars do not count.',
-  calendarDeleted: 'A calendar you had chosen was deleted, and its events no longer count.',
-  calendarUnreadable: 'Your calendars could not be read. The events from the last read still count.',
 };

@@ -16,8 +16,11 @@ export const problems = {
 
   timeMissing: 'Enter a valid start and end.',
   dateMissing: 'Enter a valid date.',
-  hoursOrder: 'The end must be after the start. For work across midnight, add an on-call shift.',
+  hoursOrder:
+    'The end must be after the start. For work across midnight, add an on-call shift or choose an on-call calendar.',
   shiftOrder: 'The end must be after the start.',
+  shiftOver: 'That shift is already over. Check its dates.',
+  dayOffOver: 'Those days are already over. Check the dates.',
   dateOrder: 'The last day cannot be before the first.',
   noteTooLong: `A note can have at most ${LIMITS.noteLength} characters.`,
   labelTooLong: `A label can have at most ${LIMITS.noteLength} characters.`,
@@ -25,13 +28,19 @@ export const problems = {
   keywordTooLong: `A keyword can have at most ${LIMITS.keywordLength} characters.`,
   keywordDuplicate: 'That keyword is already in one of the two lists.',
   leadOutOfRange: `The lead time must be 0 to ${LIMITS.meetingLeadMin} minutes.`,
-  sameCalendar: 'The work calendar and the holidays calendar must be different ones.',
+  sameCalendar: 'That calendar already has another role. Each needs a calendar of its own.',
   calendarAccessFailed: 'Calendar access could not be requested. Try again.',
 
   saveFailed: 'That could not be saved, and nothing has changed. Check that your iPhone has free storage.',
-  storageTrouble: 'Work Blocker could not write to storage. Your last saved schedule stays in force.',
-  loadFailed: 'Your saved data could not be read.',
+  settingsUnreadable: 'Your saved settings could not be read.',
+  databaseUnreadable: 'Your saved hours, shifts and days off could not be read.',
+  notLoaded: 'Your saved data is not open, so nothing has changed.',
+  discardFailed: 'The damaged data could not be removed. Restart your iPhone, then try again.',
+  unblockUnconfirmed:
+    'Screen Time did not confirm that. If work apps are blocked again, turn off Work Blocker’s Screen Time access in Settings.',
+  noWakeRecord: 'Screen Time did not answer.',
   newerData: 'Your data was saved by a newer version of Work Blocker. Update the app to open it.',
-  resetFailed: 'The reset did not finish. Try again.',
+  resetFailed:
+    'The reset did not finish. It will be completed when you try again, or the next time you open the app.',
   unexpected: 'Something went wrong.',
 };

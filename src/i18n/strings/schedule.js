@@ -34,8 +34,6 @@ export const schedule = {
   showFewer: 'Show fewer',
   showHidden: (count) => `Show ${count} hidden`,
   foldHidden: 'Put hidden away',
-  hide: (title) => `Hide ${title}`,
-  unhide: (title) => `Unhide ${title}`,
   edit: (title) => `Edit ${title}`,
   delete: (title) => `Delete ${title}`,
 };

@@ -11,6 +11,7 @@ export const settings = {
   resetWarning:
     'This unblocks your work apps and deletes your hours, shifts, days off and settings. It cannot be undone.',
   resetConfirm: 'Reset',
+  privacyPolicy: 'Privacy policy',
   about: 'About and privacy',
   statement: [
     'Work Blocker is free, with no purchases, ads or account.',
@@ -19,7 +20,36 @@ export const settings = {
   ],
 };
 
+export const wakes = {
+  lastChecked: 'Last checked with the app closed',
+  never: 'Not yet',
+  summary: (time, activities) => `${time} · ${activities} ${activities === 1 ? 'activity' : 'activities'}`,
+  title: 'Recent Checks',
+  explanation:
+    'Work Blocker registers activities with Screen Time. When one begins or ends, iOS wakes it at your next use of the iPhone, and it blocks or opens your work apps.',
+  none: 'No check yet. The first comes within six hours of use.',
+  states: { true: 'Blocked', false: 'Available', null: 'Left as it was' },
+  withError: (state, code) => `${state}, with the error ${code}`,
+};
+
 export const failure = {
   title: 'Work Blocker cannot start',
   shieldKept: 'Your last schedule stays in force.',
+  unblock: 'Unblock work apps',
+  unblocked: 'Work apps are unblocked, and nothing was erased. Blocking resumes once the app starts again.',
+  allowed: 'Work apps are allowed for 1 hour.',
+  discard: {
+    settingsUnreadable: {
+      title: 'Set up again',
+      detail: 'Keeps your hours, shifts and days off',
+      warning:
+        'You choose your work apps and calendars again. Your hours, shifts, days off and keywords stay.',
+    },
+    databaseUnreadable: {
+      title: 'Enter hours again',
+      detail: 'Keeps your work apps and calendars',
+      warning:
+        'This deletes the hours, shifts, days off and keywords that cannot be read. Your work apps and calendars stay.',
+    },
+  },
 };

@@ -1,84 +1,79 @@
 import pLimit from 'p-limit';
-import { isAnswered, isDeclined, withEarlierAnswers, withMissingAnswers } from './declinedMeetings';
-import { Problem, rethrowAs } from '../problem';
-import { readCalendars } from './readCalendars';
-import { RECORD_TABLES } from '../storage/schema';
+import { chosenRoles, idSetting } from '../../constants/calendarRoles';
+import { NOTHING_READ } from '../../constants/initialRecords';
+import { rethrowAs } from '../problem';
+import { createAnswerSync } from './answerSync';
+import { followListing } from './choices';
+import { readAccess, readEvents, readListing } from './readCalendars';
 
-const sameEvents = (old, fresh) =>
-  old.length === fresh.length &&
-  old.every((event, index) => RECORD_TABLES.events.every((column) => event[column] === fresh[index][column]));
+const noteAccess = (calendarAccess) => (records) => ({
+  settings: { ...records.settings, calendarAccess },
+  ...(calendarAccess !== 'granted' && NOTHING_READ),
+});
 
-const sameCalendars = (old, fresh) =>
-  old.workCalendarId === fresh.workCalendarId && old.holidayCalendarId === fresh.holidayCalendarId;
+/** The user may have chosen another calendar, or reset the app, during the read. */
+const storeEvents = (role, id, events) => (records) =>
+  records.settings[idSetting(role)] === id ? { events: { ...records.events, [id]: events } } : {};
 
-/** Keeps the stored events in step with the phone's calendars, outside the planner's queue so that no edit waits. */
-export function createCalendarSync(device, planner, publish) {
-  const reading = pLimit(1);
-  let rereadWanted = false;
+/** Keeps the stored events in step with the phone's calendars. It reads outside the planner's turns, so no edit waits. */
+export function createCalendarSync(device, planner, { publish, inBackground }) {
+  const { calendars, clock, logError } = device;
+  const answerSync = createAnswerSync(device, planner);
+  const inTurn = pLimit(1);
 
-  async function store(before, events, settingsChanges = {}) {
-    await planner.edit((records) => {
-      // Whoever chose other calendars meanwhile has queued a newer read.
-      if (!sameCalendars(before.settings, records.settings)) return null;
-      const changesSettings = Object.entries(settingsChanges).some(
-        ([name, value]) => records.settings[name] !== value,
-      );
-      if (changesSettings) return { events, settings: { ...records.settings, ...settingsChanges } };
-      return events === records.events ? null : { events };
-    });
+  async function readRole(role, listing, { settings, keywords }) {
+    const calendar = listing.find(({ id }) => id === settings[idSetting(role)]);
+    if (!calendar) throw new Error('The listing is empty');
+    const events = await readEvents(calendars, { ...calendar, role }, keywords, clock.now());
+    await planner.observe(storeEvents(role, calendar.id, events));
   }
 
-  async function reread(records) {
-    const read = await readCalendars(device.calendars, records.settings, device.clock.now());
-    const fresh = withEarlierAnswers(read.events, records.events);
-    // The stored list itself spares both classifying and saving again.
-    const known = sameEvents(records.events, fresh) ? records.events : fresh;
-    const events = await withMissingAnswers(device, { ...records, events: known });
-    const cleared = Object.fromEntries(read.gone.map((role) => [role, null]));
-    await store(records, events, { calendarAuthorized: read.access === 'granted', ...cleared });
-    publish({ calendarAccess: read.access, calendarList: read.list, calendarUnreadable: false });
-    if (read.gone.length > 0) publish({ calendarDeleted: true });
-    await renewAnswers(records, events, known.filter(isAnswered));
-  }
+  /** Stores each calendar as it arrives, and rejects at the end if any could not be read. */
+  async function readAll() {
+    // Observing nothing loads the stored events, which must count however slow the calendars are.
+    await planner.observe(() => ({}));
+    const access = await readAccess(calendars);
+    await planner.observe(noteAccess(access));
+    if (access !== 'granted') return;
 
-  /** The user may have declined or accepted since. Asking can take seconds, so a new shift must not wait for it. */
-  async function renewAnswers(before, stored, answeredEarlier) {
-    let events = stored;
-    for (const old of answeredEarlier) {
-      if (rereadWanted) return;
-      const declined = await isDeclined(device.calendars, old);
-      if (declined === old.declined) continue;
-      events = events.map((event) => (event === old ? { ...old, declined } : event));
-      await store(before, events);
-    }
+    const listing = await readListing(calendars);
+    if (listing.length > 0) publish({ calendarListing: listing });
+    await planner.observe((records) => followListing(records, listing));
+
+    const records = planner.snapshot()?.records;
+    const reads = records
+      ? chosenRoles(records.settings).map((role) => readRole(role, listing, records))
+      : [];
+    await Promise.allSettled(reads);
+    await Promise.all(reads);
   }
 
   async function sync() {
-    const records = planner.records();
-    const wanted = rereadWanted;
-    rereadWanted = false;
-    if (!records) return;
+    // Home draws first.
+    await clock.whenIdle();
+    // A read that waits behind this one will see all that this one would.
+    if (inTurn.pendingCount > 0) return;
     try {
-      if (wanted) await reread(records);
-      else await store(records, await withMissingAnswers(device, records));
+      await readAll();
+      publish({ calendarsUnreadable: false });
     } catch (error) {
-      if (error instanceof Problem) throw new Problem('storageTrouble', { cause: error });
-      // The last good events stay in force.
-      publish({ calendarUnreadable: true });
+      logError(error);
+      publish({ calendarsUnreadable: true });
     }
+    publish({ readingCalendars: inTurn.pendingCount > 0 });
+    inBackground(answerSync.afterRead());
   }
 
   function read() {
-    rereadWanted = true;
-    return reading(sync);
+    publish({ readingCalendars: true });
+    return inTurn(sync);
   }
 
   return {
     read,
-    /** For after an edit, which may have moved a meeting into blocked time. Reuses the last read. */
-    recheckMeetings: () => reading(sync),
+    recheckAnswers: answerSync.afterEdit,
     async requestAccess() {
-      await device.calendars.requestCalendarPermissionsAsync().catch(rethrowAs('calendarAccessFailed'));
+      await calendars.requestCalendarPermissionsAsync().catch(rethrowAs('calendarAccessFailed'));
       await read();
     },
   };

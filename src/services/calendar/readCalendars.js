@@ -1,55 +1,53 @@
 import { addDays } from 'date-fns/addDays';
 import { startOfDay } from 'date-fns/startOfDay';
-import { LIMITS } from '../../constants/limits';
-import { byStart, datesOf, localDate } from '../../engine';
+import { fold, keywordMatcher } from '../../engine';
 import { withDeadline } from '../deadline';
-import { tidy } from '../planning/validation';
+import { titleOf, toEvent } from './toEvent';
 
-const DAYS_AHEAD = { workCalendarId: 90, holidayCalendarId: 366 };
-// Room for a keyword late in a long title, without storing a pasted essay.
-const TITLE_LENGTH = 5 * LIMITS.noteLength;
+// The calls to expo-calendar. Each rejects if the library does, or takes too long.
 
-function toEvent({ id, calendarId, title, startDate, endDate, originalStartDate, allDay, status }) {
-  const span = { start: Date.parse(startDate), end: Date.parse(endDate) };
-  // Occurrences of a series share an id. An all-day start moves with the zone, but its date does not.
-  const occurrence = Date.parse(originalStartDate ?? startDate);
-  return {
-    key: `${id} ${allDay ? localDate(occurrence) : occurrence}`,
-    id,
-    calendarId,
-    title: tidy(title).slice(0, TITLE_LENGTH),
-    ...span,
-    allDay: Boolean(allDay),
-    ...(allDay ? datesOf(span) : { startDate: null, endDate: null }),
-    // iOS says "cancelled"; the library's own constant is "canceled".
-    cancelled: status === 'cancelled' || status === 'canceled',
-    declined: null,
-  };
-}
+const DAYS_AHEAD = 366;
+const MEETING_DAYS_AHEAD = 90;
 
-async function readEvents(calendars, calendarId, daysAhead, now) {
-  // Yesterday too: a block that began then still ends by yesterday's events.
-  const from = addDays(startOfDay(now), -1);
-  const events = await withDeadline(calendars.getEventsAsync([calendarId], from, addDays(now, daysAhead)));
-  // For a calendar deleted since the listing, EventKit answers with every calendar's events.
-  return events.filter((event) => event.calendarId === calendarId).map(toEvent);
-}
+/** 'granted', 'denied' or 'undetermined'. */
+export const readAccess = async (calendars) =>
+  (await withDeadline(calendars.getCalendarPermissionsAsync())).status;
 
-/**
- * Reads the chosen calendars through expo-calendar's interface. Without access the lists are empty.
- * `gone` names the settings whose calendar no longer exists. Any other trouble rejects.
- */
-export async function readCalendars(calendars, settings, now) {
-  const { status: access } = await withDeadline(calendars.getCalendarPermissionsAsync());
-  if (access !== 'granted') return { access, list: [], gone: [], events: [] };
-
+export async function readListing(calendars) {
   // Without the type, the library also demands access to reminders.
   const listing = await withDeadline(calendars.getCalendarsAsync('event'));
-  const list = listing.map(({ id, title, source }) => ({ id, title, account: source?.name ?? '' }));
-  const chosen = Object.keys(DAYS_AHEAD).filter((role) => settings[role] !== null);
-  const gone = chosen.filter((role) => !list.some(({ id }) => id === settings[role]));
-  const reads = chosen
-    .filter((role) => !gone.includes(role))
-    .map((role) => readEvents(calendars, settings[role], DAYS_AHEAD[role], now));
-  return { access, list, gone, events: (await Promise.all(reads)).flat().sort(byStart) };
+  return listing.map(({ id, title, source, allowsModifications }) => ({
+    id,
+    title: title ?? '',
+    account: source?.name ?? '',
+    readOnly: allowsModifications === false,
+  }));
+}
+
+/** A year of one calendar, less the far events of a work calendar that have no keyword. */
+export async function readEvents(calendars, { id, role, readOnly }, keywords, now) {
+  // Yesterday too: a block that began then still ends by yesterday's events.
+  const from = addDays(startOfDay(now), -1);
+  const natives = await withDeadline(calendars.getEventsAsync([id], from, addDays(now, DAYS_AHEAD)));
+
+  const meetingsEnd = addDays(now, MEETING_DAYS_AHEAD).toISOString();
+  const hasKeyword = keywordMatcher(keywords);
+  const counts = (native) =>
+    role !== 'work' || native.startDate < meetingsEnd || hasKeyword(fold(titleOf(native)));
+  return (
+    natives
+      // For a calendar deleted since the listing, EventKit answers with every calendar's events.
+      .filter((native) => native.calendarId === id && counts(native))
+      .map((native) => toEvent(native, { role, readOnly }))
+      // EventKit promises no order, and another order must not look like a change.
+      .sort((first, second) => first.start - second.start || (first.key < second.key ? -1 : 1))
+  );
+}
+
+/** The user's answer to an invitation: 'declined', 'pending', or 'accepted' for any other. */
+export async function readAnswer(calendars, { id, start }) {
+  const occurrence = { instanceStartDate: new Date(start).toISOString() };
+  const attendees = await withDeadline(calendars.getAttendeesForEventAsync(id, occurrence));
+  const status = attendees.find(({ isCurrentUser }) => isCurrentUser)?.status;
+  return status === 'declined' || status === 'pending' ? status : 'accepted';
 }

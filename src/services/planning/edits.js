@@ -1,7 +1,9 @@
-import { newOverride } from '../../engine';
+import { NO_CALENDARS } from '../../constants/initialRecords';
+import { newOverride, withMark } from '../../engine';
+import { withChoice } from '../calendar/choices';
 import { validCalendarSettings, validDayOff, validKeyword, validShift, validWorkDay } from './validation';
 
-// Each function makes an edit for the planner: `(records, { now, schedule, newId }) => the lists that change`.
+// Each function makes a change for the planner: `(records, { now, schedule, newId }) => the parts that it replaces`.
 
 const upsert = (list, item) =>
   list.some(({ id }) => id === item.id)
@@ -9,6 +11,8 @@ const upsert = (list, item) =>
     : [...list, item];
 
 export const changeSettings = (changes) => (records) => ({ settings: { ...records.settings, ...changes } });
+
+export const finishOnboarding = () => changeSettings({ onboarded: true, hoursLost: false });
 
 /** Each change names its `weekday`, and only the fields that it sets. */
 export const changeWorkDays = (changes) => (records) => ({
@@ -18,13 +22,17 @@ export const changeWorkDays = (changes) => (records) => ({
 });
 
 export const saveShift =
-  (shift) =>
-  ({ shifts }, { newId }) => ({ shifts: upsert(shifts, { id: shift.id ?? newId(), ...validShift(shift) }) });
+  (input) =>
+  ({ shifts, override }, { now, newId }) => {
+    const shift = { id: input.id ?? newId(), ...validShift(input, now) };
+    const endsBlock = override?.kind === 'block' && shift.start <= now;
+    return { shifts: upsert(shifts, shift), ...(endsBlock && { override: null }) };
+  };
 
 export const saveDayOff =
   (dayOff) =>
-  ({ daysOff }, { newId }) => ({
-    daysOff: upsert(daysOff, { id: dayOff.id ?? newId(), ...validDayOff(dayOff) }),
+  ({ daysOff }, { now, newId }) => ({
+    daysOff: upsert(daysOff, { id: dayOff.id ?? newId(), ...validDayOff(dayOff, now) }),
   });
 
 export const addKeyword =
@@ -37,21 +45,42 @@ export const removeFrom = (list, id) => (records) => ({
   [list]: records[list].filter((item) => item.id !== id),
 });
 
-export const setHidden = (mark, hidden) => (records) => {
-  const others = records.hiddenMarks.filter((row) => row.mark !== mark);
-  return { hiddenMarks: hidden ? [...others, { mark }] : others };
+/** Undoes `removeFrom`. `before` is the list as it was. */
+export const putBack = (list, id, before) => (records) => {
+  const index = before.findIndex((item) => item.id === id);
+  const items = records[list];
+  if (index < 0 || items.some((item) => item.id === id)) return {};
+  if (list === 'keywords') validKeyword(before[index], items);
+  return { [list]: [...items.slice(0, index), before[index], ...items.slice(index)] };
 };
 
-export const changeCalendarSettings = (changes) => (records) => ({
+/** `mark` is an entry's `mark` for that occurrence, or its `titleMark` for all with its title. */
+export const setHidden = (mark, hidden) => (records) => ({ marks: withMark(records.marks, mark, hidden) });
+
+/** `calendar` is one from the listing, or null for none. */
+export const chooseCalendar = (role, calendar) => (records) => ({
+  settings: validCalendarSettings(withChoice(records.settings, role, calendar)),
+});
+
+export const stopUsingCalendars = () => changeSettings(NO_CALENDARS);
+
+export const dismissGoneCalendar = (role) => (records) => {
+  const { calendarNames } = records.settings;
+  const dismissed = calendarNames[role] && { [role]: { ...calendarNames[role], dismissed: true } };
+  return changeSettings({ calendarNames: { ...calendarNames, ...dismissed } })(records);
+};
+
+/** Takes `meetingsOpen`, `meetingLeadMin` or both. */
+export const changeMeetings = (changes) => (records) => ({
   settings: validCalendarSettings({ ...records.settings, ...changes }),
 });
 
 /** Relative, so that quick taps on the stepper all count. */
 export const stepMeetingLead = (minutes) => (records) =>
-  changeCalendarSettings({ meetingLeadMin: records.settings.meetingLeadMin + minutes })(records);
+  changeMeetings({ meetingLeadMin: records.settings.meetingLeadMin + minutes })(records);
 
 export const startOverride =
   (kind) =>
-  (_, { schedule, now }) => ({ overrides: [newOverride(kind, schedule, now)] });
+  (_, { schedule, now }) => ({ override: newOverride(kind, schedule, now) });
 
-export const cancelOverride = () => () => ({ overrides: [] });
+export const cancelOverride = () => ({ override: null });

@@ -1,145 +1,190 @@
+import isEqual from 'fast-deep-equal';
 import pLimit from 'p-limit';
-import { blockedAt, buildPlan, DAY, describeMoment, reviseOverride } from '../../engine';
-import { applyPlan, hasWorkApps } from '../screenTime/applyPlan';
-import { createDatabase } from '../storage/database';
-import { withDeadline } from '../deadline';
+import { DAY, describeMoment, planDays, reviseOverride } from '../../engine';
 import { Problem, rethrowAs } from '../problem';
-import { scheduleOf } from './scheduleOf';
-import { createSettingsStore } from '../storage/settingsStore';
+import { createEnforcer } from '../screenTime/enforcer';
+import { createStorage } from '../storage/storage';
+import { createInterpreter } from './interpreter';
 
 const STALE_AFTER = 7 * DAY;
 
-/** Differs between two snapshots exactly when going from one to the other needs Screen Time to act now. */
-function shieldOf({ records: { settings }, plan }, now) {
-  if (!settings.screenTimeAuthorized || !hasWorkApps(settings)) return null;
-  return `${blockedAt(plan, now)} ${settings.selectionToken}`;
-}
+/** What the shield should be in a snapshot. Screen Time has to confirm each change of it. */
+const wantedShield = ({ records: { settings }, moment }) => [
+  settings.selectionToken,
+  settings.selectionTrouble,
+  settings.onboarded,
+  moment.blocked,
+];
 
 /**
- * The one path of every change: classify, build the plan, save, then apply through Screen Time.
- * Saving and applying each take one job at a time, in separate queues, so a hung call never holds up a save.
+ * The one path of every change: interpret the records, save them, show them, then enforce the plan.
+ * Changes take turns. Enforcing runs beside them, so a hung Screen Time call holds none up.
  *
- * `publish` receives what the screens show. `inBackground` takes work that nobody waits for.
+ * A change is `(records, { now, schedule, newId }) => the parts of the records that it replaces`.
+ * `publish` receives what the screens show, and `inBackground` the work that nobody waits for.
  */
 export function createPlanner(device, { publish, inBackground }) {
-  const { clock, newId, screenTime } = device;
-  const database = createDatabase(device);
-  const settingsStore = createSettingsStore(device.keyValueStore);
-  const saving = pLimit(1);
-  const applying = pLimit(1);
+  const { clock, newId, logError } = device;
+  const storage = createStorage(device);
+  const interpreter = createInterpreter(device, storage.cache, inBackground);
+  const enforcer = createEnforcer(device, publish);
+  const inTurn = pLimit(1);
+  // The newest snapshot: `{ records, entries, schedule, moment }`. Null while the records cannot be read.
   let current = null;
-  let cancelTimer;
+  let enforcing = null;
+  let cancelTimer = null;
 
-  function meaningOf(records, now) {
-    const { entries, schedule } = scheduleOf(records, clock.zone());
-    const [stored = null] = records.overrides;
-    const override = reviseOverride(stored, schedule, now);
-    return {
-      records: override === stored ? records : { ...records, overrides: override ? [override] : [] },
-      entries,
-      schedule,
-    };
+  /** Until the events are loaded, `earlier` gives the meaning of the records. */
+  function snapshotOf(records, earlier) {
+    const { entries, schedule } = records.events ? interpreter.interpret(records) : earlier;
+    const now = clock.now();
+    const override = reviseOverride(records.override, schedule, now);
+    const moment = describeMoment(schedule, override, now);
+    return { records: { ...records, override }, entries, schedule, moment };
   }
 
-  function snapshotOf(records, now) {
-    const meaning = meaningOf(records, now);
-    return { ...meaning, plan: buildPlan(meaning.schedule, meaning.records.overrides[0], now) };
-  }
-
-  function show({ records, entries, schedule }, more) {
-    const moment = describeMoment(schedule, records.overrides[0], clock.now());
-    publish({ records, entries, moment, ...more });
-    cancelTimer?.();
-    cancelTimer = clock.after(moment.validUntil - moment.at, () => inBackground(restate()));
-  }
-
-  async function save(next, now) {
-    await database.save({ ...next.records, transitions: next.plan }).catch(rethrowAs('saveFailed'));
-    const settings = { ...next.records.settings, planBuiltAt: now };
+  /** Gives the records with the time of this build, or as they were if they could not be saved. */
+  async function save(records) {
+    const stamped = { ...records, settings: { ...records.settings, planBuiltAt: clock.now() } };
     try {
-      await settingsStore.save(settings);
-      return { ...next, records: { ...next.records, settings } };
-    } catch (cause) {
-      if (next.records.settings !== current.records.settings) throw new Problem('saveFailed', { cause });
-      // The edit itself is in the database; only the time of the build is missing.
-      inBackground(Promise.reject(new Problem('storageTrouble', { cause })));
-      return next;
+      await storage.save(stamped);
+      publish({ unsaved: null });
+      return stamped;
+    } catch (error) {
+      logError(error);
+      publish({ unsaved: isEqual(records.override, storage.stored().override) ? 'other' : 'override' });
+      return records;
     }
   }
 
-  function adopt(next, now) {
-    const { planBuiltAt } = current.records.settings;
-    if (planBuiltAt !== null && now - planBuiltAt > STALE_AFTER) publish({ stale: true });
-    const flips = shieldOf(next, now) !== shieldOf(current, now);
-    current = next;
-    show(next, flips && { enforcement: 'applying' });
-    inBackground(applying(() => next === current && apply(next)));
-  }
-
-  async function apply(snapshot) {
-    const { enforcement, learned } = await applyPlan(device, snapshot);
-    if (snapshot === current) publish({ enforcement });
-    if (!learned) return;
-    const { selectionToken } = snapshot.records.settings;
-    inBackground(restate((settings) => settings.selectionToken === selectionToken && learned));
-    if (learned.selectionToken === null) publish({ selectionLost: true });
-  }
-
-  /** Rebuilds with what was observed about the settings. That holds even if it cannot be saved. */
-  const restate = (observe) =>
-    saving(async () => {
-      if (!current) return;
-      const { records } = current;
-      const now = clock.now();
-      const settings = { ...records.settings, ...observe?.(records.settings) };
-      let next = snapshotOf({ ...records, settings }, now);
-      try {
-        next = await save(next, now).catch((cause) =>
-          Promise.reject(new Problem('storageTrouble', { cause })),
-        );
-      } finally {
-        adopt(next, now);
-      }
+  function show(snapshot) {
+    const { records, entries, schedule, moment } = snapshot;
+    if (!isEqual(wantedShield(snapshot), wantedShield(current))) enforcer.withdraw();
+    current = snapshot;
+    publish({
+      records,
+      entries,
+      moment,
+      days: planDays(schedule, records.override, moment.at),
+      loadProblem: null,
     });
+    cancelTimer?.();
+    cancelTimer = clock.after(moment.validUntil - clock.now(), () => inBackground(refresh()));
+  }
+
+  /** What Screen Time's answers show about access and the selection goes round once more, as a change. */
+  const learn = (settings, isNewest) => inTurn(() => isNewest() && rebuild({ ...current.records, settings }));
+
+  function enforce(snapshot, hasNewToken) {
+    // Activities that are gone are the only sign of a void token, so they stay gone until the doubt is stored.
+    const fromNothing = hasNewToken || storage.stored().settings.selectionTrouble === 'doubted';
+    enforcing = enforcer.enforce(snapshot, { fromNothing, learn });
+    inBackground(enforcing);
+  }
+
+  async function rebuild(records) {
+    const before = current.records.settings;
+    if (before.planBuiltAt !== null && clock.now() - before.planBuiltAt > STALE_AFTER)
+      publish({ stale: true });
+
+    const unsaved = snapshotOf(records, current);
+    const snapshot = { ...unsaved, records: await save(unsaved.records) };
+    show(snapshot);
+    // The last good plan stays with Screen Time until lost hours are confirmed anew.
+    if (!records.settings.hoursLost)
+      enforce(snapshot, records.settings.selectionToken !== before.selectionToken);
+    interpreter.save(snapshot);
+  }
+
+  function unload() {
+    current = null;
+    cancelTimer?.();
+    enforcer.withdraw();
+  }
 
   async function load() {
     try {
-      const [settings, lists] = [await settingsStore.load(), await database.load()];
-      current = snapshotOf({ ...lists, settings }, clock.now());
-      show(current, { loadProblem: null });
+      const records = await storage.load();
+      const plan = await interpreter.loadPlan(records);
+      current = snapshotOf(plan ? records : await interpreter.withEvents(records), plan);
     } catch (error) {
-      current = null;
-      publish({ loadProblem: error instanceof Problem ? error.code : 'loadFailed' });
+      logError(error);
+      publish({ loadProblem: error instanceof Problem ? error.code : 'databaseUnreadable' });
     }
   }
 
+  async function loadAndRebuild() {
+    if (!current) await load();
+    if (current) await rebuild(current.records);
+  }
+
+  const refresh = () => inTurn(loadAndRebuild);
+
+  /** The stored events follow the plan, when something first needs them. */
+  async function wholeRecords() {
+    if (current.records.events) return current.records;
+    const records = await interpreter.withEvents(current.records);
+    const { entries, schedule } = interpreter.interpret(records);
+    if (isEqual(schedule, current.schedule)) {
+      current = { ...current, records, entries, schedule };
+      publish({ records, entries });
+    } else {
+      await rebuild(records);
+    }
+    return current.records;
+  }
+
+  const changesBy = (change, records) =>
+    change(records, { now: clock.now(), schedule: current.schedule, newId });
+
   return {
-    records: () => current?.records,
-    restate,
+    snapshot: () => current,
+    refresh,
+    withdrawClaim: enforcer.withdraw,
+    unblock: enforcer.unblock,
 
-    /** Shows the present from what is stored, asking neither calendars nor Screen Time. */
-    showPresent: () => saving(() => (current ? show(meaningOf(current.records, clock.now())) : load())),
+    async whenEnforced() {
+      for (let awaited = null; awaited !== enforcing;) await (awaited = enforcing);
+    },
 
-    /** Resolves once the change is saved. If it rejects, nothing has changed. */
+    /** For what the user enters. If it cannot be saved it rejects, and nothing has changed. */
     edit: (change) =>
-      saving(async () => {
-        if (!current) throw new Problem('loadFailed');
-        const now = clock.now();
-        const { schedule } = scheduleOf(current.records, clock.zone());
-        const changes = change(current.records, { now, schedule, newId });
-        if (changes) adopt(await save(snapshotOf({ ...current.records, ...changes }, now), now), now);
+      inTurn(async () => {
+        if (!current) throw new Problem('notLoaded');
+        const records = await wholeRecords();
+        const changes = changesBy(change, records);
+        await storage.save(changes).catch(rethrowAs('saveFailed'));
+        await rebuild({ ...records, ...changes });
       }),
 
-    /** Screen Time goes first, so that no shield outlives the data that would lift it. */
+    /** For overrides and access, which hold even if they cannot be saved, and wait for no event. */
+    impose: (change) =>
+      inTurn(() => {
+        if (!current) throw new Problem('notLoaded');
+        return rebuild({ ...current.records, ...changesBy(change, current.records) });
+      }),
+
+    /** For what the calendars say. It holds even if it cannot be saved, and rebuilds only if it is news. */
+    observe: (change) =>
+      inTurn(async () => {
+        if (!current) return;
+        const records = await wholeRecords();
+        const observed = { ...records, ...changesBy(change, records) };
+        if (!isEqual(observed, records)) await rebuild(observed);
+      }),
+
     reset: () =>
-      saving(async () => {
-        try {
-          await applying(() => withDeadline(screenTime.clear()));
-          await settingsStore.erase();
-          await database.erase();
-        } finally {
-          await load();
-        }
-      }).catch(rethrowAs('resetFailed')),
+      inTurn(async () => {
+        unload();
+        await storage.beginReset();
+        await loadAndRebuild();
+      }),
+
+    /** Gives up the store that `problem` names as unreadable, and keeps the other. */
+    discard: (problem) =>
+      inTurn(async () => {
+        if (!current) await storage.discard(problem).catch(rethrowAs('discardFailed'));
+        await loadAndRebuild();
+      }),
   };
 }

@@ -1,6 +1,7 @@
 import { isMatch } from 'date-fns/isMatch';
+import { chosenRoles, idSetting } from '../../constants/calendarRoles';
 import { LIMITS } from '../../constants/limits';
-import { fold, MINUTES_PER_DAY } from '../../engine';
+import { fold, localDate, MINUTES_PER_DAY } from '../../engine';
 import { Problem } from '../problem';
 
 // Each function returns its input ready to store, or throws a Problem that names the field.
@@ -31,17 +32,19 @@ export function validWorkDay({ weekday, enabled, startMin, endMin }) {
   return { weekday, enabled, startMin, endMin: end };
 }
 
-export function validShift({ start, end, note }) {
+export function validShift({ start, end, note }, now) {
   demand(isInstant(start), 'timeMissing', 'start');
   demand(isInstant(end), 'timeMissing', 'end');
   demand(end > start, 'shiftOrder', 'end');
+  demand(end > now, 'shiftOver', 'end');
   return { start, end, note: validText(note, LIMITS.noteLength, 'noteTooLong', 'note') };
 }
 
-export function validDayOff({ startDate, endDate = startDate, label }) {
+export function validDayOff({ startDate, endDate = startDate, label }, now) {
   demand(isDate(startDate), 'dateMissing', 'start');
   demand(isDate(endDate), 'dateMissing', 'end');
   demand(endDate >= startDate, 'dateOrder', 'end');
+  demand(endDate >= localDate(now), 'dayOffOver', 'end');
   return { startDate, endDate, label: validText(label, LIMITS.noteLength, 'labelTooLong', 'label') };
 }
 
@@ -54,8 +57,8 @@ export function validKeyword({ kind, text }, existing) {
 }
 
 export function validCalendarSettings(settings) {
-  const { meetingLeadMin, workCalendarId, holidayCalendarId } = settings;
-  demand(isWithin(meetingLeadMin, 0, LIMITS.meetingLeadMin), 'leadOutOfRange');
-  demand(workCalendarId === null || workCalendarId !== holidayCalendarId, 'sameCalendar');
+  const ids = chosenRoles(settings).map((role) => settings[idSetting(role)]);
+  demand(isWithin(settings.meetingLeadMin, 0, LIMITS.meetingLeadMin), 'leadOutOfRange');
+  demand(new Set(ids).size === ids.length, 'sameCalendar');
   return settings;
 }

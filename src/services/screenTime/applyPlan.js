@@ -1,46 +1,67 @@
-import { NO_SELECTION } from '../../constants/initialRecords';
-import { bareFlips, blockedAt, buildOutlook } from '../../engine';
+import { INITIAL_WORK_DAYS } from '../../constants/initialRecords';
+import { bareFlips, buildOutlook, buildPlan, compileSchedule, MINUTES_PER_DAY } from '../../engine';
 import { withDeadline } from '../deadline';
 
-export const hasWorkApps = (settings) => settings.onboarded && settings.selectionToken !== null;
+// With these, the plan was handed over and other activities are live.
+const REFUSED_INTERVAL = [
+  'tooManyActivities',
+  'intervalTooLong',
+  'intervalTooShort',
+  'invalidInterval',
+  'intervalRefused',
+];
+
+/** It blocks nothing, yet keeps activities registered as evidence of access. */
+export const NEVER_BLOCKED = {
+  override: null,
+  schedule: compileSchedule({
+    workDays: INITIAL_WORK_DAYS.map((day) => ({
+      ...day,
+      enabled: true,
+      startMin: 0,
+      endMin: MINUTES_PER_DAY,
+    })),
+    shifts: [],
+    meetings: [],
+    daysOff: [],
+    holidays: [],
+  }),
+};
 
 // Only the code is kept: an error's text could hold the token.
 const outcomeOf = (call) =>
   withDeadline(call).then(
     (value) => ({ value }),
-    (error) => ({ failure: error?.code ?? 'failed' }),
+    (error) => ({ failure: error?.name === 'TimeoutError' ? 'noAnswer' : (error?.code ?? 'failed') }),
   );
 
-/**
- * Gives Screen Time a plan, then sets the shield. Never rejects.
- * `enforcement` is 'applied', 'unscheduled' (the shield is right, but may not switch) or 'failed'.
- * `learned` holds the settings that Screen Time's answers have shown to be out of date.
- */
-export async function applyPlan({ screenTime, clock }, { records, schedule, plan }) {
-  const { settings, overrides } = records;
-  if (!hasWorkApps(settings)) {
-    const { failure } = await outcomeOf(screenTime.clear());
-    return { enforcement: failure ? 'failed' : 'applied' };
-  }
-  // Nothing is cleared either, in case the status was only slow to settle.
-  if (!settings.screenTimeAuthorized) return { enforcement: 'applied' };
+function activitiesAfter({ value, failure }) {
+  if (failure) return REFUSED_INTERVAL.includes(failure) ? 'live' : 'unknown';
+  return value.vanished ? 'gone' : 'live';
+}
 
-  const accessLost = { enforcement: 'failed', learned: { screenTimeAuthorized: false } };
-  const outlook = buildOutlook(schedule, overrides[0], plan[0].at);
-  const intervals = await outcomeOf(
-    screenTime.registerIntervals(bareFlips(plan), outlook, { fromNothing: true }),
-  );
-  if (intervals.failure === 'unauthorized') return accessLost;
+// Both calls below never reject. They give `confirmed`, the `failures` as codes, and what is known of our `activities`.
 
-  // Registering can take seconds, and a transition may have passed meanwhile.
-  const shield = await outcomeOf(
-    screenTime.applyShield(settings.selectionToken, blockedAt(plan, clock.now())),
-  );
-  if (shield.failure === 'unauthorized') return accessLost;
-  if (shield.failure === 'voidToken') return { enforcement: 'failed', learned: NO_SELECTION };
+/** Hands over the plan from `now`, and sets the shield. Without `fromNothing`, activities that are gone stay gone. */
+export async function applyPlan(screenTime, { schedule, override, token, now, fromNothing }) {
+  const flips = bareFlips(buildPlan(schedule, override, now));
+  const { blocked } = flips[0];
+  // The module keeps this order, and the shield does not wait for a registration that may take seconds.
+  const [intervals, shield] = await Promise.all([
+    outcomeOf(screenTime.registerIntervals(flips, buildOutlook(schedule, override, now), { fromNothing })),
+    outcomeOf(screenTime.applyShield(token, blocked)),
+  ]);
 
-  const doubtsSelection = intervals.value?.vanished && !settings.selectionNeedsCheck;
-  const learned = doubtsSelection ? { selectionNeedsCheck: true } : undefined;
-  if (shield.failure) return { enforcement: 'failed', learned };
-  return { enforcement: intervals.failure ? 'unscheduled' : 'applied', learned };
+  const shieldFailure = shield.failure ?? (shield.value === blocked ? undefined : 'clockDiffers');
+  const activities = activitiesAfter(intervals);
+  return {
+    confirmed: activities === 'live' && !shieldFailure,
+    failures: [intervals.failure, shieldFailure].filter(Boolean),
+    activities,
+  };
+}
+
+export async function clearPlan(screenTime) {
+  const { failure } = await outcomeOf(screenTime.clear());
+  return { confirmed: !failure, failures: failure ? [failure] : [], activities: 'gone' };
 }

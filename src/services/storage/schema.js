@@ -1,6 +1,18 @@
-/** Entry n takes the database from version n to n + 1. A released entry never changes. */
-export const MIGRATIONS = [
-  `CREATE TABLE workDays (
+import { fold, occurrenceMarkOf, titleMarkOf } from '../../engine';
+import { readTables, replaceRows } from './tables';
+
+/** The columns of each table. `overrides` holds one row at most. */
+export const TABLES = {
+  workDays: ['weekday', 'enabled', 'startMin', 'endMin'],
+  shifts: ['id', 'start', 'end', 'note'],
+  daysOff: ['id', 'startDate', 'endDate', 'label'],
+  keywords: ['id', 'kind', 'text'],
+  overrides: ['kind', 'start', 'until'],
+  marks: ['mark', 'hidden'],
+};
+
+const createVersion1 = (db) =>
+  db.execAsync(`CREATE TABLE workDays (
      weekday INTEGER PRIMARY KEY, enabled INTEGER NOT NULL, startMin INTEGER NOT NULL, endMin INTEGER NOT NULL);
    CREATE TABLE shifts (id TEXT PRIMARY KEY, start INTEGER NOT NULL, "end" INTEGER NOT NULL, note TEXT NOT NULL);
    CREATE TABLE daysOff (id TEXT PRIMARY KEY, startDate TEXT NOT NULL, endDate TEXT NOT NULL, label TEXT NOT NULL);
@@ -11,32 +23,43 @@ export const MIGRATIONS = [
      "key" TEXT NOT NULL, id TEXT NOT NULL, calendarId TEXT NOT NULL, title TEXT NOT NULL,
      start INTEGER NOT NULL, "end" INTEGER NOT NULL, allDay INTEGER NOT NULL, startDate TEXT, endDate TEXT,
      cancelled INTEGER NOT NULL, declined INTEGER);
-   CREATE TABLE transitions (at INTEGER PRIMARY KEY, blocked INTEGER NOT NULL, reason TEXT NOT NULL);`,
+   CREATE TABLE transitions (at INTEGER PRIMARY KEY, blocked INTEGER NOT NULL, reason TEXT NOT NULL);`);
+
+const VERSION_1_EVENT = [
+  ...['key', 'id', 'calendarId', 'title', 'start', 'end'],
+  ...['allDay', 'startDate', 'endDate', 'cancelled', 'declined'],
 ];
 
-/** The columns of each list in the records. `overrides` holds one row at most. */
-export const RECORD_TABLES = {
-  workDays: ['weekday', 'enabled', 'startMin', 'endMin'],
-  shifts: ['id', 'start', 'end', 'note'],
-  daysOff: ['id', 'startDate', 'endDate', 'label'],
-  keywords: ['id', 'kind', 'text'],
-  overrides: ['kind', 'start', 'until'],
-  hiddenMarks: ['mark'],
-  events: [
-    'key',
-    'id',
-    'calendarId',
-    'title',
-    'start',
-    'end',
-    'allDay',
-    'startDate',
-    'endDate',
-    'cancelled',
-    'declined',
-  ],
-};
+async function readVersion1Events(db) {
+  // The next read of the calendars replaces damaged events.
+  const { events: rows } = await readTables(db, { events: VERSION_1_EVENT }).catch(() => ({ events: [] }));
+  const read = { events: {}, answers: {} };
+  for (const { calendarId, declined, ...row } of rows) {
+    const occurrence = row.key.slice(row.id.length + 1);
+    (read.events[calendarId] ??= []).push({ ...row, occurrence, hasAttendees: declined });
+    if (declined) read.answers[row.key] = { answer: 'declined' };
+  }
+  return read;
+}
 
-export const TABLES = { ...RECORD_TABLES, transitions: ['at', 'blocked', 'reason'] };
+/** Events and the plan leave for the cache, and a mark names a title and start in place of an event's key. */
+async function upgradeToVersion2(db, cache) {
+  const read = await readVersion1Events(db);
+  const { hiddenMarks } = await readTables(db, { hiddenMarks: ['mark'] });
+  const eventsByKey = new Map(
+    Object.values(read.events).flatMap((list) => list.map((row) => [row.key, row])),
+  );
+  const marks = hiddenMarks.map(({ mark }) => {
+    const event = eventsByKey.get(mark);
+    return event ? occurrenceMarkOf(titleMarkOf('work', fold(event.title)), event.occurrence) : mark;
+  });
 
-export const BOOLEAN_COLUMNS = ['enabled', 'allDay', 'cancelled', 'declined'];
+  await db.execAsync(`DROP TABLE hiddenMarks; DROP TABLE IF EXISTS events; DROP TABLE IF EXISTS transitions;
+    CREATE TABLE marks (mark TEXT PRIMARY KEY, hidden INTEGER NOT NULL);`);
+  const rows = [...new Set(marks)].map((mark) => ({ mark, hidden: true }));
+  await replaceRows(db, 'marks', ['mark', 'hidden'], rows);
+  if (eventsByKey.size > 0) await cache.write('read', read);
+}
+
+/** Entry n takes the database from version n to n + 1. A released entry never changes. */
+export const MIGRATIONS = [createVersion1, upgradeToVersion2];

@@ -1,0 +1,77 @@
+import path from 'node:path';
+import { fold, localDate } from '../../src/engine';
+import { icsEvents } from './icsEvents';
+
+const PERSONAL = { id: 'personal', title: 'Personal', account: 'Model phone', events: [] };
+
+const toEvents = (events) =>
+  events.map((event) =>
+    event.allDay ? event : { ...event, start: Date.parse(event.start), end: Date.parse(event.end) },
+  );
+
+const systemOf = (phone) => phone.app.calendar.system;
+
+/** A role's calendar is remembered after it is deleted, since a re-sync brings it back. */
+function calendarIn(phone, role) {
+  const calendar = systemOf(phone).byRole?.[role];
+  if (!calendar) throw new Error(`the phone has no ${role} calendar`);
+  return calendar;
+}
+
+function putOnPhone(phone, role, calendar) {
+  const system = systemOf(phone);
+  system.byRole = { ...system.byRole, [role]: calendar };
+  system.calendars = [PERSONAL, ...Object.values(system.byRole).filter(({ deleted }) => !deleted)];
+}
+
+export const CALENDAR_PHONE_STEPS = {
+  denyCalendar(phone) {
+    systemOf(phone).status = 'denied';
+  },
+  emptyListing(phone, { on }) {
+    systemOf(phone).listsNothing = on;
+  },
+  editCalendar(phone, { role, events }) {
+    calendarIn(phone, role).events = toEvents(events);
+  },
+  deleteCalendar: (phone, { role }) => putOnPhone(phone, role, { ...calendarIn(phone, role), deleted: true }),
+  resyncCalendar(phone, { role }) {
+    const old = calendarIn(phone, role);
+    const idSuffix = `${old.idSuffix ?? ''}+`;
+    putOnPhone(phone, role, { ...old, id: role + idSuffix, idSuffix, deleted: false });
+  },
+};
+
+const settingHidden =
+  (hidden) =>
+  async ({ app }, { title, on }) => {
+    const marks = app
+      .state()
+      .entries.filter((entry) => fold(entry.title) === fold(title) && (!on || localDate(entry.start) === on))
+      .map((entry) => (on ? entry.mark : entry.titleMark));
+    let result = { ok: false };
+    for (const mark of new Set(marks)) result = await app.act('setHidden', mark, hidden);
+    return result;
+  };
+
+export const CALENDAR_APP_STEPS = {
+  async calendar(phone, { role, events, ics, subscribed }, folder) {
+    const calendar = {
+      id: role,
+      title: role,
+      account: 'Model phone',
+      readOnly: Boolean(subscribed || ics),
+      events: ics ? icsEvents(path.resolve(folder, ics)) : toEvents(events),
+    };
+    putOnPhone(phone, role, calendar);
+    systemOf(phone).status = 'undetermined';
+    await phone.app.act('grantCalendar');
+    return phone.app.act('chooseCalendar', role, calendar);
+  },
+
+  meetings: ({ app }, { leadMin = app.state().records.settings.meetingLeadMin }) =>
+    app.act('changeMeetings', { meetingsOpen: true, meetingLeadMin: leadMin }),
+  addKeyword: ({ app }, { kind, text }) => app.act('addKeyword', { kind, text }),
+  hide: settingHidden(true),
+  unhide: settingHidden(false),
+};

@@ -1,0 +1,73 @@
+import { counted, leaveRules } from './classify';
+import { flatten, flipsOf } from './flatten';
+import { planEnd } from './plan';
+import { compileSchedule, withoutShiftsAndMeetings } from './schedule';
+import { overlaps } from './spans';
+import { datesOf, MINUTE } from './time';
+
+// What classified entries mean for the schedule.
+
+const withLead = ({ key, start, end }, leadMin) => ({ key, start: start - leadMin * MINUTE, end });
+
+/** The schedule of the user's own rules and the entries that count. */
+export const scheduleWith = (entries, { workDays, shifts, daysOff, meetingsOpen, meetingLeadMin }) =>
+  compileSchedule({
+    workDays,
+    shifts: [...shifts, ...counted(entries, 'oncall').filter(({ start, end }) => start < end)],
+    meetings: meetingsOpen ? counted(entries, 'meeting').map((entry) => withLead(entry, meetingLeadMin)) : [],
+    ...leaveRules(entries, daysOff),
+  });
+
+/** The entries that give a stretch of the plan its reason. */
+export function entriesBehind(stretch, entries, leadMin) {
+  const { startDate, endDate } = datesOf(stretch);
+  const takesItsDate = ({ leave }) =>
+    leave.daysOff.some((dates) => dates.startDate <= endDate && startDate <= dates.endDate);
+
+  switch (stretch.reason.code) {
+    case 'onCall':
+      return counted(entries, 'oncall').filter((entry) => overlaps(entry, stretch));
+    case 'meeting':
+      return counted(entries, 'meeting').filter((entry) => overlaps(withLead(entry, leadMin), stretch));
+    case 'holiday':
+      return counted(entries, 'holiday').filter(takesItsDate);
+    case 'dayOff':
+      return counted(entries, 'vacation').filter(takesItsDate);
+    case 'timeOff':
+      return entries.filter(
+        ({ leave, hidden }) => !hidden && leave?.timeOff.some((part) => overlaps(part, stretch)),
+      );
+    default:
+      return [];
+  }
+}
+
+/** Those of the spans, sorted by start, that reach into time which the schedule blocks. */
+function reachingIntoBlockedTime(schedule, spans) {
+  if (spans.length === 0) return [];
+  const lastEnd = spans.reduce((latest, span) => Math.max(latest, span.end), 0);
+  const flips = flipsOf(flatten(schedule, spans[0].start, lastEnd + 1));
+  let index = 0;
+  return spans.filter(({ start, end }) => {
+    while (flips[index + 1]?.at <= start) index += 1;
+    return flips[index].blocked || flips[index + 1]?.at < end;
+  });
+}
+
+/**
+ * The keys of the entries whose answer to an invitation matters, most urgent first:
+ * those that it could move the shield for, then the rest of the preview.
+ */
+export function keysWorthAsking(entries, schedule, { meetingsOpen, meetingLeadMin }, now) {
+  const ahead = entries.filter(({ end, why }) => end > now && why !== 'cancelled');
+  const meetings = ahead.filter(({ kind, why }) => kind === 'meeting' || why === 'onLeave');
+  const windows = meetingsOpen ? meetings.map((entry) => withLead(entry, meetingLeadMin)) : [];
+  const opening = new Set(
+    reachingIntoBlockedTime(withoutShiftsAndMeetings(schedule), windows).map(({ key }) => key),
+  );
+  const movesShield = ({ key, kind, why }) =>
+    opening.has(key) || why === 'declined' || (kind !== 'meeting' && kind !== 'ignored');
+  const previewEnd = planEnd(now);
+  const isOnlyPreviewed = (entry) => entry.start < previewEnd && !movesShield(entry);
+  return [...ahead.filter(movesShield), ...ahead.filter(isOnlyPreviewed)].map(({ key }) => key);
+}

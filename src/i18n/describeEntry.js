@@ -1,0 +1,12 @@
+import { shortTitle } from './describe';
+import { strings } from './strings';
+
+// Words for a calendar entry.
+
+export const describeTitle = ({ title }) => shortTitle(title) || strings.common.untitled;
+
+export const describeWhen = (entry, describe) =>
+  entry.allDay ? describe.dates(entry) : describe.span(entry);
+
+export const describeKind = ({ kind, leave }) =>
+  leave?.daysOff.length === 0 ? strings.calendars.timeOff : strings.calendars.kinds[kind];

@@ -1,0 +1,53 @@
+import { useMemo } from 'react';
+import { NoEventsCard } from '../components/NoEventsCard';
+import { ActionButton } from '../components/ui/Buttons';
+import { ListPage } from '../components/ui/Page';
+import { InfoRow } from '../components/ui/Rows';
+import { Hint } from '../components/ui/Words';
+import { useBlocker, useBlockerStore } from '../hooks/useBlocker';
+import { useDescriber } from '../hooks/useDescriber';
+import { describeTitle, describeWhen } from '../i18n/describeEntry';
+import { strings } from '../i18n/strings';
+import { currentMinute, holidaysToReview, ownMark } from '../store/selectors';
+
+const text = strings.holidayReview;
+
+/** Each tick is saved at once, so leaving halfway loses nothing. */
+function HolidayRow({ holiday }) {
+  const store = useBlockerStore();
+  const when = describeWhen(holiday, useDescriber());
+  return (
+    <InfoRow
+      role="checkbox"
+      aria-checked={!holiday.hidden}
+      icon={holiday.hidden ? 'checkbox-blank-outline' : 'checkbox-marked'}
+      color={holiday.hidden ? 'onSurface' : 'primary'}
+      title={describeTitle(holiday)}
+      detail={[when, strings.calendars.whys[holiday.why]].filter(Boolean).join(' · ')}
+      trailing={null}
+      onPress={() => store.actions.setHidden(ownMark(holiday, store.getState()), !holiday.hidden)}
+    />
+  );
+}
+
+export function HolidayReview({ navigation }) {
+  const entries = useBlocker((state) => state.entries);
+  const workDays = useBlocker((state) => state.records.workDays);
+  const now = useBlocker(currentMinute);
+  const holidays = {
+    key: 'holidays',
+    data: useMemo(() => holidaysToReview(entries, workDays, now), [entries, workDays, now]),
+    empty: <NoEventsCard message={text.none} />,
+    renderItem: ({ item }) => <HolidayRow holiday={item} />,
+  };
+  return (
+    <ListPage
+      pushed
+      title={text.title}
+      onBack={navigation.goBack}
+      top={<Hint>{text.explanation}</Hint>}
+      sections={[holidays]}
+      footer={<ActionButton label={strings.common.done} onPress={navigation.goBack} />}
+    />
+  );
+}

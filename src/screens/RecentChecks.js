@@ -1,0 +1,39 @@
+import { EmptyCard, TitledCard } from '../components/ui/Cards';
+import { Page } from '../components/ui/Page';
+import { InfoRow } from '../components/ui/Rows';
+import { Hint } from '../components/ui/Words';
+import { useDescriber } from '../hooks/useDescriber';
+import { useWakeRecord } from '../hooks/useWakeRecord';
+import { strings } from '../i18n/strings';
+
+const text = strings.wakes;
+
+function WakeRow({ wake: { at, blocked, code } }) {
+  const state = text.states[blocked ?? null];
+  return (
+    <InfoRow
+      icon={code ? 'alert' : blocked ? 'lock' : 'lock-open-variant'}
+      title={useDescriber().dateAndTime(at)}
+      detail={code ? text.withError(state, code) : state}
+    />
+  );
+}
+
+/** What the extension did while the app was closed. */
+export function RecentChecks({ navigation }) {
+  const record = useWakeRecord();
+  return (
+    <Page pushed title={text.title} onBack={navigation.goBack}>
+      <Hint>{text.explanation}</Hint>
+      {record?.wakes?.length > 0 ? (
+        <TitledCard>
+          {record.wakes.map((wake, index) => (
+            <WakeRow key={index} wake={wake} />
+          ))}
+        </TitledCard>
+      ) : (
+        record && <EmptyCard message={record.ok ? text.none : record.message} />
+      )}
+    </Page>
+  );
+}

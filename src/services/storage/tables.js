@@ -1,0 +1,34 @@
+// Rows cross to and from SQLite as one JSON value, since one by one is slow with hundreds of them.
+
+const BOOLEAN_COLUMNS = ['enabled', 'hidden', 'allDay', 'cancelled', 'declined'];
+
+export async function replaceRows(db, table, columns, rows) {
+  const names = columns.map((column) => `"${column}"`);
+  const values = columns.map((_, index) => `value ->> ${index}`);
+  await db.execAsync(`DELETE FROM ${table}`);
+  await db.runAsync(
+    `INSERT INTO ${table} (${names}) SELECT ${values} FROM json_each(?)`,
+    JSON.stringify(rows.map((row) => columns.map((column) => row[column]))),
+  );
+}
+
+/** Reads the tables of `{ table: columns }` with one query, and gives `{ table: rows }`. */
+export async function readTables(db, columnsByTable) {
+  const selections = Object.entries(columnsByTable).map(([table, columns]) => {
+    const fields = columns.map((column) => `'${column}', ordered."${column}"`);
+    return `(SELECT json_group_array(json_object(${fields}))
+             FROM (SELECT * FROM ${table} ORDER BY rowid) AS ordered) AS ${table}`;
+  });
+  const texts = await db.getFirstAsync(`SELECT ${selections}`);
+
+  function rowsOf(table, columns) {
+    const rows = JSON.parse(texts[table]);
+    for (const column of columns.filter((name) => BOOLEAN_COLUMNS.includes(name))) {
+      for (const row of rows) row[column] = row[column] === 1;
+    }
+    return rows;
+  }
+  return Object.fromEntries(
+    Object.entries(columnsByTable).map(([table, columns]) => [table, rowsOf(table, columns)]),
+  );
+}

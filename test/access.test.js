@@ -1,0 +1,184 @@
+import { judgeAccess } from '../src/services/screenTime/access';
+import { march, span } from './march';
+import { failing, holdUp, onboarded, relaunch, until } from './onboardedApp';
+
+const KEPT = { screenTimeAuthorized: true };
+const DOUBTED = { screenTimeAuthorized: true, selectionTrouble: 'doubted' };
+const DROPPED = {
+  selectionToken: null,
+  selectionCounts: { apps: 0, categories: 0, websites: 0 },
+  selectionTrouble: 'lost',
+};
+const REVOKED = { screenTimeAuthorized: false, ...DROPPED };
+
+test.each([
+  ['approved', 'live', [], KEPT],
+  ['undetermined', 'live', [], KEPT],
+  [null, 'live', ['intervalRefused'], KEPT],
+  ['approved', 'gone', [], DOUBTED],
+  ['undetermined', 'gone', [], REVOKED],
+  [null, 'gone', [], {}],
+  ['denied', 'live', [], REVOKED],
+  ['approved', 'unknown', ['unauthorized'], REVOKED],
+  ['approved', 'unknown', ['noAnswer'], KEPT],
+  ['undetermined', 'unknown', ['cannotWrite'], {}],
+  ['approved', 'live', ['voidToken'], DROPPED],
+])('the status %s with activities %s and the failures %j', (status, activities, failures, expected) => {
+  expect(judgeAccess({ selectionToken: 'token' }, { status, activities, failures })).toEqual(expected);
+});
+
+test.each([
+  ['approved', true],
+  ['undetermined', false],
+])('without a token, the status %s alone decides, and nothing is lost', (status, screenTimeAuthorized) => {
+  const evidence = { status, activities: 'gone', failures: [] };
+  expect(judgeAccess({ selectionToken: null }, evidence)).toEqual({ screenTimeAuthorized });
+});
+
+async function blocked() {
+  const phone = await onboarded();
+  phone.clock.now = march('02T20:00');
+  await phone.app.open();
+  return {
+    ...phone,
+    status: () => phone.screen().status,
+    isShielded: () => phone.standIn.system.shieldedIds.length > 0,
+  };
+}
+
+test.each([
+  ['a launch', (app) => app.quit()],
+  ['a return to the foreground', () => {}],
+])('at %s Home claims nothing until Screen Time answers', async (_, leave) => {
+  const { app, status } = await blocked();
+  await leave(app);
+  const slow = holdUp(app, /registerIntervals/);
+  const opened = app.open();
+  await slow.arrived;
+  expect(status()).toBe('Checking…');
+  slow.release();
+  await opened;
+  expect(status()).toBe('Blocked');
+});
+
+test('a status that settles late costs no selection, and meanwhile Home claims nothing', async () => {
+  const { app, standIn, status } = await blocked();
+  standIn.revoke();
+  const shown = [];
+  app.beforeCall = (name) =>
+    name === 'getAuthorizationStatus' && shown.push(status()) === 11 && standIn.approve();
+  await app.act('refresh');
+  expect(new Set(shown.slice(1, 11))).toEqual(new Set(['Checking…']));
+  expect(app.state().records.settings).toMatchObject({
+    selectionTrouble: 'doubted',
+    selectionToken: expect.any(String),
+  });
+});
+
+test('Allow lifts the shield without waiting for a slow registration', async () => {
+  const { app, status, isShielded } = await blocked();
+  const slow = holdUp(app, /registerIntervals/, 'afterCall');
+  await app.store.actions.allowForAnHour();
+  await until(() => !isShielded());
+  expect(status()).toBe('Checking…');
+  slow.release();
+  await app.settled();
+  expect(status()).toBe('Available');
+});
+
+test('a slow answer about an older plan neither sets the shield nor speaks for the newer one', async () => {
+  const { app, clock, status, isShielded } = await blocked();
+  await app.act('allowForAnHour');
+  const slow = holdUp(app, /registerIntervals/, 'afterCall');
+  await app.store.actions.saveShift(span('04T18:00', '04T19:00'));
+  await slow.arrived;
+  clock.now = march('02T21:00');
+  app.beforeCall = failing(/registerIntervals/);
+  [...app.timers][0].fire();
+  await until(() => status() === 'Not confirmed');
+  slow.release();
+  await app.settled();
+  expect([status(), isShielded()]).toEqual(['Not confirmed', true]);
+});
+
+test('a change that leaves the shield as it is does not take back Home’s claim, but a new pick does', async () => {
+  const { app, standIn, status } = await blocked();
+  const shown = new Set();
+  app.store.subscribe(() => shown.add(status()));
+  await app.act('saveShift', span('04T18:00', '04T19:00'));
+  expect([...shown]).toEqual(['Blocked']);
+  standIn.system.grant += 1;
+  await app.act('pickApps');
+  expect([...shown]).toEqual(['Blocked', 'Checking…']);
+});
+
+const rejecting = (call, code) => (name) =>
+  name === call && Promise.reject(Object.assign(new Error(), { code }));
+
+test.each([
+  ['registerIntervals', 'failed', 'Not confirmed'],
+  ['registerIntervals', 'noAppGroup', 'Not confirmed'],
+  ['applyShield', 'cannotWrite', 'Not confirmed'],
+  ...['tooManyActivities', 'intervalTooLong', 'intervalTooShort', 'invalidInterval', 'intervalRefused'].map(
+    (code) => ['registerIntervals', code, 'Available'],
+  ),
+])(
+  'when %s fails with %s, Home says %s with the cause, and the next visit tries again',
+  async (call, code, expected) => {
+    const { app, status } = await blocked();
+    app.beforeCall = rejecting(call, code);
+    await app.act('allowForAnHour');
+    expect([status(), app.state().enforcement.problem]).toEqual([expected, code]);
+    app.beforeCall = null;
+    await app.open();
+    expect([status(), app.state().enforcement.problem]).toEqual(['Available', null]);
+  },
+);
+
+test('a call that has not answered in 10 seconds counts as failed', async () => {
+  const { app, status } = await blocked();
+  jest.useFakeTimers();
+  holdUp(app, /applyShield/);
+  await app.store.actions.allowForAnHour();
+  await jest.advanceTimersByTimeAsync(9_999);
+  expect(status()).toBe('Checking…');
+  await jest.advanceTimersByTimeAsync(1);
+  jest.useRealTimers();
+  expect([status(), app.state().enforcement.problem]).toEqual(['Not confirmed', 'noAnswer']);
+});
+
+test('an empty pick whose clearing fails is reported, and tried again', async () => {
+  const { app, prompts, isShielded } = await blocked();
+  prompts.pick = () => [];
+  app.beforeCall = failing(/^clear/);
+  await app.act('pickApps');
+  expect([app.state().enforcement.state, isShielded()]).toEqual(['failed', true]);
+  app.beforeCall = null;
+  await relaunch(app);
+  expect([app.state().enforcement.state, isShielded()]).toEqual(['confirmed', false]);
+});
+
+test('the picker opens with the saved ticks, but empty while they are in doubt', async () => {
+  const { app, standIn, status, isShielded } = await blocked();
+  const openedWith = () => standIn.calls.findLast(({ name }) => name === 'presentPicker').args[0];
+  await app.act('pickApps');
+  expect(openedWith()).toBe(app.savedToken());
+
+  standIn.system.hasActivities = false;
+  await app.open();
+  expect([status(), isShielded(), standIn.system.hasActivities]).toEqual(['Not confirmed', true, true]);
+  await app.act('pickApps');
+  expect([openedWith(), status()]).toEqual([null, 'Blocked']);
+});
+
+test('a doubt that cannot be saved leaves the activities gone, so a restart finds it again', async () => {
+  const { app, standIn, status } = await blocked();
+  standIn.revoke();
+  standIn.approve();
+  app.beforeCall = failing(/setItem/);
+  await app.open();
+  expect([status(), standIn.system.hasActivities]).toEqual(['Not confirmed', false]);
+  app.beforeCall = null;
+  await relaunch(app);
+  expect(status()).toBe('Not confirmed');
+});

@@ -1,0 +1,179 @@
+import { calendarsPaused, goneRoles } from '../src/store/selectors';
+import { allDay, timed } from './march';
+import { failing, holdUp, onboarded, relaunch, until } from './onboardedApp';
+
+const titlesOf = (app) => app.state().entries.map(({ title }) => title);
+const settingsOf = (app) => app.state().records.settings;
+const withBoth = () => onboarded([timed('Pikett', '03T18:00', '03T19:00')], [allDay('Feast', '04')]);
+const resynced = (calendar, suffix = '+') => ({ ...calendar, id: calendar.id + suffix, idSuffix: suffix });
+
+test('a deleted calendar is named in a notice that outlasts a restart, and counts again on its return', async () => {
+  const { app, work, feasts } = await withBoth();
+  app.calendar.system.calendars = [work];
+  await app.open();
+  await relaunch(app);
+  expect(settingsOf(app)).toMatchObject({
+    holidayCalendarId: null,
+    calendarNames: { holiday: { title: 'Feasts' } },
+  });
+  expect([goneRoles(settingsOf(app)), titlesOf(app), app.state().calendarsUnreadable]).toEqual([
+    ['holiday'],
+    ['Pikett'],
+    false,
+  ]);
+
+  await app.act('dismissGoneCalendar', 'holiday');
+  await relaunch(app);
+  expect(goneRoles(settingsOf(app))).toEqual([]);
+
+  app.calendar.system.calendars = [work, resynced(feasts)];
+  await app.open();
+  expect([settingsOf(app).holidayCalendarId, titlesOf(app)]).toEqual(['feasts+', ['Pikett', 'Feast']]);
+
+  app.calendar.system.calendars = [work];
+  await app.open();
+  expect(goneRoles(settingsOf(app))).toEqual(['holiday']);
+});
+
+test('choosing None for a deleted calendar ends its notice, and it is not taken up again', async () => {
+  const { app, work, feasts } = await withBoth();
+  app.calendar.system.calendars = [work];
+  await app.open();
+  await app.act('chooseCalendar', 'holiday', null);
+  expect(goneRoles(settingsOf(app))).toEqual([]);
+  app.calendar.system.calendars = [work, feasts];
+  await app.open();
+  expect(settingsOf(app).holidayCalendarId).toBeNull();
+});
+
+test.each([
+  ['two namesakes', (work) => [resynced(work), resynced(work, '++')]],
+  ['a namesake in another account', (work) => [{ ...resynced(work), account: 'Private' }]],
+  ['another calendar of its account', (work) => [{ ...resynced(work), title: 'Birthdays' }]],
+])('a calendar that is gone is not replaced by %s', async (_, others) => {
+  const { app, work, feasts } = await withBoth();
+  app.calendar.system.calendars = [feasts, ...others(work)];
+  await app.open();
+  expect([settingsOf(app).workCalendarId, goneRoles(settingsOf(app))]).toEqual([null, ['work']]);
+});
+
+test('a namesake that has another role is no replacement', async () => {
+  const { app, work, feasts } = await withBoth();
+  Object.assign(feasts, { title: work.title, account: work.account });
+  app.calendar.system.calendars = [feasts];
+  await app.open();
+  expect(settingsOf(app)).toMatchObject({ workCalendarId: null, holidayCalendarId: 'feasts' });
+});
+
+test('a renamed calendar is found again by its new name, and keeps its events until it can be read', async () => {
+  const { app, work, feasts } = await withBoth();
+  work.title = 'Office';
+  await app.open();
+  app.calendar.system.calendars = [resynced(work), feasts];
+  app.beforeCall = failing(/getEvents/);
+  await app.open();
+  expect([settingsOf(app).workCalendarId, titlesOf(app)]).toEqual(['work+', ['Pikett', 'Feast']]);
+});
+
+test("a calendar deleted just after the listing does not take the others' events for holidays", async () => {
+  const { app, work } = await withBoth();
+  app.beforeCall = (name) => name === 'getEventsAsync' && (app.calendar.system.calendars = [work]);
+  await app.open();
+  expect(app.state().entries.map(({ kind }) => kind)).toEqual(['oncall']);
+});
+
+test.each([
+  ['the permission call fails', (app) => (app.beforeCall = failing(/getCalendarPermissions/))],
+  ['the listing fails', (app) => (app.beforeCall = failing(/getCalendarsAsync/))],
+  ['the listing is empty', (app) => (app.calendar.system.listsNothing = true)],
+  ['the reads fail', (app) => (app.beforeCall = failing(/getEventsAsync/))],
+])('if %s, the last read and the choices stay, and that is said', async (_, trouble) => {
+  const { app } = await withBoth();
+  trouble(app);
+  await relaunch(app);
+  expect([titlesOf(app), app.state().calendarsUnreadable]).toEqual([['Pikett', 'Feast'], true]);
+  expect(settingsOf(app)).toMatchObject({
+    workCalendarId: 'work',
+    calendarNames: { work: { title: 'Work' } },
+  });
+
+  app.beforeCall = null;
+  app.calendar.system.listsNothing = false;
+  await app.open();
+  expect(app.state()).toMatchObject({ calendarsUnreadable: false, readingCalendars: false });
+});
+
+test('one calendar that cannot be read keeps its events, and the other is read', async () => {
+  const { app, work, feasts } = await withBoth();
+  feasts.events = () => {
+    throw new Error('injected');
+  };
+  work.events.push(timed('On call', '05T18:00', '05T19:00'));
+  await app.open();
+  expect([titlesOf(app), app.state().calendarsUnreadable]).toEqual([['Pikett', 'Feast', 'On call'], true]);
+});
+
+test('a slow calendar holds up neither the other one nor Allow', async () => {
+  const { app, work, screen } = await withBoth();
+  work.events.push(timed('On call', '05T18:00', '05T19:00'));
+  const slow = holdUp(app, /getEventsAsync/);
+  const opened = app.open();
+  await slow.arrived;
+  await until(() => titlesOf(app).includes('On call'));
+  await app.store.actions.allowForAnHour();
+  expect([screen().reason, app.state().readingCalendars]).toEqual(['Allowed for 1 hour', true]);
+  slow.release();
+  await opened;
+});
+
+test.each([
+  ['another is chosen', ['chooseCalendar', 'work', null]],
+  ['the app is reset', ['reset']],
+])('a calendar’s events are not stored if %s during its read', async (_, [action, ...input]) => {
+  const { app, work } = await withBoth();
+  work.events.push(timed('Telltale', '05T18:00', '05T19:00'));
+  const slow = holdUp(app, /getEventsAsync/, 'afterCall');
+  const opened = app.open();
+  await slow.arrived;
+  await app.store.actions[action](...input);
+  // No later read can put things right.
+  app.beforeCall = failing(/getCalendarPermissions/);
+  slow.release();
+  await opened;
+  expect(titlesOf(app)).not.toContain('Pikett');
+  expect(JSON.stringify(app.state().records)).not.toContain('Telltale');
+});
+
+test('without access entries stop counting, and with it they return, still hidden', async () => {
+  const { app } = await onboarded([allDay('OOO', '02'), allDay('Pikett', '03')]);
+  await app.act('setHidden', app.state().entries[1].mark, true);
+  app.calendar.system.status = 'denied';
+  await app.open();
+  expect([titlesOf(app), app.state().moment.blocked, calendarsPaused(app.state())]).toEqual([
+    [],
+    false,
+    true,
+  ]);
+  app.calendar.system.status = 'granted';
+  await app.open();
+  expect(app.state().entries.map(({ hidden }) => hidden)).toEqual([false, true]);
+  expect([app.state().moment.blocked, calendarsPaused(app.state())]).toEqual([true, false]);
+});
+
+test('to stop using calendars ends the notice about access, and makes no other', async () => {
+  const { app } = await withBoth();
+  app.calendar.system.status = 'denied';
+  await app.open();
+  await app.act('stopUsingCalendars');
+  expect([calendarsPaused(app.state()), goneRoles(settingsOf(app))]).toEqual([false, []]);
+});
+
+test('a launch with unchanged calendars, in any order, hands over one plan and writes no table', async () => {
+  const sameStart = ['a', 'b', 'c'].map((id) => timed('Sync', '03T18:00', '03T19:00', { id, invited: true }));
+  const { app } = await onboarded(sameStart);
+  sameStart.reverse();
+  const calls = [];
+  app.beforeCall = (name) => void calls.push(name);
+  await relaunch(app);
+  expect(calls.filter((name) => /INSERT|DELETE|registerIntervals/.test(name))).toEqual(['registerIntervals']);
+});

@@ -1,0 +1,129 @@
+import { readFileSync } from 'node:fs';
+import initSqlJs from 'sql.js';
+import { goneRoles } from '../src/store/selectors';
+import { march, span, timed } from './march';
+import { failing, installed, relaunch } from './onboardedApp';
+
+const [DATABASE, SETTINGS] = ['work-blocker.db', 'work-blocker.settings'];
+const fixture = (name) => readFileSync(`test/released/${name}`, 'utf8');
+
+/** A phone with what a release stored, changed by `sql`. Its calendars fail, so only what was stored can answer. */
+async function withReleasedData(version, sql = '') {
+  const phone = installed();
+  const { app, standIn } = phone;
+  const { Database } = await initSqlJs();
+  app.databases.set(DATABASE, new Database().run(fixture(`database-${version}.sql`) + sql));
+  app.values.set(SETTINGS, fixture(`settings-${version}.json`));
+  Object.assign(standIn.system, { status: 'approved', hasActivities: true });
+  app.beforeCall = failing(/^getCalendar/);
+  return phone;
+}
+
+function offerCalendars(app, workEvents, idSuffix = '') {
+  const work = { id: `work${idSuffix}`, idSuffix, title: 'Work', events: workEvents };
+  Object.assign(app.calendar.system, { status: 'granted', calendars: [work] });
+  app.beforeCall = null;
+}
+
+test('version 1 of the database and the settings opens whole, and again after its upgrade', async () => {
+  const { app, screen } = await withReleasedData(1);
+  for (let launch = 0; launch < 2; launch += 1) {
+    await relaunch(app);
+    const { records, entries } = app.state();
+    expect(screen()).toEqual({
+      status: 'Blocked',
+      reason: 'Blocked early',
+      next: '2027-03-03T07:30',
+      selection: '3 apps, 1 category, 2 websites',
+    });
+    expect(records).toMatchObject({
+      shifts: [{ ...span('05T18:00', '06T08:00'), note: 'Release “β”' }],
+      daysOff: [{ startDate: '2027-03-10', endDate: '2027-03-12', label: 'Alps' }],
+      settings: {
+        workCalendarId: 'work',
+        holidayCalendarId: 'feasts',
+        oncallCalendarId: null,
+        calendarAccess: 'granted',
+        meetingsOpen: true,
+      },
+    });
+    expect(records.keywords.map(({ text }) => text).join()).toBe(
+      'on call,on-call,Pikett,vacation,OOO,holiday,Astreinte',
+    );
+    expect(entries).toMatchObject([
+      { kind: 'oncall', title: 'Astreinte', start: march('03T20:00') },
+      { kind: 'ignored', title: 'Town hall', why: 'declined' },
+      { kind: 'holiday', title: 'Halloween', hidden: true },
+    ]);
+  }
+});
+
+const MARK_THE_SHIFT = "INSERT INTO hiddenMarks VALUES ('work-event-0 1804100400000');";
+const shifts = () => [timed('Astreinte', '03T20:00', '03T23:00'), timed('Astreinte', '04T20:00', '04T23:00')];
+const hiddenOf = (app) => app.state().entries.map(({ hidden }) => hidden);
+
+test('a version 1 hide mark still hides its event, and now outlives new ids', async () => {
+  const { app } = await withReleasedData(1, MARK_THE_SHIFT);
+  for (const idSuffix of ['', '+']) {
+    offerCalendars(app, shifts(), idSuffix);
+    await app.open();
+    expect(hiddenOf(app)).toEqual([true, false]);
+  }
+  // The holidays calendar was deleted before its name was ever stored.
+  expect(goneRoles(app.state().records.settings)).toEqual(['holiday']);
+});
+
+test.each(['DELETE FROM events;', 'DROP TABLE events; DROP TABLE transitions;'])(
+  'a version 1 hide mark holds, and can be undone, after: %s',
+  async (sql) => {
+    const { app } = await withReleasedData(1, MARK_THE_SHIFT + sql);
+    offerCalendars(app, shifts());
+    await app.open();
+    expect(hiddenOf(app)).toEqual([true, false]);
+    await app.act('setHidden', app.state().entries[0].mark, false);
+    expect(hiddenOf(app)).toEqual([false, false]);
+  },
+);
+
+test('a kill before any call of the upgrade loses nothing', async () => {
+  for (let step = 0, calls = Infinity; step < calls; step += 1) {
+    const { app } = await withReleasedData(1, MARK_THE_SHIFT);
+    calls = 0;
+    app.beforeCall = (name) => (calls++ === step ? app.kill() : failing(/^getCalendar/)(name));
+    await app.open();
+    calls += calls > step ? 1 : 0;
+    app.beforeCall = failing(/^getCalendar/);
+    await relaunch(app);
+    expect([step, hiddenOf(app), app.state().records.shifts.length]).toEqual([step, [true, false, true], 1]);
+  }
+});
+
+test('a version 1 doubt about the selection stays a doubt', async () => {
+  const { app, screen } = await withReleasedData(1);
+  app.values.set(SETTINGS, app.values.get(SETTINGS).replace('NeedsCheck":false', 'NeedsCheck":true'));
+  await app.open();
+  expect(screen().status).toBe('Not confirmed');
+});
+
+test('a setting that was added since takes its default', async () => {
+  const { app } = await withReleasedData(1);
+  await app.open();
+  const { version, settings } = JSON.parse(app.values.get(SETTINGS));
+  app.values.set(SETTINGS, JSON.stringify({ version, settings: { ...settings, meetingLeadMin: undefined } }));
+  await relaunch(app);
+  expect(app.state().records.settings).toMatchObject({ meetingLeadMin: 5, workCalendarId: 'work' });
+});
+
+test.each([
+  ['database', (app) => app.databases.get(DATABASE).run('PRAGMA user_version = 99')],
+  ['settings', (app) => app.values.set(SETTINGS, '{"version":99}')],
+])('a newer %s is refused and left alone, and so is Screen Time', async (_, upgrade) => {
+  const { app, standIn } = await withReleasedData(1);
+  upgrade(app);
+  const stored = () => [app.databases.get(DATABASE).export(), app.values.get(SETTINGS)];
+  const before = stored();
+  await app.open();
+  await app.act('discardUnreadable');
+  expect(app.state().loadProblem).toBe('newerData');
+  expect([stored(), standIn.calls]).toEqual([before, []]);
+});
