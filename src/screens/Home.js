@@ -4,6 +4,7 @@ import { ActionButton } from '../components/ui/Buttons';
 import { TitledCard } from '../components/ui/Cards';
 import { DecidingEntry } from '../components/DecidingEntry';
 import { OtherBanners, ScreenTimeBanner } from '../components/HomeBanners';
+import { PlanStrip } from '../components/PlanStrip';
 import { Page } from '../components/ui/Page';
 import { RoundButton } from '../components/ui/RoundButton';
 import { Hint, LiveWords, Words } from '../components/ui/Words';
@@ -107,6 +108,7 @@ export function Home({ navigation }) {
         </StatusCard>
       )}
       <OtherBanners />
+      {followsPlan(status) && <PlanStrip />}
     </Page>
   );
 }

@@ -1,0 +1,64 @@
+import { useDeferredValue, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../constants/theme';
+import { useBlocker } from '../hooks/useBlocker';
+import { useDescriber } from '../hooks/useDescriber';
+import { strings } from '../i18n/strings';
+import { DayStretches } from './DayStretches';
+import { DayTile } from './DayTile';
+import { TitledCard } from './ui/Cards';
+import { Words } from './ui/Words';
+
+const DAYS_IN_A_ROW = 7;
+
+/** The plan as two rows of days, and the chosen day's stretches under them. */
+export function PlanStrip() {
+  const days = useBlocker((state) => state.days);
+  const entries = useBlocker((state) => state.entries);
+  const describe = useDescriber();
+  const [chosenDate, choose] = useState(null);
+  const chosen = days.find(({ date }) => date === chosenDate) ?? days[0];
+  // A day full of meetings is a long list, which the status above must not wait for.
+  const listed = useDeferredValue(chosen, null);
+  const listedEntries = useDeferredValue(entries);
+
+  return (
+    <>
+      <TitledCard style={styles.card}>
+        <Words kind="cardTitle" role="heading" centered>
+          {strings.plan.heading}
+        </Words>
+        <View role="radiogroup" aria-label={strings.plan.heading} style={styles.rows}>
+          {[0, DAYS_IN_A_ROW].map((first) => (
+            <View key={first} style={styles.row}>
+              {days.slice(first, first + DAYS_IN_A_ROW).map((day) => (
+                <DayTile
+                  key={day.date}
+                  day={day}
+                  isToday={day === days[0]}
+                  isChosen={day === chosen}
+                  describe={describe}
+                  onChoose={choose}
+                />
+              ))}
+            </View>
+          ))}
+        </View>
+      </TitledCard>
+      {listed && (
+        <DayStretches
+          day={listed}
+          isToday={listed.date === days[0].date}
+          entries={listedEntries}
+          describe={describe}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: space.sm },
+  rows: { gap: space.xs },
+  row: { flexDirection: 'row', gap: 2 },
+});
