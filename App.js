@@ -10,7 +10,6 @@ import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { HideQuestion } from './src/components/HideButton';
 import Glyph from './src/components/ui/Glyph';
 import { TapCover } from './src/components/ui/tapGuard';
 import { showToast, Toasts } from './src/components/ui/Toasts';
@@ -52,7 +51,6 @@ function Content() {
   return (
     <ErrorBoundary FallbackComponent={Failure}>
       <RootNavigator />
-      <HideQuestion />
     </ErrorBoundary>
   );
 }

@@ -87,3 +87,13 @@ test('the review lists the coming holidays that would block work hours', async (
     { title: 'Long weekend', hidden: false },
   ]);
 });
+
+test('Undo brings back the marks that hiding a title replaced, and leaves later ones', async () => {
+  const { app } = await onboarded([...weekly('Run'), timed('Swim', '20T18:00', '20T19:00')]);
+  const [first, second, , other] = app.state().entries;
+  await app.act('setHidden', second.mark, true);
+  const { undo } = await app.act('setHidden', first.titleMark, true);
+  await app.act('setHidden', other.mark, true);
+  await undo();
+  expect(hiddenOf(app)).toEqual([false, true, false, true]);
+});

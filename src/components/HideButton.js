@@ -7,6 +7,7 @@ import { countNamesakes, ownMark } from '../store/selectors';
 import { ActionButton } from './ui/Buttons';
 import { InfoRow } from './ui/Rows';
 import { Sheet } from './ui/Sheet';
+import { useUndoable } from './ui/Undo';
 
 const text = strings.hiding;
 const verbFor = (entry) => (entry.hidden ? text.unhide : text.hide);
@@ -15,24 +16,37 @@ const verbFor = (entry) => (entry.hidden ? text.unhide : text.hide);
 const useQuestion = create(() => ({ entry: null, count: 0, visible: false }));
 const closeQuestion = () => useQuestion.setState({ visible: false });
 
+/** Gives `toggle(entry, mark)`. An entry that is hidden leaves Home and Schedule, so that comes with Undo. */
+function useToggleHidden() {
+  const { setHidden } = useActions();
+  const runUndoable = useUndoable();
+  return (entry, mark) =>
+    entry.hidden
+      ? setHidden(mark, false)
+      : runUndoable(() => setHidden(mark, true), text.hid(describeTitle(entry)));
+}
+
 /** Hides or unhides a calendar entry. Where its title occurs more than once, it asks first. */
 export function HideButton({ entry, name = describeTitle(entry) }) {
   const store = useBlockerStore();
+  const toggle = useToggleHidden();
 
-  function toggle() {
+  function askOrToggle() {
     const count = countNamesakes(entry, store.getState());
     if (count > 1) useQuestion.setState({ entry, count, visible: true });
-    else store.actions.setHidden(ownMark(entry, store.getState()), !entry.hidden);
+    else toggle(entry, ownMark(entry, store.getState()));
   }
 
   const verb = verbFor(entry);
-  return <ActionButton tone="outlined" label={verb} aria-label={text.named(verb, name)} onPress={toggle} />;
+  return (
+    <ActionButton tone="outlined" label={verb} aria-label={text.named(verb, name)} onPress={askOrToggle} />
+  );
 }
 
 function QuestionSheet({ entry, count, visible }) {
-  const { setHidden } = useActions();
+  const toggle = useToggleHidden();
   const describe = useDescriber();
-  const answer = async (mark) => (await setHidden(mark, !entry.hidden)).ok && closeQuestion();
+  const answer = async (mark) => (await toggle(entry, mark)).ok && closeQuestion();
   return (
     <Sheet
       title={text.question(verbFor(entry), describeTitle(entry))}

@@ -3,7 +3,7 @@ export { planDays } from './days';
 export { entriesBehind, keysWorthAsking, scheduleWith } from './entries';
 export { bareFlips, buildOutlook } from './handover';
 export { fold, keywordMatcher } from './keywords';
-export { occurrenceMarkOf, titleMarkOf, withMark } from './marks';
+export { occurrenceMarkOf, titleMarkOf, withMark, withMarkUndone } from './marks';
 export { newOverride, reviseOverride } from './overrides';
 export { buildPlan, describeMoment, planEnd } from './plan';
 export { compileSchedule } from './schedule';

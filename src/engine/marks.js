@@ -6,11 +6,17 @@ export const titleMarkOf = (role, foldedTitle) =>
 
 export const occurrenceMarkOf = (titleMark, occurrence) => `${titleMark}\n${occurrence}`;
 
+const isCoveredBy = (mark) => (other) =>
+  other.mark === mark || other.mark.startsWith(occurrenceMarkOf(mark, ''));
+
+const replacing = (marks, mark, others) => [...marks.filter((old) => !isCoveredBy(mark)(old)), ...others];
+
 /** The user's newest word wins, so one about a title replaces those about its occurrences. */
-export const withMark = (marks, mark, hidden) => [
-  ...marks.filter((old) => old.mark !== mark && !old.mark.startsWith(occurrenceMarkOf(mark, ''))),
-  { mark, hidden },
-];
+export const withMark = (marks, mark, hidden) => replacing(marks, mark, [{ mark, hidden }]);
+
+/** Undoes `withMark`. `before` are the marks as they were. */
+export const withMarkUndone = (marks, mark, before) =>
+  replacing(marks, mark, before.filter(isCoveredBy(mark)));
 
 /** Gives a function that says whether the user hid an entry, or undefined if they said nothing. */
 export function markReader(marks) {

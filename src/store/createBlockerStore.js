@@ -64,23 +64,27 @@ export function createBlockerStore(outside) {
   const calendarSync = createCalendarSync(device, planner, { publish, inBackground });
 
   const thenInBackground = (work, followUp) => work.then(() => inBackground(followUp()));
+  const edit = (change, followUp = calendarSync.recheckAnswers) =>
+    withToast(thenInBackground(planner.edit(change), followUp));
   const editAction =
-    (makeChange, followUp = calendarSync.recheckAnswers) =>
+    (makeChange, followUp) =>
     (...args) =>
-      withToast(thenInBackground(planner.edit(makeChange(...args)), followUp));
+      edit(makeChange(...args), followUp);
 
-  /** Its result has `undo`, an action that puts the item back. */
-  const removeAction = (list, followUp) => async (id) => {
-    const before = store.getState().records[list];
-    const result = await editAction(edits.removeFrom, followUp)(list, id);
-    // No form is open by then to show a refusal.
+  /** Its result has the action `undo`. `makeUndo` makes that change from the records as they were. */
+  async function undoableEdit(change, makeUndo, followUp) {
+    const opposite = makeUndo(store.getState().records);
     async function undo() {
-      const undone = await editAction(edits.putBack, followUp)(list, id, before);
+      const undone = await edit(opposite, followUp);
+      // No form is open by then to show a refusal.
       if (undone.field) device.notify(undone.message);
       return undone;
     }
-    return result.ok ? { ...result, undo } : result;
-  };
+    return { ...(await edit(change, followUp)), undo };
+  }
+
+  const removeAction = (list, followUp) => (id) =>
+    undoableEdit(edits.removeFrom(list, id), (before) => edits.putBack(list, id, before), followUp);
 
   /** For anything that loads the records anew. What cannot be loaded shows as `loadProblem`. */
   async function thenReadCalendars(loading) {
@@ -118,7 +122,8 @@ export function createBlockerStore(outside) {
     removeShift: removeAction('shifts'),
     saveDayOff: editAction(edits.saveDayOff),
     removeDayOff: removeAction('daysOff'),
-    setHidden: editAction(edits.setHidden),
+    setHidden: (mark, hidden) =>
+      undoableEdit(edits.setHidden(mark, hidden), (before) => edits.undoHidden(mark, before)),
 
     grantCalendar: () => withToast(calendarSync.requestAccess()),
     chooseCalendar: editAction(edits.chooseCalendar, calendarSync.read),

@@ -127,6 +127,16 @@ export function driveApp(page) {
         for (const shift of list) await actions.saveShift(shift);
       }, shifts),
 
+    /** Plays the extension, which the browser lacks. It takes effect at the next reload. */
+    setWakes: (wakes) =>
+      page.evaluate((list) => {
+        const phone = JSON.parse(localStorage['simulated-phone']);
+        localStorage['simulated-phone'] = JSON.stringify({
+          ...phone,
+          screenTime: { ...phone.screenTime, wakes: list },
+        });
+      }, wakes),
+
     /** What the app has saved. */
     records: () => inStore((store) => store.getState().records),
   };

@@ -8,13 +8,12 @@ import { Words } from './Words';
 
 const OfferContext = createContext(null);
 
-/** Gives `remove(action, name)`, which runs a deleting action, says what went, and offers Undo. */
-export function useRemoveWithUndo() {
+/** Gives `run(action, message)`, which runs an action whose result has `undo`, says the message, and offers Undo. */
+export function useUndoable() {
   const setOffer = use(OfferContext);
-  return async (action, name) => {
+  return async (action, message) => {
     const result = await action();
     if (result.ok) {
-      const message = strings.common.deleted(name);
       setOffer((old) => ({ key: (old?.key ?? 0) + 1, message, undo: result.undo }));
       AccessibilityInfo.announceForAccessibility(message);
     }
@@ -22,7 +21,13 @@ export function useRemoveWithUndo() {
   };
 }
 
-/** Shows the latest deletion over `children`. It is no toast, since VoiceOver cannot reach a button inside one. */
+/** The same for a deletion, with the name of what went. */
+export function useRemoveWithUndo() {
+  const run = useUndoable();
+  return (action, name) => run(action, strings.common.deleted(name));
+}
+
+/** Shows the latest offer over `children`. It is no toast, since VoiceOver cannot reach a button inside one. */
 export function UndoHost({ bottom, children }) {
   const [offer, setOffer] = useState(null);
   const withdraw = () => setOffer(null);

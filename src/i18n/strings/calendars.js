@@ -59,6 +59,7 @@ export const hiding = {
   unhide: 'Unhide',
   named: (verb, name) => `${verb} ${name}`,
   question: (verb, title) => `${verb} “${title}”?`,
+  hid: (title) => `Hid “${title}”`,
   thisOne: 'This one',
   all: 'All with this title',
   allDetail: (count) => `${count} so far, and any that are added later`,

@@ -1,5 +1,5 @@
 import { NO_CALENDARS } from '../../constants/initialRecords';
-import { newOverride, withMark } from '../../engine';
+import { newOverride, withMark, withMarkUndone } from '../../engine';
 import { withChoice } from '../calendar/choices';
 import { validCalendarSettings, validDayOff, validKeyword, validShift, validWorkDay } from './validation';
 
@@ -45,17 +45,21 @@ export const removeFrom = (list, id) => (records) => ({
   [list]: records[list].filter((item) => item.id !== id),
 });
 
-/** Undoes `removeFrom`. `before` is the list as it was. */
+/** Undoes `removeFrom`. `before` are the records as they were. */
 export const putBack = (list, id, before) => (records) => {
-  const index = before.findIndex((item) => item.id === id);
-  const items = records[list];
-  if (index < 0 || items.some((item) => item.id === id)) return {};
-  if (list === 'keywords') validKeyword(before[index], items);
-  return { [list]: [...items.slice(0, index), before[index], ...items.slice(index)] };
+  const index = before[list].findIndex((item) => item.id === id);
+  const [item, items] = [before[list][index], records[list]];
+  if (!item || items.some((other) => other.id === id)) return {};
+  if (list === 'keywords') validKeyword(item, items);
+  return { [list]: [...items.slice(0, index), item, ...items.slice(index)] };
 };
 
 /** `mark` is an entry's `mark` for that occurrence, or its `titleMark` for all with its title. */
 export const setHidden = (mark, hidden) => (records) => ({ marks: withMark(records.marks, mark, hidden) });
+
+export const undoHidden = (mark, before) => (records) => ({
+  marks: withMarkUndone(records.marks, mark, before.marks),
+});
 
 /** `calendar` is one from the listing, or null for none. */
 export const chooseCalendar = (role, calendar) => (records) => ({
