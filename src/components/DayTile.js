@@ -63,7 +63,7 @@ function Tile({ day, isToday, isChosen, describe, onChoose }) {
       <Words kind="tag" {...words}>
         {new Date(day.start).getDate()}
       </Words>
-      <Icon source={icon} size={20} color={colors[color]} />
+      <Icon source={icon} size={20} color={colors[isToday ? words.color : color]} />
       <OpeningsBar day={day} />
     </Tappable>
   );

@@ -10,13 +10,13 @@ import { Hint, Words } from './ui/Words';
 const text = strings.plan;
 
 /** Names the calendar event behind a stretch, if any, and offers to hide it. Of several, the next then shows. */
-export function DecidingEntry({ stretch, entries }) {
+export function DecidingEntry({ stretch, entries, isNamedAbove }) {
   const [entry, ...others] = entriesBehind(stretch, entries, useSetting('meetingLeadMin'));
   if (!entry) return null;
   return (
     <View style={styles.line}>
       <View style={styles.words}>
-        <Words numberOfLines={2}>{describeTitle(entry)}</Words>
+        {!(isNamedAbove && others.length === 0) && <Words numberOfLines={2}>{describeTitle(entry)}</Words>}
         <Hint kind="caption">
           {others.length > 0 ? text.fromCalendarWith(others.length) : text.fromCalendar}
         </Hint>

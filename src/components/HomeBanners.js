@@ -8,7 +8,7 @@ import { Notice } from './ui/Notice';
 const text = strings.banners;
 
 /** Why Home cannot say Blocked or Available, or why the next change may be late. One at most. */
-export function ScreenTimeBanner() {
+function ScreenTimeBanner() {
   const navigation = useNavigation();
   const grant = useGrantScreenTime();
   const { refresh } = useActions();
@@ -33,12 +33,13 @@ export function ScreenTimeBanner() {
 const whatIsUnsaved = ({ unsaved, records }) =>
   unsaved === 'override' && records.override?.kind === 'allow' ? 'allow' : unsaved;
 
-/** They go under the round button, so that no number of them pushes it off the screen. */
-export function OtherBanners() {
+/** They go under the round button, so that none moves it or pushes it off the screen. */
+export function HomeBanners() {
   const unsaved = useBlocker(whatIsUnsaved);
   const stale = useBlocker((state) => state.stale);
   return (
     <>
+      <ScreenTimeBanner />
       {unsaved && <Notice tone="warning" message={text.unsaved[unsaved]} />}
       <CalendarNotices />
       {stale && <Notice tone="info" message={text.stale} />}

@@ -1,9 +1,11 @@
 import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
 import { NoEventsCard } from '../components/NoEventsCard';
 import { ActionButton } from '../components/ui/Buttons';
 import { ListPage } from '../components/ui/Page';
 import { InfoRow } from '../components/ui/Rows';
 import { Hint } from '../components/ui/Words';
+import { space } from '../constants/theme';
 import { useBlocker, useBlockerStore } from '../hooks/useBlocker';
 import { useDescriber } from '../hooks/useDescriber';
 import { describeTitle, describeWhen } from '../i18n/describeEntry';
@@ -45,9 +47,11 @@ export function HolidayReview({ navigation }) {
       pushed
       title={text.title}
       onBack={navigation.goBack}
-      top={<Hint>{text.explanation}</Hint>}
+      top={<Hint style={styles.explanation}>{text.explanation}</Hint>}
       sections={[holidays]}
       footer={<ActionButton label={strings.common.done} onPress={navigation.goBack} />}
     />
   );
 }
+
+const styles = StyleSheet.create({ explanation: { marginBottom: space.md } });

@@ -3,7 +3,7 @@ import { Divider, Icon, useTheme } from 'react-native-paper';
 import { ActionButton } from '../components/ui/Buttons';
 import { TitledCard } from '../components/ui/Cards';
 import { DecidingEntry } from '../components/DecidingEntry';
-import { OtherBanners, ScreenTimeBanner } from '../components/HomeBanners';
+import { HomeBanners } from '../components/HomeBanners';
 import { PlanStrip } from '../components/PlanStrip';
 import { Page } from '../components/ui/Page';
 import { RoundButton } from '../components/ui/RoundButton';
@@ -34,7 +34,7 @@ function StatusCard({ status, children }) {
         <Words kind="value">{text.heading}</Words>
         <Icon source={icon} size={24} color={colors[color]} />
       </View>
-      <LiveWords kind="status" color={color} role="heading">
+      <LiveWords kind="status" color={color} role="heading" maxFontSizeMultiplier={1.5}>
         {text.status[status]}
       </LiveWords>
       {children}
@@ -55,8 +55,14 @@ function PlanInForce({ status }) {
   return (
     <>
       <StatusCard status={status}>
-        <Hint kind="value">{status === 'unconfirmed' ? text.intended(blocked, why) : why}</Hint>
-        <DecidingEntry stretch={{ start: at, end: at + 1, reason }} entries={entries} />
+        <Hint kind="value" numberOfLines={2}>
+          {status === 'unconfirmed' ? text.intended(blocked, why) : why}
+        </Hint>
+        <DecidingEntry
+          stretch={{ start: at, end: at + 1, reason }}
+          entries={entries}
+          isNamedAbove={reason.code === 'holiday'}
+        />
         <Divider style={styles.divider} />
         <View accessible style={styles.heading}>
           <Hint kind="value">{text.nextChange}</Hint>
@@ -96,7 +102,6 @@ export function Home({ navigation }) {
   const status = useBlocker(statusOf);
   return (
     <Page>
-      <ScreenTimeBanner />
       {followsPlan(status) ? (
         <PlanInForce status={status} />
       ) : (
@@ -107,7 +112,7 @@ export function Home({ navigation }) {
           )}
         </StatusCard>
       )}
-      <OtherBanners />
+      <HomeBanners />
       {followsPlan(status) && <PlanStrip />}
     </Page>
   );
