@@ -1,21 +1,31 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { showToast } from '../components/ui/Toasts';
 import { strings } from '../i18n/strings';
+import { hasUsableSelection } from '../store/selectors';
 import { useBlockerStore } from './useBlocker';
 
-/** Asks for access, then leads to the explainer if it was refused, or to the picker if nothing is chosen. */
+/** Gives the step that follows once access is on: the picker, unless all is set up. */
+export function useStepAfterAccess() {
+  const navigation = useNavigation();
+  const store = useBlockerStore();
+  return useCallback(() => {
+    const state = store.getState();
+    if (state.records.settings.onboarded && hasUsableSelection(state))
+      showToast(strings.settings.stillGranted);
+    else navigation.navigate('PickApps');
+  }, [navigation, store]);
+}
+
+/** Asks for access, then leads on, or to the explainer if it was refused. */
 export function useGrantScreenTime() {
   const navigation = useNavigation();
   const store = useBlockerStore();
+  const nextStep = useStepAfterAccess();
 
   return async () => {
     const { ok, message } = await store.actions.grantScreenTime();
-    if (!ok) return navigation.navigate('AccessDenied', { message });
-
-    const { routes, index } = navigation.getState();
-    if (routes[index].name === 'AccessDenied') navigation.dispatch(StackActions.pop());
-    const { onboarded, selectionToken } = store.getState().records.settings;
-    if (onboarded && selectionToken !== null) showToast(strings.settings.stillGranted);
-    else navigation.navigate('PickApps');
+    if (ok) nextStep();
+    else navigation.navigate('AccessDenied', { message });
   };
 }

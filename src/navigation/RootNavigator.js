@@ -1,19 +1,35 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
+import { useState } from 'react';
 import { useTheme } from 'react-native-paper';
-import { useSetting } from '../hooks/useBlocker';
+import { useBlockerStore, useSetting } from '../hooks/useBlocker';
 import { AccessDenied } from '../screens/AccessDenied';
 import { HolidayReview } from '../screens/HolidayReview';
 import { Intro } from '../screens/Intro';
 import { PickApps } from '../screens/PickApps';
 import { RecentChecks } from '../screens/RecentChecks';
 import { WorkHours } from '../screens/WorkHours';
+import { onboardingStep } from '../store/selectors';
 import { Tabs } from './Tabs';
 
 const { Navigator, Group, Screen } = createStackNavigator();
 const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
 
+// Onboarding resumes at its step, with the earlier ones behind Back.
+const SCREENS_UP_TO = {
+  access: ['Intro'],
+  pick: ['Intro', 'PickApps'],
+  hours: ['Intro', 'PickApps', 'WorkHours'],
+};
+
+function stackAtLaunch(state) {
+  const names = state.records.settings.onboarded ? ['Tabs'] : SCREENS_UP_TO[onboardingStep(state)];
+  return { routes: names.map((name) => ({ name })) };
+}
+
 export function RootNavigator() {
+  const store = useBlockerStore();
+  const [initialState] = useState(() => stackAtLaunch(store.getState()));
   const onboarded = useSetting('onboarded');
   const { dark, colors } = useTheme();
   const theme = {
@@ -27,7 +43,7 @@ export function RootNavigator() {
     },
   };
   return (
-    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer theme={theme} initialState={initialState} documentTitle={{ enabled: false }}>
       <Navigator screenOptions={SCREEN_OPTIONS}>
         {onboarded ? (
           <>

@@ -3,20 +3,22 @@ import { TitledCard } from '../components/ui/Cards';
 import { Notice } from '../components/ui/Notice';
 import { Page } from '../components/ui/Page';
 import { Hint, Words } from '../components/ui/Words';
-import { useActions, useSetting } from '../hooks/useBlocker';
+import { useActions, useBlocker, useSetting } from '../hooks/useBlocker';
 import { useGrantScreenTime } from '../hooks/useGrantScreenTime';
 import { describeSelection } from '../i18n/describe';
 import { strings } from '../i18n/strings';
+import { hasUsableSelection, usableCounts } from '../store/selectors';
 
 const text = strings.pickApps;
 
 export function PickApps({ navigation }) {
   const { pickApps } = useActions();
   const grant = useGrantScreenTime();
-  const counts = useSetting('selectionCounts');
+  const counts = useBlocker(usableCounts);
+  const trouble = useSetting('selectionTrouble');
   const authorized = useSetting('screenTimeAuthorized');
   const onboarded = useSetting('onboarded');
-  const hasSelection = useSetting('selectionToken') !== null;
+  const hasSelection = useBlocker(hasUsableSelection);
   const footer = onboarded ? (
     <ActionButton label={strings.common.done} onPress={navigation.goBack} />
   ) : (
@@ -25,6 +27,7 @@ export function PickApps({ navigation }) {
 
   return (
     <Page pushed title={text.title} onBack={navigation.goBack} footer={(onboarded || hasSelection) && footer}>
+      {trouble && <Notice tone="warning" message={text.troubles[trouble]} />}
       <TitledCard prominent title={text.heading}>
         <Words kind="screenTitle" color="primary">
           {describeSelection(counts)}

@@ -96,7 +96,10 @@ const BAD_INPUT = [
 ];
 
 for (const [tab, opener, field, typed, message] of BAD_INPUT) {
-  test(`a refusal shows above the sheet and keeps the input: ${message}`, async ({ app, page }) => {
+  test(`a refusal shows once, keeps the input, and goes when that changes: ${message}`, async ({
+    app,
+    page,
+  }) => {
     await app.launchOnboarded(march('02T10:00'), { calendarStatus: 'granted' });
     await app.tab(tab);
     await app.tap(opener);
@@ -104,8 +107,9 @@ for (const [tab, opener, field, typed, message] of BAD_INPUT) {
     await app.tap(/^(Save|Add)$/);
     await expect(app.sheet.getByRole('alert')).toContainText(message);
     await expect(app.sheet.getByLabel(field, { exact: true })).toHaveValue(typed);
-    // A trial click fails if the backdrop lies over the toast.
-    await page.getByText(message).and(page.locator(':not([role="alert"])')).click({ trial: true });
+    await expect(page.getByText(message)).toHaveCount(1);
+    await app.fill({ [field]: '' });
+    await expect(page.getByText(message)).toHaveCount(0);
   });
 }
 

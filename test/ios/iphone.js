@@ -14,13 +14,16 @@ export function eraseIphone() {
     region: 'CH',
     splashVisible: true,
     restarts: 0,
+    grantsAccess: true,
     // What the user does in the system's picker; null is Cancel.
     picks: [
       { id: 'chat', kind: 'app' },
       { id: 'mail', kind: 'app' },
       { id: 'wiki', kind: 'website' },
     ],
-    screenTime: createScreenTimeStandIn({ prompts: { authorize: () => true, pick: () => iphone.picks } }),
+    screenTime: createScreenTimeStandIn({
+      prompts: { authorize: () => iphone.grantsAccess, pick: () => iphone.picks },
+    }),
     calendar: createCalendarStandIn({ status: 'undetermined', calendars: [] }, () => true),
   });
 }

@@ -23,6 +23,11 @@ export const pickApps = {
   choose: 'Choose work apps',
   change: 'Change work apps',
   nothing: 'Nothing chosen',
+  troubles: {
+    doubted:
+      'Screen Time was reset or this iPhone was restored, so your earlier choice may no longer work. Choose your work apps again.',
+    lost: 'iOS has dropped your earlier choice, as it does when Screen Time access is turned off. Choose your work apps again.',
+  },
   kinds: {
     apps: ['app', 'apps'],
     categories: ['category', 'categories'],
