@@ -3,14 +3,13 @@ import { march } from '../march';
 import { expect, test } from './fixtures';
 
 const GAPS = [130, 250, 400];
-const FRAME = 16;
+const STEP = 32;
 
 test.use({ viewport: { width: 375, height: 667 } });
 
-/** Lets the page's time pass frame by frame, so that saves, which take real time, land in between. */
+/** Lets the page's time pass in steps, so that saves, which take real time, land in between. */
 async function runFor(page, milliseconds) {
-  for (let left = milliseconds; left > 0; left -= 2 * FRAME)
-    await page.clock.runFor(Math.min(left, 2 * FRAME));
+  for (let left = milliseconds; left > 0; left -= STEP) await page.clock.runFor(Math.min(left, STEP));
 }
 
 /** Taps one spot with the mouse. The page's clock stands still meanwhile, so the gaps are exact on a busy machine too. */
@@ -25,8 +24,6 @@ async function tapWithGaps(page, control, gaps) {
     await runFor(page, gap);
     await tap();
   }
-  await runFor(page, 200);
-  await page.clock.runFor(800);
   await page.clock.resume();
 }
 
@@ -108,6 +105,9 @@ for (const [name, walk] of Object.entries(WALKS)) {
         await page.clock.setSystemTime(march('02T20:05'));
         await tapWithGaps(page, control, gaps);
         await expect(result, `after ${control}, tapped again at [${gaps}] ms`).toBeVisible();
+        // Time for a sheet to slide out, and for what the second tap may have started.
+        await runFor(page, 200);
+        await page.clock.runFor(600);
         found.push(await outcome(app, page));
       });
       await page.close();

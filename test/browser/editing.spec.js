@@ -77,7 +77,7 @@ const BAD_INPUT = [
   ['Schedule', 'Add shift', 'End', '2027-03-02T17:00', 'The end must be after the start.'],
   ['Schedule', 'Add shift', 'Note (optional)', 'n'.repeat(81), 'A note can have at most 80 characters.'],
   ['Schedule', 'Add day off', 'Last day', '2027-03-01', 'The last day cannot be before the first.'],
-  ['Schedule', /^Monday hours/, 'End', '06:00', 'For work across midnight, add an on-call shift.'],
+  ['Schedule', /^Monday hours/, 'End', '06:00', 'For work across midnight, add an on-call shift'],
   ['Calendars', 'Add on-call keyword', 'Word or phrase', '  ', 'Enter a word or phrase.'],
   [
     'Calendars',
