@@ -1,4 +1,6 @@
 import { useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { space } from '../constants/theme';
 import { useSheet } from '../hooks/useSheet';
 import { strings } from '../i18n/strings';
 import { ScheduleRow } from './ScheduleRow';
@@ -16,6 +18,7 @@ function Fold({ open, setOpen, labels: [closedLabel, openLabel], of }) {
       icon={open ? 'chevron-up' : 'chevron-down'}
       label={label}
       aria-label={`${label}, ${of}`}
+      style={styles.fold}
       onPress={() => setOpen(!open)}
     />
   );
@@ -75,3 +78,5 @@ export function useScheduleList({ words, rows, newEntry, onRemove }) {
 
   return { sections, sheet };
 }
+
+const styles = StyleSheet.create({ fold: { marginBottom: space.xs } });

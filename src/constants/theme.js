@@ -3,6 +3,8 @@ import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
 export const space = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32 };
 export const radius = { field: 4, banner: 8, card: 12, prominent: 16 };
 export const TOUCH_TARGET = 44;
+// With text scaled beyond this, what shares a row is stacked, or each part would be too narrow for a word.
+export const LARGEST_SCALE_SIDE_BY_SIDE = 1.5;
 
 export const textStyles = {
   status: { fontSize: 32, lineHeight: 40, fontWeight: 'bold' },

@@ -1,5 +1,5 @@
 /** Runs in the page. axe gives no verdict on text that a transparent layer covers, which here is most of it. */
-export function contrastFaults(phone, lowest) {
+export function contrastFaults(phone) {
   const channels = (color) => color.match(/[\d.]+/g).map(Number);
 
   function luminance([red, green, blue]) {
@@ -18,6 +18,8 @@ export function contrastFaults(phone, lowest) {
     if (ink[3] === 0 || element.closest('[inert]')) return [];
     const [darker, lighter] = [ink, groundOf(element)].map(luminance).sort((first, second) => first - second);
     const ratio = (lighter + 0.05) / (darker + 0.05);
+    // WCAG's least for an icon, and for text.
+    const lowest = element.style.fontFamily.includes('icons') ? 3 : 4.5;
     return ratio < lowest ? [`contrast ${ratio.toFixed(2)}: ${element.textContent}`] : [];
   });
 }

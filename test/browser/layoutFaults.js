@@ -25,7 +25,10 @@ export function layoutFaults(phone, touchTarget) {
     .map((element) => {
       const range = document.createRange();
       range.selectNodeContents(element);
-      return { element, box: range.getBoundingClientRect() };
+      const { left, right, top, bottom } = range.getBoundingClientRect();
+      // The lines beyond a `numberOfLines` are laid out, but not drawn.
+      const drawnBottom = Math.min(bottom, element.getBoundingClientRect().bottom);
+      return { element, box: { left, right, top, bottom: drawnBottom } };
     })
     // A swipe's button waits far to the left.
     .filter(({ box }) => box.right > -frame.width);

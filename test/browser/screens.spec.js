@@ -7,7 +7,6 @@ import { enlargeText } from './largeText';
 import { layoutFaults } from './layoutFaults';
 
 const TOUCH_TARGET = 44;
-const LOWEST_CONTRAST = 4.5;
 const SENTENCE = 'Quarterly disaster recovery rehearsal with the payments and the networking teams';
 const ONE_WORD = 'Wm'.repeat(40);
 
@@ -51,7 +50,7 @@ function inspector(app, page, info) {
     const faults = [
       ...violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`)),
       ...(await phone.evaluate(layoutFaults, TOUCH_TARGET)),
-      ...(await phone.evaluate(contrastFaults, LOWEST_CONTRAST)),
+      ...(await phone.evaluate(contrastFaults)),
     ];
     expect.soft(faults, name).toEqual([]);
   };
@@ -112,6 +111,11 @@ const TOURS = {
       await inspect(`${name} sheet`, title);
       await app.tap('Cancel');
     }
+    await app.swipeLeft(SENTENCE);
+    await inspect('swiped row', 'Delete');
+    await app.tap(/^Delete Q/);
+    await inspect('undo', 'Undo');
+    await app.tap('Undo');
     await app.grantCalendars();
     await app.tap(/^Work calendar/);
     await inspect('calendar sheet', 'Exchange');
@@ -131,9 +135,6 @@ const TOURS = {
     await inspect('shifts', 'Hidden');
     await app.scrollDownTo(app.text('Vacation'));
     await inspect('days off', 'Vacation');
-    await app.submit(/^Edit Q/, {}, 'Delete');
-    await inspect('undo', 'Undo');
-    await app.tap('Undo');
     await app.tab('Home');
     await inspect('home, blocked', 'Blocked');
     await app.tap('Allow for 1 hour');

@@ -73,6 +73,16 @@ test('VoiceOver’s Delete action removes a manual shift, and the shield returns
   expect(iphone.screenTime.system.shieldedIds).toHaveLength(3);
 });
 
+test('Delete tapped again during a slow save still leaves an Undo that works', async () => {
+  await openSchedule();
+  await tap('Add shift');
+  await tap('Save');
+  await tap(/^Edit On-call shift/);
+  await andWait(() => [button('Delete'), button('Delete')].forEach((again) => fireEvent.press(again)));
+  await tap('Undo');
+  expect(button(/^Edit On-call shift/)).toBeVisible();
+});
+
 test('dates follow the iPhone’s region', async () => {
   iphone.region = 'US';
   await openSchedule();

@@ -1,6 +1,6 @@
 import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button, Icon, IconButton, TouchableRipple, useTheme } from 'react-native-paper';
-import { radius, space, TOUCH_TARGET } from '../../constants/theme';
+import { LARGEST_SCALE_SIDE_BY_SIDE, radius, space, TOUCH_TARGET } from '../../constants/theme';
 import { guardTap } from './tapGuard';
 import { Words } from './Words';
 
@@ -83,9 +83,6 @@ export function IconAction({ label, color = 'primary', repeatable, onPress, ...p
     />
   );
 }
-
-// Beyond this, half a row is too narrow for a word.
-const LARGEST_SCALE_SIDE_BY_SIDE = 1.5;
 
 export function ButtonRow({ buttons }) {
   const stacked = useWindowDimensions().fontScale > LARGEST_SCALE_SIDE_BY_SIDE;

@@ -1,6 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import { radius, space } from '../../constants/theme';
+import { LARGEST_SCALE_SIDE_BY_SIDE, radius, space } from '../../constants/theme';
 import { shortTitle } from '../../i18n/describe';
 import { TitledCard } from './Cards';
 import { Hint, Words } from './Words';
@@ -26,30 +26,36 @@ function Badge({ label, tone }) {
 }
 
 /** A shift, day off or event in a list. A badge is `{ label, tone }`, and `children` is the row's button. */
-export const EntryCard = ({ title, when, badges, muted, children }) => (
-  <View style={styles.spacing}>
-    {' '}
-    <TitledCard style={styles.card}>
-      <View style={styles.text}>
-        <Words kind="cardTitle" color={muted ? 'onSurfaceVariant' : 'onSurface'}>
-          {shortTitle(title)}
-        </Words>
-        <Hint>{when}</Hint>
-        <View style={styles.badges}>
-          {badges.filter(Boolean).map((badge) => (
-            <Badge key={badge.label} {...badge} />
-          ))}
+export function EntryCard({ title, when, badges, muted, children }) {
+  const stacked = useWindowDimensions().fontScale > LARGEST_SCALE_SIDE_BY_SIDE;
+  return (
+    <View style={styles.spacing}>
+      {' '}
+      <TitledCard style={stacked ? styles.stack : styles.row}>
+        <View style={[styles.text, stacked ? styles.wide : styles.share]}>
+          <Words kind="cardTitle" color={muted ? 'onSurfaceVariant' : 'onSurface'}>
+            {shortTitle(title)}
+          </Words>
+          <Hint>{when}</Hint>
+          <View style={styles.badges}>
+            {badges.filter(Boolean).map((badge) => (
+              <Badge key={badge.label} {...badge} />
+            ))}
+          </View>
         </View>
-      </View>
-      {children}
-    </TitledCard>
-  </View>
-);
+        {children}
+      </TitledCard>
+    </View>
+  );
+}
 
 const styles = StyleSheet.create({
   spacing: { marginBottom: space.sm },
-  card: { flexDirection: 'row', alignItems: 'center', paddingRight: space.sm },
-  text: { flex: 1, gap: space.xs },
+  stack: { alignItems: 'flex-end' },
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: space.sm },
+  text: { gap: space.xs },
+  wide: { alignSelf: 'stretch' },
+  share: { flex: 1 },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   badge: { borderRadius: radius.banner, paddingHorizontal: space.sm, paddingVertical: space.xs },
 });

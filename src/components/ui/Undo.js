@@ -51,7 +51,7 @@ export function UndoHost({ bottom, children }) {
           contentStyle={styles.content}
         >
           <View style={styles.line}>
-            <Words color="inverseOnSurface" style={styles.message}>
+            <Words color="inverseOnSurface" numberOfLines={3} style={styles.message}>
               {offer.message}
             </Words>
             <ActionButton tone="plain" color="inversePrimary" label={strings.common.undo} onPress={undo} />

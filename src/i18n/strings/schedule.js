@@ -37,7 +37,7 @@ export const schedule = {
   showAll: (count) => `Show all ${count}`,
   showFewer: 'Show fewer',
   showHidden: (count) => `Show ${count} hidden`,
-  foldHidden: 'Put hidden away',
+  foldHidden: 'Collapse hidden',
   edit: (title) => `Edit ${title}`,
   delete: (title) => `Delete ${title}`,
 };
