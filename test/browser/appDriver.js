@@ -86,7 +86,7 @@ export function driveApp(page) {
     },
 
     async swipeLeft(text) {
-      await this.text(text).scrollIntoViewIfNeeded();
+      await this.text(text).hover();
       const { x, y } = await this.text(text).boundingBox();
       await page.mouse.move(x + 220, y + 10);
       await page.mouse.down();
@@ -101,6 +101,23 @@ export function driveApp(page) {
         await page.mouse.wheel(0, 300);
         await page.waitForTimeout(100);
       }
+    },
+
+    /** Closes the app, deletes its database files, and opens it again. */
+    async loseDatabase() {
+      await page.goto('/metadata.json');
+      await page.waitForFunction(async () => {
+        const root = await navigator.storage.getDirectory();
+        // The files stay locked until the app's worker has ended.
+        for (let locked = true; locked;) {
+          locked = await root.removeEntry('expo-sqlite', { recursive: true }).then(
+            () => false,
+            ({ name }) => name !== 'NotFoundError',
+          );
+        }
+        return true;
+      });
+      await page.goto('/');
     },
 
     /** Lets time pass with the app open. */

@@ -92,6 +92,8 @@ const TOURS = {
     await app.tap('Back');
     await app.tab('Home');
     await inspect('home, nothing chosen', 'Pick apps');
+    await app.loseDatabase();
+    await inspect('work hours, lost', 'Unblock work apps');
     await page.evaluate(() => localStorage.setItem('work-blocker.settings', '{'));
     await page.reload();
     await inspect('failure', 'Try again');
@@ -158,6 +160,11 @@ const TOURS = {
     await app.tap('Add vacation keyword');
     await app.tap('Add');
     await inspect('refused keyword', 'Add vacation keyword');
+    await app.tap('Cancel');
+    await app.tab('Home');
+    await app.tap('Re-grant Screen Time');
+    await app.tap('Allow');
+    await inspect('pick apps, lost', /earlier choice/);
   },
 };
 

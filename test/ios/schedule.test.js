@@ -78,7 +78,10 @@ test('Delete tapped again during a slow save still leaves an Undo that works', a
   await tap('Add shift');
   await tap('Save');
   await tap(/^Edit On-call shift/);
-  await andWait(() => [button('Delete'), button('Delete')].forEach((again) => fireEvent.press(again)));
+  await andWait(() => {
+    fireEvent.press(screen.getByLabelText('Delete'));
+    fireEvent.press(screen.getByLabelText('Delete'));
+  });
   await tap('Undo');
   expect(button(/^Edit On-call shift/)).toBeVisible();
 });

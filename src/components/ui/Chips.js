@@ -1,6 +1,6 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Chip, Icon, useTheme } from 'react-native-paper';
-import { radius, space, TOUCH_TARGET } from '../../constants/theme';
+import { radius, space, textStyles, TOUCH_TARGET } from '../../constants/theme';
 import { ActionButton } from './Buttons';
 import { guardTap } from './tapGuard';
 
@@ -36,5 +36,5 @@ export const ChipRow = ({ children }) => <View style={styles.row}>{children}</Vi
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
   corners: { borderRadius: radius.banner },
-  label: { marginVertical: (TOUCH_TARGET - 20) / 2, lineHeight: 20 },
+  label: { ...textStyles.button, marginVertical: (TOUCH_TARGET - textStyles.button.lineHeight) / 2 },
 });

@@ -66,5 +66,5 @@ const styles = StyleSheet.create({
   bar: { borderRadius: radius.banner, marginHorizontal: space.md },
   content: { marginVertical: space.xs, marginRight: space.xs },
   line: { flexDirection: 'row', alignItems: 'center' },
-  message: { flex: 1, paddingVertical: space.xs },
+  message: { flex: 1, marginVertical: space.xs },
 });
