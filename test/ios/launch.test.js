@@ -43,7 +43,8 @@ test('unreadable storage gives up the splash for the failure screen, whose reset
 
   await tap(/^Reset all data/);
   await tap('Reset');
-  expect(button('Grant Screen Time')).toBeVisible();
+  // Access is still on, so onboarding resumes after that step.
+  expect(button('Choose work apps')).toBeVisible();
   expect(iphone.screenTime.system.shieldedIds).toEqual([]);
 });
 
