@@ -28,20 +28,19 @@ async function tapWithGaps(page, control, gaps) {
 }
 
 async function outcome(app, page) {
-  const { settings, workDays, shifts, daysOff, keywords, ...others } = await app.records();
+  const { settings, workDays, shifts, daysOff, keywords, marks, override } = await app.records();
   const withoutIds = (list) => list.map(({ id, ...rest }) => rest);
   return {
     screen: await page.locator('.phone').ariaSnapshot(),
     focusedField: await page.locator('input:focus').count(),
     shield: await app.shield.textContent(),
     stored: {
-      ...Object.fromEntries(
-        Object.entries({ shifts, daysOff, keywords }).map(([name, list]) => [name, withoutIds(list)]),
-      ),
+      lists: [shifts, daysOff, keywords].map(withoutIds),
       // These two follow the phone in the background.
       settings: { ...settings, planBuiltAt: null, screenTimeAuthorized: null },
       workDays,
-      override: others.override ?? others.overrides,
+      marks,
+      override,
     },
   };
 }
@@ -65,6 +64,7 @@ const WALKS = {
     await tap(app.button('Start blocking'), app.text('Blocked'));
     await tap(app.button('Allow for 1 hour'), app.text('Allowed for 1 hour'));
     await tap(app.button('Block now'), app.text('Blocked early'));
+    await tap(app.button('Cancel override'), app.text('Outside work hours'));
     await tap(page.getByRole('tab', { name: 'Settings' }), app.text('About and privacy'));
     await tap(app.button(/^Re-pick apps/), app.button('Done'));
     await tap(app.button('Done'), app.text('About and privacy'));
@@ -72,7 +72,7 @@ const WALKS = {
     await tap(app.button('Reset'), app.button('Grant Screen Time'));
   },
 
-  async 'Schedule and Calendars'(app, page, tap) {
+  async Schedule(app, page, tap) {
     await app.onboard();
     await addTwoShifts(app);
     await tap(page.getByRole('switch', { name: 'Saturday' }), app.button('Saturday hours, 09:00 – 17:00'));
@@ -88,8 +88,18 @@ const WALKS = {
     await tap(app.button('Save'), app.button(/^Edit Day off/));
     await app.tap(/^Edit Day off/);
     await tap(app.button('Delete'), app.text('No days off yet'));
+  },
+
+  async Calendars(app, page, tap) {
+    await app.onboard();
     await app.grantCalendars();
+    await app.tap(/^Work calendar/);
+    await tap(page.getByRole('radio', { name: 'Work, Sample' }), app.text('Work · Sample'));
     await tap(app.button('Remove on call'), app.text('Deleted “on call”'));
+    await app.tab('Schedule');
+    await app.scrollDownTo(app.button(/^Hide Pikett/));
+    await tap(app.button(/^Hide Pikett/), app.button(/^Show 1 hidden, On-call/));
+    await tap(app.button(/^Show 1 hidden, On-call/), app.button(/^Unhide Pikett/));
   },
 };
 
