@@ -19,6 +19,8 @@ async function tapWithGaps(page, control, gaps) {
   const { x, y, width, height } = await control.boundingBox();
   const tap = () => page.mouse.click(x + width / 2, y + height / 2);
   await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 1000);
+  // Each run then has the same minute, which an override stores.
+  await page.clock.setSystemTime(march('02T20:05'));
   await tap();
   for (const gap of gaps) {
     await runFor(page, gap);
@@ -111,8 +113,6 @@ for (const [name, walk] of Object.entries(WALKS)) {
       const found = [];
       await app.launch(march('02T20:00'));
       await walk(app, page, async (control, result) => {
-        // Each run then has the same minute, which an override stores.
-        await page.clock.setSystemTime(march('02T20:05'));
         await tapWithGaps(page, control, gaps);
         await expect(result, `after ${control}, tapped again at [${gaps}] ms`).toBeVisible();
         // Time for a sheet to slide out, and for what the second tap may have started.
