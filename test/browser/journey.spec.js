@@ -51,7 +51,7 @@ test('onboarding, overrides, reload, revocation and reset show neither a name no
   await app.tap('Revoke Screen Time');
   await see('Not active');
   await app.tab('Settings');
-  await see('1 app, 1 website');
+  await see('Nothing chosen');
   await app.tap(/^Reset all data/);
   await app.tap('Reset');
   await see('Grant Screen Time');
