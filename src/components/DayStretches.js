@@ -1,16 +1,19 @@
+import isEqual from 'fast-deep-equal';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider, Icon, useTheme } from 'react-native-paper';
 import { space } from '../constants/theme';
+import { entriesBehind } from '../engine';
+import { useSetting } from '../hooks/useBlocker';
 import { describeDate, describeStretch } from '../i18n/describePlan';
 import { DecidingEntry } from './DecidingEntry';
 import { TitledCard } from './ui/Cards';
 import { Words } from './ui/Words';
 
-function Stretch({ stretch, day, entries, describe }) {
+// A rebuild makes every stretch anew, and most are as they were.
+const Stretch = memo(function Stretch({ blocked, times, meaning, behind }) {
   const { colors } = useTheme();
-  const { times, meaning } = describeStretch(stretch, day, describe);
-  const [icon, color] = stretch.blocked ? ['lock', 'primary'] : ['lock-open-variant', 'secondary'];
+  const [icon, color] = blocked ? ['lock', 'primary'] : ['lock-open-variant', 'secondary'];
   return (
     <>
       <Divider />
@@ -20,19 +23,25 @@ function Stretch({ stretch, day, entries, describe }) {
           <Words testID="stretch">
             <Words style={styles.times}>{times}</Words> {meaning}
           </Words>
-          <DecidingEntry stretch={stretch} entries={entries} />
+          <DecidingEntry entries={behind} />
         </View>
       </View>
     </>
   );
-}
+}, isEqual);
 
 /** One day of the plan, stretch by stretch. */
 export const DayStretches = memo(function DayStretches({ day, isToday, entries, describe }) {
+  const leadMin = useSetting('meetingLeadMin');
   return (
     <TitledCard title={describeDate(day, isToday, describe)}>
       {day.stretches.map((stretch) => (
-        <Stretch key={stretch.start} stretch={stretch} day={day} entries={entries} describe={describe} />
+        <Stretch
+          key={stretch.start}
+          blocked={stretch.blocked}
+          behind={entriesBehind(stretch, entries, leadMin)}
+          {...describeStretch(stretch, day, describe)}
+        />
       ))}
     </TitledCard>
   );

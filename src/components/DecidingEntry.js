@@ -1,7 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 import { space } from '../constants/theme';
-import { entriesBehind } from '../engine';
-import { useSetting } from '../hooks/useBlocker';
 import { describeTitle } from '../i18n/describeEntry';
 import { strings } from '../i18n/strings';
 import { HideButton } from './HideButton';
@@ -9,9 +7,8 @@ import { Hint, Words } from './ui/Words';
 
 const text = strings.plan;
 
-/** Names the calendar event behind a stretch, if any, and offers to hide it. Of several, the next then shows. */
-export function DecidingEntry({ stretch, entries, isNamedAbove }) {
-  const [entry, ...others] = entriesBehind(stretch, entries, useSetting('meetingLeadMin'));
+/** Names the first of the entries behind a stretch, if any, and offers to hide it. The next then shows. */
+export function DecidingEntry({ entries: [entry, ...others], isNamedAbove }) {
   if (!entry) return null;
   return (
     <View style={styles.line}>

@@ -1,14 +1,25 @@
 import { stretchesOf } from './flatten';
 import { PLAN_DAYS } from './plan';
-import { withOverride } from './schedule';
-import { clip, runsOf } from './spans';
+import { withOverride, withoutShiftsAndMeetings } from './schedule';
+import { clip, overlay, runsOf } from './spans';
 import { localDate, nextMidnight, startOfDayAt } from './time';
 
-/** An override or a meeting does not change what kind of day it is. */
-function kindOfDay(schedule, start, end) {
-  if (clip(schedule.fixed, start, end).some(({ reason }) => reason.code === 'onCall')) return 'onCall';
-  const codes = stretchesOf({ ...schedule, fixed: [] }, start, end).map(({ reason }) => reason.code);
-  return ['holiday', 'dayOff', 'workHours'].find((code) => codes.includes(code)) ?? 'free';
+const isOpen = ({ blocked }) => !blocked;
+const hasReason = (spans, code) => spans.some(({ reason }) => reason.code === code);
+
+function planDay(schedule, overridden, start) {
+  const end = nextMidnight(start);
+  const usual = stretchesOf(withoutShiftsAndMeetings(schedule), start, end);
+  // A meeting within work hours decides nothing, and a day of them would be a long list that says "available".
+  const fixed = clip(overridden.fixed, start, end).flatMap((span) =>
+    span.reason.code === 'meeting' ? overlay(clip(usual.filter(isOpen), span.start, span.end), [span]) : span,
+  );
+  const stretches = stretchesOf({ ...schedule, fixed }, start, end);
+  // An override does not change what kind of day it is.
+  const kind = hasReason(clip(schedule.fixed, start, end), 'onCall')
+    ? 'onCall'
+    : (['holiday', 'dayOff', 'workHours'].find((code) => hasReason(usual, code)) ?? 'free');
+  return { date: localDate(start), start, end, kind, stretches, openings: runsOf(stretches.filter(isOpen)) };
 }
 
 /**
@@ -17,19 +28,7 @@ function kindOfDay(schedule, start, end) {
  */
 export function planDays(schedule, override, now) {
   const overridden = withOverride(schedule, override);
-  const days = [];
-  for (let start = startOfDayAt(now); days.length < PLAN_DAYS; start = days.at(-1).end) {
-    const end = nextMidnight(start);
-    const stretches = stretchesOf(overridden, start, end);
-    const openings = runsOf(stretches.filter(({ blocked }) => !blocked));
-    days.push({
-      date: localDate(start),
-      start,
-      end,
-      kind: kindOfDay(schedule, start, end),
-      stretches,
-      openings,
-    });
-  }
+  const days = [planDay(schedule, overridden, startOfDayAt(now))];
+  while (days.length < PLAN_DAYS) days.push(planDay(schedule, overridden, days.at(-1).end));
   return days;
 }

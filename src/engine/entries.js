@@ -21,25 +21,16 @@ export const scheduleWith = (entries, { workDays, shifts, daysOff, meetingsOpen,
 /** The entries that give a stretch of the plan its reason. */
 export function entriesBehind(stretch, entries, leadMin) {
   const { startDate, endDate } = datesOf(stretch);
-  const takesItsDate = ({ leave }) =>
-    leave.daysOff.some((dates) => dates.startDate <= endDate && startDate <= dates.endDate);
-
-  switch (stretch.reason.code) {
-    case 'onCall':
-      return counted(entries, 'oncall').filter((entry) => overlaps(entry, stretch));
-    case 'meeting':
-      return counted(entries, 'meeting').filter((entry) => overlaps(withLead(entry, leadMin), stretch));
-    case 'holiday':
-      return counted(entries, 'holiday').filter(takesItsDate);
-    case 'dayOff':
-      return counted(entries, 'vacation').filter(takesItsDate);
-    case 'timeOff':
-      return entries.filter(
-        ({ leave, hidden }) => !hidden && leave?.timeOff.some((part) => overlaps(part, stretch)),
-      );
-    default:
-      return [];
-  }
+  const takesItsDate = ({ daysOff }) =>
+    daysOff.some((dates) => dates.startDate <= endDate && startDate <= dates.endDate);
+  const decides = {
+    onCall: (entry) => entry.kind === 'oncall' && overlaps(entry, stretch),
+    meeting: (entry) => entry.kind === 'meeting' && overlaps(withLead(entry, leadMin), stretch),
+    holiday: ({ kind, leave }) => kind === 'holiday' && takesItsDate(leave),
+    dayOff: ({ kind, leave }) => kind === 'vacation' && takesItsDate(leave),
+    timeOff: ({ leave }) => leave?.timeOff.some((part) => overlaps(part, stretch)),
+  }[stretch.reason.code];
+  return decides ? entries.filter((entry) => !entry.hidden && decides(entry)) : [];
 }
 
 /** Those of the spans, sorted by start, that reach into time which the schedule blocks. */

@@ -9,7 +9,8 @@ import { Page } from '../components/ui/Page';
 import { RoundButton } from '../components/ui/RoundButton';
 import { Hint, LiveWords, Words } from '../components/ui/Words';
 import { space } from '../constants/theme';
-import { useActions, useBlocker } from '../hooks/useBlocker';
+import { entriesBehind } from '../engine';
+import { useActions, useBlocker, useSetting } from '../hooks/useBlocker';
 import { useDescriber } from '../hooks/useDescriber';
 import { strings } from '../i18n/strings';
 import { followsPlan, statusOf } from '../store/selectors';
@@ -48,6 +49,7 @@ function PlanInForce({ status }) {
   const hasOverride = useBlocker((state) => state.records.override !== null);
   const { allowForAnHour, blockNow, cancelOverride } = useActions();
   const describe = useDescriber(at);
+  const behind = entriesBehind({ start: at, end: at + 1, reason }, entries, useSetting('meetingLeadMin'));
   const why = describe.reason(reason);
   // Without Screen Time's word, work apps may be blocked whatever the plan says.
   const mayBeBlocked = blocked || status === 'unconfirmed';
@@ -58,11 +60,7 @@ function PlanInForce({ status }) {
         <Hint kind="value" numberOfLines={2}>
           {status === 'unconfirmed' ? text.intended(blocked, why) : why}
         </Hint>
-        <DecidingEntry
-          stretch={{ start: at, end: at + 1, reason }}
-          entries={entries}
-          isNamedAbove={reason.code === 'holiday'}
-        />
+        <DecidingEntry entries={behind} isNamedAbove={reason.code === 'holiday'} />
         <Divider style={styles.divider} />
         <View accessible style={styles.heading}>
           <Hint kind="value">{text.nextChange}</Hint>

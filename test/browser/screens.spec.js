@@ -20,13 +20,17 @@ const calendars = [
       { title: `On call ${SENTENCE}`, start: march('05T18:00'), end: march('08T08:00') },
       { allDay: true, start: '2027-03-09' },
       { title: 'Vacation', allDay: true, start: '2027-03-10', end: '2027-03-12' },
+      { title: 'Vacation', allDay: true, start: '2027-08-02', end: '2027-08-13' },
     ],
   },
   {
     id: 'feasts',
     title: 'Feasts',
     account: 'iCloud',
-    events: [{ title: ONE_WORD, allDay: true, start: '2027-03-02' }],
+    events: [
+      { title: ONE_WORD, allDay: true, start: '2027-03-02' },
+      { title: 'Kite Day', allDay: true, start: '2027-06-01', notes: 'Observance' },
+    ],
   },
 ];
 
@@ -165,6 +169,45 @@ const TOURS = {
     await app.tap('Re-grant Screen Time');
     await app.tap('Allow');
     await inspect('pick apps, lost', /earlier choice/);
+  },
+
+  async 'the plan, hiding and trouble'(app, page, inspect) {
+    await app.onboard();
+    await app.grantCalendars();
+    await app.chooseCalendar('Work', 'Quarterly');
+    await app.tap(/^Holidays calendar/);
+    await page.getByRole('radio', { name: 'Feasts' }).click();
+    await inspect('holiday review', 'Your Holidays');
+    await app.tap('Done');
+    await app.tab('Home');
+    await inspect('home, holiday', 'Blocked');
+    await page.getByRole('radio', { name: /^Fri 5 Mar/ }).click();
+    await inspect('the plan', '18:00–24:00 Available, on call');
+    await page.getByRole('radio', { name: /^Thu 11 Mar/ }).click();
+    await app.tap('Hide Vacation');
+    await inspect('hide question', 'This one');
+    await app.tap(/^This one/);
+    await inspect('hidden', 'Hid “Vacation”');
+    await app.tap('Remove the calendar account');
+    await app.tap('Revoke Screen Time');
+    await app.tap('Turn Screen Time on');
+    await inspect('home, not confirmed', 'Not confirmed');
+    await inspect('calendar gone', /^Your work calendar/);
+    await app.setWakes([
+      { at: march('02T09:01'), blocked: false, code: null },
+      { at: march('02T06:00'), blocked: true, code: 'tooManyActivities' },
+    ]);
+    await page.reload();
+    await app.tab('Settings');
+    await inspect('settings, checked', 'Last checked with the app closed');
+    await app.tap(/^Last checked/);
+    await inspect('recent checks', 'Recent Checks');
+    await page.evaluate(() => localStorage.setItem('work-blocker.settings', '{'));
+    await page.reload();
+    await app.tap('Unblock work apps');
+    await inspect('failure, unblocked', /^Work apps are unblocked/);
+    await app.tap(/^Set up again/);
+    await inspect('discard sheet', 'Set up again?');
   },
 };
 

@@ -1,0 +1,71 @@
+import { entriesBehind } from '../src/engine';
+import { allDay, march, span, timed } from './march';
+import { onboarded } from './onboardedApp';
+
+/** A day of Home's plan as 'start code titles'. */
+function listed({ days, entries }, index) {
+  return days[index].stretches.map((stretch) => {
+    const titles = entriesBehind(stretch, entries, 5).map(({ title }) => title);
+    return [new Date(stretch.start).toTimeString().slice(0, 5), stretch.reason.code, ...titles].join(' ');
+  });
+}
+
+test('a day names the events that decide it, and no meeting within work hours', async () => {
+  const { app } = await onboarded([
+    timed('Early', '03T08:30', '03T09:30'),
+    timed('Stand-up', '03T10:00', '03T10:15'),
+    timed('OOO afternoon', '03T13:00', '03T17:00'),
+    timed('Late', '03T19:00', '03T19:30'),
+    timed('Later', '03T19:30', '03T20:00'),
+    timed('Hidden', '03T19:00', '03T19:10'),
+    timed('Pikett', '03T22:00', '04T06:00'),
+    timed('Pikett next week', '10T22:00', '11T06:00'),
+    timed('OOO another afternoon', '11T13:00', '11T17:00'),
+  ]);
+  await app.act('setHidden', app.state().entries.find(({ title }) => title === 'Hidden').mark, true);
+  expect(listed(app.state(), 1)).toEqual([
+    '00:00 outsideHours',
+    '08:25 meeting Early',
+    '09:00 workHours',
+    '13:00 timeOff OOO afternoon',
+    '17:00 outsideHours',
+    '18:55 meeting Late Later',
+    '20:00 outsideHours',
+    '22:00 onCall Pikett',
+  ]);
+});
+
+test('a whole day names its own holiday or vacation, and nothing for a day off of the user’s own', async () => {
+  const { app } = await onboarded(
+    [allDay('Vacation', '03', { end: '2027-03-04' }), allDay('PTO', '08')],
+    [allDay('Lake Day', '04'), allDay('Hill Day', '05')],
+  );
+  await app.act('saveDayOff', { startDate: '2027-03-06' });
+  expect([1, 2, 3, 4].flatMap((index) => listed(app.state(), index))).toEqual([
+    '00:00 dayOff Vacation',
+    '00:00 holiday Lake Day',
+    '00:00 holiday Hill Day',
+    '00:00 dayOff',
+  ]);
+});
+
+test('a day’s kind follows shifts, then leave, then hours, whatever an override or a meeting does', async () => {
+  const { app, clock } = await onboarded(
+    [timed('Sync', '06T10:00', '06T11:00')],
+    [allDay('Feast', '03', { end: '2027-03-04' })],
+  );
+  await app.act('saveShift', span('04T23:00', '05T00:00'));
+  await app.act('saveDayOff', { startDate: '2027-03-05' });
+  clock.now = march('02T00:00');
+  await app.act('blockNow');
+  const kinds = app.state().days.map(({ kind }) => kind);
+  expect(kinds.slice(0, 7)).toEqual([
+    'workHours',
+    'holiday',
+    'onCall',
+    'dayOff',
+    'free',
+    'free',
+    'workHours',
+  ]);
+});
