@@ -2,7 +2,6 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
-import * as sqlite from 'expo-sqlite';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
@@ -31,7 +30,7 @@ const log = (text) => __DEV__ && console.warn(text);
 
 // The composition root: the one place where the store meets the phone.
 function compose() {
-  const { clock, calendars, screenTime } = phone;
+  const { clock, calendars, screenTime, sqlite } = phone;
   const device = { clock, calendars, screenTime, sqlite, keyValueStore: AsyncStorage, newId: randomUUID };
   return { store: createBlockerStore({ ...device, notify: showToast, log }), phone };
 }

@@ -2,6 +2,7 @@ import { reloadAppAsync } from 'expo';
 import * as calendars from 'expo-calendar/legacy';
 import { openSettings, openURL } from 'expo-linking';
 import { getCalendars } from 'expo-localization';
+import * as sqlite from 'expo-sqlite';
 import { Fragment } from 'react';
 import { screenTime } from '../modules/screen-time';
 import { systemTimers } from './services/systemTimers';
@@ -14,6 +15,7 @@ let restarting = false;
 export const phone = {
   screenTime,
   calendars,
+  sqlite,
   openSettings,
   openURL,
   clock: { ...systemTimers, now: () => Date.now(), zone: () => launchZone },

@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { createScreenTimeStandIn } from '../../modules/screen-time/standIn';
 import { systemTimers } from '../../src/services/systemTimers';
 import { createCalendarStandIn } from '../phone/calendarStandIn';
+import { browserSqlite } from './browserSqlite';
 import { sampleCalendars } from './sampleData';
 
 // The phone's own state, apart from the app's, so that it too survives a reload.
@@ -94,6 +95,7 @@ export const controls = {
 
 export const simulatedPhone = {
   screenTime: screenTime.screenTime,
+  sqlite: browserSqlite,
   calendars: {
     ...calendar.calendars,
     // A native call answers in a later task, which lets the screen draw first.

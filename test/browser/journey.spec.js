@@ -56,3 +56,12 @@ test('onboarding, overrides, reload, revocation and reset show neither a name no
   await app.tap('Reset');
   await see('Grant Screen Time');
 });
+
+test('a launch waits for the last page to let go of the database', async ({ app, page, context }) => {
+  await app.launchOnboarded(march('02T20:00'));
+  const nextPage = await context.newPage();
+  await nextPage.goto('/');
+  await page.waitForTimeout(1000);
+  await page.close();
+  await expect(nextPage.getByText('Blocked', { exact: true })).toBeVisible();
+});

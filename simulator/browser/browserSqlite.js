@@ -1,0 +1,26 @@
+import * as sqlite from 'expo-sqlite';
+import memoizeOne from 'memoize-one';
+import { systemTimers } from '../../src/services/systemTimers';
+
+const TRIES = 100;
+
+/** Rejects while another worker holds one of the files. A writer that is aborted changes nothing. */
+async function touchFiles() {
+  const root = await navigator.storage.getDirectory();
+  const folder = await root.getDirectoryHandle('expo-sqlite', { create: true });
+  for await (const file of folder.values()) await (await file.createWritable()).abort();
+}
+
+// After a reload, the last page's worker can hold the files for a moment, and expo-sqlite tries only once.
+const whenReleased = memoizeOne(async () => {
+  for (let tries = 0; tries < TRIES; tries += 1) {
+    const error = await touchFiles().catch((caught) => caught);
+    if (error?.name !== 'NoModificationAllowedError') return;
+    await systemTimers.sleep(50);
+  }
+});
+
+export const browserSqlite = {
+  openDatabaseAsync: (name) => whenReleased().then(() => sqlite.openDatabaseAsync(name)),
+  deleteDatabaseAsync: sqlite.deleteDatabaseAsync,
+};
