@@ -1,6 +1,6 @@
 import { seededRandom } from '../simulator/lives/seededRandom';
 import { setZone } from '../simulator/phone/zone';
-import { classifyEvents, DAY, HOUR, localDate, MINUTE, scheduleWith } from '../src/engine';
+import { adjustEntries, classifyEvents, DAY, HOUR, localDate, MINUTE, scheduleWith } from '../src/engine';
 
 function clockChanges() {
   const days = Array.from({ length: 365 }, (_, day) => Date.UTC(2027, 0, day + 1));
@@ -65,6 +65,9 @@ export function scheduleOf({ rules, calendar }) {
     ],
   };
   const keywords = [{ kind: 'vacation', text: 'OOO' }];
-  const entries = classifyEvents({ ...rules, eventsByRole, answers: {}, keywords, marks: [] });
+  const entries = adjustEntries(classifyEvents({ ...rules, eventsByRole, answers: {}, keywords }), {
+    ...rules,
+    marks: [],
+  });
   return scheduleWith(entries, { ...rules, meetingsOpen: true, meetingLeadMin: 0 });
 }

@@ -62,9 +62,8 @@ export function leaveRules(entries, daysOff) {
  * Turns the events of each role into entries, sorted by start. An entry's `kind` is 'oncall', 'vacation', 'holiday',
  * 'meeting' or 'ignored', and `why` is the code of the cause.
  */
-export function classifyEvents({ eventsByRole, answers, keywords, marks, workDays, daysOff }) {
+export function classifyEvents({ eventsByRole, answers, keywords, workDays }) {
   const classOf = classifier({ keywords, workDays });
-  const userHid = markReader(marks);
 
   function toEntry(event, role) {
     const { key, title, allDay, startDate, endDate } = event;
@@ -74,13 +73,25 @@ export function classifyEvents({ eventsByRole, answers, keywords, marks, workDay
     const { kind, why, leave } = classOf(event, role, folded, answer);
     const titleMark = titleMarkOf(role, folded);
     const mark = occurrenceMarkOf(titleMark, event.occurrence);
-    const hidden = userHid({ mark, titleMark, key }) ?? STARTS_HIDDEN.includes(why);
+    const hidden = STARTS_HIDDEN.includes(why);
     return { key, kind, why, title, allDay, start, end, startDate, endDate, leave, mark, titleMark, hidden };
   }
 
-  const entries = Object.entries(eventsByRole)
+  return Object.entries(eventsByRole)
     .flatMap(([role, events]) => events.map((event) => toEntry(event, role)))
     .sort(byStart);
+}
+
+/**
+ * Classified entries under the user's own word: their hide marks, and the leave that then remains with their
+ * days off, on which a routine meeting is ignored.
+ */
+export function adjustEntries(classified, { marks, daysOff }) {
+  const userHid = markReader(marks);
+  const entries = classified.map((entry) => {
+    const hidden = userHid(entry) ?? entry.hidden;
+    return hidden === entry.hidden ? entry : { ...entry, hidden };
+  });
   const leave = leaveOf(leaveRules(entries, daysOff));
   return entries.map((entry) =>
     entry.why === 'routine' && isOnLeave(leave, entry.start) ? { ...entry, ...ignored('onLeave') } : entry,

@@ -1,4 +1,4 @@
-export { classifyEvents } from './classify';
+export { adjustEntries, classifyEvents } from './classify';
 export { planDays } from './days';
 export { entriesBehind, keysWorthAsking, scheduleWith } from './entries';
 export { bareFlips, buildOutlook } from './handover';

@@ -1,20 +1,27 @@
 import isEqual from 'fast-deep-equal';
 import memoizeOne from 'memoize-one';
-import { idSetting } from '../../constants/calendarRoles';
+import { idSetting, ROLES } from '../../constants/calendarRoles';
 import { NOTHING_READ } from '../../constants/initialRecords';
-import { classifyEvents, overlaps, planDays, planEnd, scheduleWith, startOfDayAt } from '../../engine';
+import {
+  adjustEntries,
+  classifyEvents,
+  overlaps,
+  planDays,
+  planEnd,
+  scheduleWith,
+  startOfDayAt,
+} from '../../engine';
 
 /** All that a schedule follows from, apart from the calendar read. */
 function basisOf({ settings, workDays, shifts, daysOff, keywords, marks }, zone) {
-  const { holidayCalendarId, workCalendarId, oncallCalendarId, meetingsOpen, meetingLeadMin } = settings;
-  const calendarIds = { holidayCalendarId, workCalendarId, oncallCalendarId };
+  const { meetingsOpen, meetingLeadMin } = settings;
+  const calendarIds = Object.fromEntries(ROLES.map((role) => [role, settings[idSetting(role)]]));
   return { zone, workDays, shifts, daysOff, keywords, marks, calendarIds, meetingsOpen, meetingLeadMin };
 }
 
-function classify(events, answers, { calendarIds, keywords, marks, workDays, daysOff }) {
-  const eventsOf = (role) => events[calendarIds[idSetting(role)]] ?? [];
-  const eventsByRole = { holiday: eventsOf('holiday'), work: eventsOf('work'), oncall: eventsOf('oncall') };
-  return classifyEvents({ eventsByRole, answers, keywords, marks, workDays, daysOff });
+function classify(events, answers, calendarIds, keywords, workDays, _zone) {
+  const eventsByRole = Object.fromEntries(ROLES.map((role) => [role, events[calendarIds[role]] ?? []]));
+  return classifyEvents({ eventsByRole, answers, keywords, workDays });
 }
 
 /**
@@ -22,15 +29,19 @@ function classify(events, answers, { calendarIds, keywords, marks, workDays, day
  * The result is stored as the plan, so a launch needs no event before it shows Home and asks Screen Time.
  */
 export function createInterpreter({ clock, logError }, cache, inBackground) {
-  // Each step remembers its last answer, so that Allow, or a new shift, does not go through every event again.
+  // Each step remembers its last answer, so that Allow, Hide or a new shift does not classify every event again.
   const classified = memoizeOne(classify, isEqual);
+  const adjusted = memoizeOne(adjustEntries, isEqual);
   const interpreted = memoizeOne((events, answers, basis) => {
-    const { shifts, meetingsOpen, meetingLeadMin, ...whatClassifies } = basis;
-    const entries = classified(events, answers, whatClassifies);
+    const { calendarIds, keywords, workDays, zone, marks, daysOff } = basis;
+    const entries = adjusted(classified(events, answers, calendarIds, keywords, workDays, zone), {
+      marks,
+      daysOff,
+    });
     return { entries, schedule: scheduleWith(entries, basis) };
   }, isEqual);
 
-  const storeRead = memoizeOne((events, answers) => store('read', { events, answers }));
+  let storedRead = null;
   const storePlan = memoizeOne((entries, schedule, basis) => {
     const shown = { start: startOfDayAt(clock.now()), end: planEnd(clock.now()) };
     const namedOnHome = entries.filter((entry) => entry.kind !== 'ignored' && overlaps(entry, shown));
@@ -70,12 +81,15 @@ export function createInterpreter({ clock, logError }, cache, inBackground) {
     /** The records with the stored calendar read. */
     async withEvents(records) {
       const read = await readCached('read', (value) => value.answers && interpret({ ...records, ...value }));
+      storedRead = read;
       return { ...records, ...(read ?? NOTHING_READ) };
     },
 
     save({ records, entries, schedule }) {
       if (!records.events) return;
-      storeRead(records.events, records.answers);
+      const read = { events: records.events, answers: records.answers };
+      if (!isEqual(read, storedRead)) store('read', read);
+      storedRead = read;
       storePlan(entries, schedule, basisOf(records, clock.zone()));
     },
   };

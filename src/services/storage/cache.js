@@ -8,7 +8,7 @@ const CREATE_TABLE = 'CREATE TABLE IF NOT EXISTS cache (name TEXT PRIMARY KEY, j
  * JSON values that can be made again: the last calendar read, and the plan.
  * They have a file of their own, so that damage to them never touches what the user entered.
  */
-export function createCache({ sqlite, logError }) {
+export function createCache({ sqlite, clock, logError }) {
   const file = createSqliteFile(sqlite, 'work-blocker-cache.db');
   const inTurn = pLimit(1);
   const storedTexts = new Map();
@@ -27,6 +27,8 @@ export function createCache({ sqlite, logError }) {
   }
 
   async function write(name, value) {
+    // Nobody waits for this, and the text can be long.
+    await clock.whenIdle();
     const text = JSON.stringify(value);
     if (text === storedTexts.get(name)) return;
     const db = await file.open();
