@@ -103,3 +103,8 @@ test('an event that no longer has attendees loses its answer', async () => {
   await app.open();
   expect(kindsOf(app)).toEqual(['meeting']);
 });
+
+test('declined leave that has ended does not take the rest of its day', async () => {
+  const { screen } = await onboarded([timed('OOO', '02T09:00', '02T15:00', { declined: true })]);
+  expect(screen().reason).toBe('Work hours');
+});

@@ -97,3 +97,8 @@ test('Undo brings back the marks that hiding a title replaced, and leaves later 
   await undo();
   expect(hiddenOf(app)).toEqual([false, true, false, true]);
 });
+
+test('a timed holiday that has ended, but still takes today, is not hidden with its later namesake', async () => {
+  const { app } = await onboarded([], [timed('Closed', '02T09:00', '02T15:00'), allDay('Closed', '09')]);
+  expect(countNamesakes(app.state().entries[0], app.state())).toBe(2);
+});

@@ -3,7 +3,7 @@ import { flatten, flipsOf } from './flatten';
 import { planEnd } from './plan';
 import { compileSchedule, withoutShiftsAndMeetings } from './schedule';
 import { overlaps } from './spans';
-import { datesOf, MINUTE } from './time';
+import { datesOf, localDate, MINUTE } from './time';
 
 // What classified entries mean for the schedule.
 
@@ -17,6 +17,10 @@ export const scheduleWith = (entries, { workDays, shifts, daysOff, meetingsOpen,
     meetings: meetingsOpen ? counted(entries, 'meeting').map((entry) => withLead(entry, meetingLeadMin)) : [],
     ...leaveRules(entries, daysOff),
   });
+
+/** Timed leave can take its whole date, and so outlast its own end. */
+export const isAhead = ({ end, leave }, now) =>
+  end > now || Boolean(leave?.daysOff.some(({ endDate }) => endDate >= localDate(now)));
 
 /** The entries that give a stretch of the plan its reason. */
 export function entriesBehind(stretch, entries, leadMin) {
@@ -50,7 +54,7 @@ function reachingIntoBlockedTime(schedule, spans) {
  * those that it could move the shield for, then the rest of the preview.
  */
 export function keysWorthAsking(entries, schedule, { meetingsOpen, meetingLeadMin }, now) {
-  const ahead = entries.filter(({ end, why }) => end > now && why !== 'cancelled');
+  const ahead = entries.filter((entry) => isAhead(entry, now) && entry.why !== 'cancelled');
   const meetings = ahead.filter(({ kind, why }) => kind === 'meeting' || why === 'onLeave');
   const windows = meetingsOpen ? meetings.map((entry) => withLead(entry, meetingLeadMin)) : [];
   const opening = new Set(

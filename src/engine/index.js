@@ -1,6 +1,6 @@
 export { adjustEntries, classifyEvents } from './classify';
 export { planDays } from './days';
-export { entriesBehind, keysWorthAsking, scheduleWith } from './entries';
+export { entriesBehind, isAhead, keysWorthAsking, scheduleWith } from './entries';
 export { bareFlips, buildOutlook } from './handover';
 export { fold, keywordMatcher } from './keywords';
 export { occurrenceMarkOf, titleMarkOf, withMark, withMarkUndone } from './marks';

@@ -2,7 +2,7 @@ import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 import { getISODay } from 'date-fns/getISODay';
 import { chosenRoles, idSetting, ROLES } from '../constants/calendarRoles';
 import { NO_SELECTION } from '../constants/initialRecords';
-import { byStart, localDate, MINUTE, overlaps, planEnd, startOfDate } from '../engine';
+import { byStart, isAhead, localDate, MINUTE, planEnd, startOfDate } from '../engine';
 
 /** Home's headline. It is 'blocked' or 'available' only while Screen Time is known to agree. */
 export function statusOf({ records: { settings }, enforcement, moment }) {
@@ -57,25 +57,22 @@ export const upcomingShifts = (shifts, entries, now) =>
 
 export function upcomingDaysOff(daysOff, entries, now) {
   const today = localDate(now);
-  const isAhead = ({ endDate }) => endDate >= today;
   return [
     ...daysOff
-      .filter(isAhead)
+      .filter(({ endDate }) => endDate >= today)
       .map((dayOff) => ({ ...manualRow(dayOff, dayOff.label), start: startOfDate(dayOff.startDate) })),
-    ...entries
-      .filter(({ leave, end }) => leave && (end > now || leave.daysOff.some(isAhead)))
-      .map(calendarRow),
+    ...entries.filter((entry) => entry.leave && isAhead(entry, now)).map(calendarRow),
   ].sort(byStart);
 }
 
 export function previewEntries(entries, now) {
-  const previewed = { start: now, end: planEnd(now) };
-  return entries.filter((entry) => overlaps(entry, previewed));
+  const horizon = planEnd(now);
+  return entries.filter((entry) => entry.start < horizon && isAhead(entry, now));
 }
 
-/** How many entries that have not ended share this one's title, itself included. */
+/** How many entries that are not over share this one's title, itself included. */
 export const countNamesakes = ({ titleMark }, { entries, moment }) =>
-  entries.filter((entry) => entry.titleMark === titleMark && entry.end > moment.at).length;
+  entries.filter((entry) => entry.titleMark === titleMark && isAhead(entry, moment.at)).length;
 
 /** The mark for this entry alone. A holiday that comes once a year goes by its title, which also covers next year. */
 export const ownMark = (entry, state) =>
@@ -86,8 +83,8 @@ export function holidaysToReview(entries, workDays, now) {
   const isWorkday = (day) => workDays[getISODay(day) - 1].enabled;
   const takesAWorkday = ({ startDate, endDate }) =>
     eachDayOfInterval({ start: startOfDate(startDate), end: startOfDate(endDate) }).some(isWorkday);
+  const blocksWork = ({ daysOff, timeOff }) => timeOff.length > 0 || daysOff.some(takesAWorkday);
   return entries.filter(
-    ({ kind, end, leave }) =>
-      kind === 'holiday' && end > now && (leave.timeOff.length > 0 || leave.daysOff.some(takesAWorkday)),
+    (entry) => entry.kind === 'holiday' && isAhead(entry, now) && blocksWork(entry.leave),
   );
 }
