@@ -58,6 +58,42 @@ test('version 1 of the database and the settings opens whole, and again after it
   }
 });
 
+test('version 2 of the database, the settings and the cache opens whole', async () => {
+  const { app, screen } = await withReleasedData(2);
+  const { Database } = await initSqlJs();
+  app.databases.set('work-blocker-cache.db', new Database().run(fixture('cache-2.sql')));
+  await app.open();
+  const { records, entries } = app.state();
+  expect(screen()).toEqual({
+    status: 'Blocked',
+    reason: 'Blocked early',
+    next: '2027-03-02T22:00',
+    selection: '3 apps, 1 category, 2 websites',
+  });
+  expect(records).toMatchObject({
+    shifts: [{ ...span('05T18:00', '06T08:00'), note: 'Release “β”' }],
+    daysOff: [{ startDate: '2027-03-10', endDate: '2027-03-12', label: 'Alps' }],
+    settings: {
+      workCalendarId: 'work',
+      oncallCalendarId: 'rota',
+      calendarNames: { holiday: { title: 'Feasts' } },
+    },
+  });
+  expect([records.workDays[2].startMin, records.keywords.length, goneRoles(records.settings)]).toEqual([
+    450,
+    14,
+    ['holiday'],
+  ]);
+  expect(entries).toMatchObject([
+    { title: 'Primary', kind: 'oncall' },
+    { title: 'Town hall', why: 'declined' },
+    { title: 'OOO', leave: { timeOff: [span('05T13:00', '05T17:00')] } },
+    { title: 'Run', why: 'routine', hidden: true },
+    { title: 'Run', why: 'routine', hidden: false },
+    { title: 'Lead OOO', why: 'someoneElses', hidden: true },
+  ]);
+});
+
 const MARK_THE_SHIFT = "INSERT INTO hiddenMarks VALUES ('work-event-0 1804100400000');";
 const shifts = () => [timed('Astreinte', '03T20:00', '03T23:00'), timed('Astreinte', '04T20:00', '04T23:00')];
 const hiddenOf = (app) => app.state().entries.map(({ hidden }) => hidden);

@@ -76,6 +76,7 @@ const TOURS = {
     await inspect('work hours', 'Start blocking');
     await app.tap('Start blocking');
     await inspect('home, available', 'Available');
+    await expect(app.button('Block now')).toBeInViewport({ ratio: 0.99 });
     await app.tab('Schedule');
     await app.button('Add day off').scrollIntoViewIfNeeded();
     await inspect('schedule, empty', 'No days off yet');
@@ -181,6 +182,7 @@ const TOURS = {
     await app.tap('Done');
     await app.tab('Home');
     await inspect('home, holiday', 'Blocked');
+    await expect(app.button('Allow for 1 hour')).toBeInViewport({ ratio: 0.99 });
     await page.getByRole('radio', { name: /^Fri 5 Mar/ }).click();
     await inspect('the plan', '18:00–24:00 Available, on call');
     await page.getByRole('radio', { name: /^Thu 11 Mar/ }).click();

@@ -1,9 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { span } from '../march';
+import { timed } from '../march';
 import { iphone } from './iphone';
-import { andWait, button, onboard, openTab, tap } from './user';
-
-const timed = (title, start, end, more) => ({ title, ...span(start, end), ...more });
+import { andWait, button, launch, onboard, openTab, tap } from './user';
 
 async function chooseWorkCalendar(events) {
   iphone.calendar.system.calendars = [{ id: 'work', title: 'Calendar', account: 'Exchange', events }];
@@ -35,4 +33,25 @@ test('of a series of meetings, only the occurrence that was not declined opens w
   await tap('Meetings open work apps', 'switch');
   await openTab('Home');
   expect(screen.getByText('Today 20:55')).toBeVisible();
+});
+
+test('while a read is slow or has failed, the picker keeps its name and the preview claims nothing', async () => {
+  await chooseWorkCalendar([]);
+  expect(screen.getByText('No events in the next 14 days')).toBeVisible();
+  screen.unmount();
+  iphone.calendar.calendars.getCalendarsAsync = () => new Promise(() => {});
+  const log = jest.spyOn(console, 'warn').mockImplementation(() => {});
+
+  await launch();
+  await openTab('Calendars');
+  expect(button('Work calendar, Calendar · Exchange')).toBeVisible();
+  expect(screen.getByText('Reading your calendars…')).toBeVisible();
+
+  await andWait(() => {}, 10_000);
+  expect(button('Work calendar, Calendar · Exchange')).toBeVisible();
+  expect(screen.getByText('Events show here once your calendars can be read')).toBeVisible();
+  await openTab('Home');
+  expect(screen.getByText(/^A calendar could not be read/)).toBeVisible();
+  expect(log).toHaveBeenCalledWith(expect.stringMatching(/^TimeoutError/));
+  log.mockRestore();
 });

@@ -1,0 +1,31 @@
+import { screen } from '@testing-library/react-native';
+import { openURL } from 'expo-linking';
+import identity from '../../identity.json';
+import { iphone } from './iphone';
+import { onboard, openTab, tap } from './user';
+
+jest.mock('expo-linking');
+
+test.each(['', 'https://example.org/privacy'])(
+  'Settings links to the privacy policy at "%s", if any',
+  async (url) => {
+    identity.privacyPolicyUrl = url;
+    await onboard();
+    await openTab('Settings');
+    expect(screen.queryAllByText('Privacy policy')).toHaveLength(url ? 1 : 0);
+    if (url) await tap('Privacy policy');
+    expect(openURL.mock.calls).toEqual(url ? [[url]] : []);
+  },
+);
+
+test('behind a crashed screen, Allow still lifts the shield', async () => {
+  const log = jest.spyOn(console, 'error').mockImplementation(() => {});
+  await onboard();
+  iphone.screenTime.system.wakes = [null];
+  await openTab('Settings');
+  await tap(/^Last checked/);
+  expect(screen.getByText('Something went wrong.')).toBeVisible();
+  await tap('Allow for 1 hour');
+  expect(iphone.screenTime.system.shieldedIds).toEqual([]);
+  log.mockRestore();
+});
