@@ -20,11 +20,11 @@ export function createAppHost({ screenTime, now, onLaunch }) {
 
   const guarded = (calls) =>
     Object.fromEntries(
-      Object.entries(calls).map(([name, call]) => [
+      Object.keys(calls).map((name) => [
         name,
         async (...args) => {
           await beforeCall(name);
-          const answer = await call(...args);
+          const answer = await calls[name](...args);
           await host.afterCall?.(name);
           return answer;
         },

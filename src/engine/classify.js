@@ -66,11 +66,11 @@ export function classifyEvents({ eventsByRole, answers, keywords, workDays }) {
   const classOf = classifier({ keywords, workDays });
 
   function toEntry(event, role) {
-    const { key, title, allDay, startDate, endDate } = event;
+    const { key, title, allDay = false, startDate = null, endDate = null } = event;
     const { start, end } = instantsOf(event);
     const folded = fold(title);
     const answer = event.hasAttendees ? answers[key]?.answer : undefined;
-    const { kind, why, leave } = classOf(event, role, folded, answer);
+    const { kind, why, leave = null } = classOf(event, role, folded, answer);
     const titleMark = titleMarkOf(role, folded);
     const mark = occurrenceMarkOf(titleMark, event.occurrence);
     const hidden = STARTS_HIDDEN.includes(why);

@@ -28,7 +28,7 @@ function classify(events, answers, calendarIds, keywords, workDays, _zone) {
  * Works out what the records mean: the calendar's `entries` and the engine's `schedule`.
  * The result is stored as the plan, so a launch needs no event before it shows Home and asks Screen Time.
  */
-export function createInterpreter({ clock, logError }, cache, inBackground) {
+export function createInterpreter({ clock, logError }, cache) {
   // Each step remembers its last answer, so that Allow, Hide or a new shift does not classify every event again.
   const classified = memoizeOne(classify, isEqual);
   const adjusted = memoizeOne(adjustEntries, isEqual);
@@ -40,17 +40,6 @@ export function createInterpreter({ clock, logError }, cache, inBackground) {
     });
     return { entries, schedule: scheduleWith(entries, basis) };
   }, isEqual);
-
-  let storedRead = null;
-  const storePlan = memoizeOne((entries, schedule, basis) => {
-    const shown = { start: startOfDayAt(clock.now()), end: planEnd(clock.now()) };
-    const namedOnHome = entries.filter((entry) => entry.kind !== 'ignored' && overlaps(entry, shown));
-    store('plan', { basis, schedule, entries: namedOnHome });
-  }, isEqual);
-
-  function store(name, value) {
-    inBackground(cache.write(name, value).catch(logError));
-  }
 
   /** A cached value counts only if `tryOut` gets through it. */
   async function readCached(name, tryOut) {
@@ -81,16 +70,17 @@ export function createInterpreter({ clock, logError }, cache, inBackground) {
     /** The records with the stored calendar read. */
     async withEvents(records) {
       const read = await readCached('read', (value) => value.answers && interpret({ ...records, ...value }));
-      storedRead = read;
       return { ...records, ...(read ?? NOTHING_READ) };
     },
 
-    save({ records, entries, schedule }) {
+    async save({ records, entries, schedule, moment }) {
       if (!records.events) return;
-      const read = { events: records.events, answers: records.answers };
-      if (!isEqual(read, storedRead)) store('read', read);
-      storedRead = read;
-      storePlan(entries, schedule, basisOf(records, clock.zone()));
+      const shown = { start: startOfDayAt(moment.at), end: startOfDayAt(planEnd(moment.at)) };
+      const namedOnHome = entries.filter((entry) => entry.kind !== 'ignored' && overlaps(entry, shown));
+      await Promise.all([
+        cache.write('read', { events: records.events, answers: records.answers }),
+        cache.write('plan', { basis: basisOf(records, clock.zone()), schedule, entries: namedOnHome }),
+      ]).catch(logError);
     },
   };
 }

@@ -26,13 +26,34 @@ const wantedShield = ({ records: { settings }, moment }) => [
 export function createPlanner(device, { publish, inBackground }) {
   const { clock, newId, logError } = device;
   const storage = createStorage(device);
-  const interpreter = createInterpreter(device, storage.cache, inBackground);
+  const interpreter = createInterpreter(device, storage.cache);
   const enforcer = createEnforcer(device, publish);
   const inTurn = pLimit(1);
   // The newest snapshot: `{ records, entries, schedule, moment }`. Null while the records cannot be read.
   let current = null;
   let enforcing = null;
   let cancelTimer = null;
+
+  async function load() {
+    try {
+      const records = await storage.load();
+      const storedPlan = await interpreter.loadPlan(records);
+      current = snapshotOf(storedPlan ? records : await interpreter.withEvents(records), storedPlan);
+    } catch (error) {
+      logError(error);
+      publish({ loadProblem: error instanceof Problem ? error.code : 'databaseUnreadable' });
+    }
+  }
+
+  /** The stored events are loaded when something first needs them. They should mean what the stored plan did. */
+  async function loadEvents() {
+    if (current.records.events) return;
+    const records = await interpreter.withEvents(current.records);
+    const { entries, schedule } = interpreter.interpret(records);
+    if (!isEqual(schedule, current.schedule)) return rebuild(records);
+    current = { ...current, records, entries, schedule };
+    publish({ records, entries });
+  }
 
   /** Until the events are loaded, `earlier` gives the meaning of the records. */
   function snapshotOf(records, earlier) {
@@ -43,17 +64,28 @@ export function createPlanner(device, { publish, inBackground }) {
     return { records: { ...records, override }, entries, schedule, moment };
   }
 
-  /** Gives the records with the time of this build, or as they were if they could not be saved. */
-  async function save(records) {
-    const stamped = { ...records, settings: { ...records.settings, planBuiltAt: clock.now() } };
+  async function rebuild(records) {
+    const { planBuiltAt, selectionToken } = current.records.settings;
+    if (planBuiltAt !== null && clock.now() - planBuiltAt > STALE_AFTER) publish({ stale: true });
+
+    const snapshot = await save(snapshotOf(records, current));
+    show(snapshot);
+    enforce(snapshot, { hasNewToken: records.settings.selectionToken !== selectionToken });
+    inBackground(interpreter.save(snapshot));
+  }
+
+  /** Gives the snapshot with the time of this build, or as it was if it could not be saved. */
+  async function save(snapshot) {
+    const settings = { ...snapshot.records.settings, planBuiltAt: clock.now() };
+    const records = { ...snapshot.records, settings };
     try {
-      await storage.save(stamped);
+      await storage.save(records);
       publish({ unsaved: null });
-      return stamped;
+      return { ...snapshot, records };
     } catch (error) {
       logError(error);
       publish({ unsaved: isEqual(records.override, storage.stored().override) ? 'other' : 'override' });
-      return records;
+      return snapshot;
     }
   }
 
@@ -61,130 +93,88 @@ export function createPlanner(device, { publish, inBackground }) {
     const { records, entries, schedule, moment } = snapshot;
     if (!isEqual(wantedShield(snapshot), wantedShield(current))) enforcer.withdraw();
     current = snapshot;
-    publish({
-      records,
-      entries,
-      moment,
-      days: planDays(schedule, records.override, moment.at),
-      loadProblem: null,
-    });
+    const days = planDays(schedule, records.override, moment.at);
+    publish({ records, entries, moment, days, loadProblem: null });
     cancelTimer?.();
-    cancelTimer = clock.after(moment.validUntil - clock.now(), () => inBackground(refresh()));
+    cancelTimer = clock.after(moment.validUntil - clock.now(), () => inBackground(inTurn(refresh)));
   }
 
-  /** What Screen Time's answers show about access and the selection goes round once more, as a change. */
-  const learn = (settings, isNewest) => inTurn(() => isNewest() && rebuild({ ...current.records, settings }));
-
-  function enforce(snapshot, hasNewToken) {
+  function enforce(snapshot, { hasNewToken }) {
+    // The last good plan stays with Screen Time until lost hours are confirmed anew.
+    if (snapshot.records.settings.hoursLost) return;
     // Activities that are gone are the only sign of a void token, so they stay gone until the doubt is stored.
     const fromNothing = hasNewToken || storage.stored().settings.selectionTrouble === 'doubted';
     enforcing = enforcer.enforce(snapshot, { fromNothing, learn });
     inBackground(enforcing);
   }
 
-  async function rebuild(records) {
-    const before = current.records.settings;
-    if (before.planBuiltAt !== null && clock.now() - before.planBuiltAt > STALE_AFTER)
-      publish({ stale: true });
-
-    const unsaved = snapshotOf(records, current);
-    const snapshot = { ...unsaved, records: await save(unsaved.records) };
-    show(snapshot);
-    // The last good plan stays with Screen Time until lost hours are confirmed anew.
-    if (!records.settings.hoursLost)
-      enforce(snapshot, records.settings.selectionToken !== before.selectionToken);
-    interpreter.save(snapshot);
+  /** What Screen Time's answers show about access and the selection goes round once more, as a change. */
+  function learn(settings, isNewest) {
+    return inTurn(() => isNewest() && rebuild({ ...current.records, settings }));
   }
 
-  function unload() {
-    current = null;
-    cancelTimer?.();
-    enforcer.withdraw();
-  }
-
-  async function load() {
-    try {
-      const records = await storage.load();
-      const plan = await interpreter.loadPlan(records);
-      current = snapshotOf(plan ? records : await interpreter.withEvents(records), plan);
-    } catch (error) {
-      logError(error);
-      publish({ loadProblem: error instanceof Problem ? error.code : 'databaseUnreadable' });
-    }
-  }
-
-  async function loadAndRebuild() {
+  async function refresh() {
     if (!current) await load();
     if (current) await rebuild(current.records);
   }
 
-  const refresh = () => inTurn(loadAndRebuild);
-
-  /** The stored events follow the plan, when something first needs them. */
-  async function wholeRecords() {
-    if (current.records.events) return current.records;
-    const records = await interpreter.withEvents(current.records);
-    const { entries, schedule } = interpreter.interpret(records);
-    if (isEqual(schedule, current.schedule)) {
-      current = { ...current, records, entries, schedule };
-      publish({ records, entries });
-    } else {
-      await rebuild(records);
-    }
-    return current.records;
+  /** Resolves once Screen Time has answered for the newest plan. */
+  async function whenEnforced() {
+    const awaited = enforcing;
+    await awaited;
+    if (await inTurn(() => enforcing !== awaited)) await whenEnforced();
   }
 
-  const changesBy = (change, records) =>
-    change(records, { now: clock.now(), schedule: current.schedule, newId });
+  const changesBy = (change) =>
+    change(current.records, { now: clock.now(), schedule: current.schedule, newId });
 
   return {
     snapshot: () => current,
-    refresh,
+    refresh: () => inTurn(refresh),
+    whenEnforced,
     withdrawClaim: enforcer.withdraw,
     unblock: enforcer.unblock,
-
-    async whenEnforced() {
-      for (let awaited = null; awaited !== enforcing;) await (awaited = enforcing);
-    },
 
     /** For what the user enters. If it cannot be saved it rejects, and nothing has changed. */
     edit: (change) =>
       inTurn(async () => {
         if (!current) throw new Problem('notLoaded');
-        const records = await wholeRecords();
-        const changes = changesBy(change, records);
+        await loadEvents();
+        const changes = changesBy(change);
         await storage.save(changes).catch(rethrowAs('saveFailed'));
-        await rebuild({ ...records, ...changes });
+        await rebuild({ ...current.records, ...changes });
       }),
 
     /** For overrides and access, which hold even if they cannot be saved, and wait for no event. */
     impose: (change) =>
-      inTurn(() => {
+      inTurn(async () => {
         if (!current) throw new Problem('notLoaded');
-        return rebuild({ ...current.records, ...changesBy(change, current.records) });
+        await rebuild({ ...current.records, ...changesBy(change) });
       }),
 
     /** For what the calendars say. It holds even if it cannot be saved, and rebuilds only if it is news. */
     observe: (change) =>
       inTurn(async () => {
         if (!current) return;
-        const records = await wholeRecords();
-        const observed = { ...records, ...changesBy(change, records) };
-        if (!isEqual(observed, records)) await rebuild(observed);
+        await loadEvents();
+        const observed = { ...current.records, ...changesBy(change) };
+        if (!isEqual(observed, current.records)) await rebuild(observed);
       }),
 
     reset: () =>
       inTurn(async () => {
-        unload();
+        current = null;
+        cancelTimer?.();
+        enforcer.withdraw();
         await storage.beginReset();
-        await loadAndRebuild();
+        await refresh();
       }),
 
     /** Gives up the store that `problem` names as unreadable, and keeps the other. */
     discard: (problem) =>
       inTurn(async () => {
         if (!current) await storage.discard(problem).catch(rethrowAs('discardFailed'));
-        await loadAndRebuild();
+        await refresh();
       }),
   };
 }

@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import pLimit from 'p-limit';
 import { createSqliteFile } from './sqliteFile';
 
@@ -11,10 +12,10 @@ const CREATE_TABLE = 'CREATE TABLE IF NOT EXISTS cache (name TEXT PRIMARY KEY, j
 export function createCache({ sqlite, clock, logError }) {
   const file = createSqliteFile(sqlite, 'work-blocker-cache.db');
   const inTurn = pLimit(1);
-  const storedTexts = new Map();
+  const stored = new Map();
 
   function erase() {
-    storedTexts.clear();
+    stored.clear();
     return file.erase();
   }
 
@@ -22,19 +23,18 @@ export function createCache({ sqlite, clock, logError }) {
     const db = await file.open();
     await db.execAsync(CREATE_TABLE);
     const row = await db.getFirstAsync('SELECT json FROM cache WHERE name = ?', name);
-    storedTexts.set(name, row?.json);
-    return row ? JSON.parse(row.json) : null;
+    stored.set(name, row && JSON.parse(row.json));
+    return stored.get(name);
   }
 
   async function write(name, value) {
+    if (isEqual(value, stored.get(name))) return;
     // Nobody waits for this, and the text can be long.
     await clock.whenIdle();
-    const text = JSON.stringify(value);
-    if (text === storedTexts.get(name)) return;
     const db = await file.open();
     await db.execAsync(CREATE_TABLE);
-    await db.runAsync('INSERT OR REPLACE INTO cache VALUES (?, ?)', name, text);
-    storedTexts.set(name, text);
+    await db.runAsync('INSERT OR REPLACE INTO cache VALUES (?, ?)', name, JSON.stringify(value));
+    stored.set(name, value);
   }
 
   async function discard(damage) {
