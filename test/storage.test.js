@@ -254,3 +254,15 @@ test('once a reset is noted, a kill before any of its calls only delays it', asy
     expectErased(app, standIn);
   }
 });
+
+test('a calendar read that met a full disk is stored once there is room', async () => {
+  const { app, work, screen } = await lived();
+  work.events.push(timed('Pikett', '02T21:00', '02T21:30'));
+  app.beforeCall = failing(FULL_DISK);
+  await app.open();
+  app.beforeCall = null;
+  await app.open();
+  app.beforeCall = failing(/^getCalendar/);
+  await relaunch(app);
+  expect(screen().next).toBe('2027-03-02T21:00');
+});

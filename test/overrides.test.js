@@ -1,0 +1,81 @@
+import { march, span, timed } from './march';
+import { onboarded } from './onboardedApp';
+
+const ALL_OFF = [1, 2, 3, 4, 5, 6, 7].map((weekday) => ({ weekday, enabled: false }));
+const ALWAYS_ON = ALL_OFF.map((day) => ({ ...day, enabled: true, startMin: 0, endMin: 0 }));
+const overrideOf = (app) => app.state().records.override;
+
+// It is Tuesday 2 March, 16:00.
+test.each([
+  ['in work hours', {}, '03T09:00'],
+  ['before a late meeting', { events: [timed('Sync', '02T19:05', '02T20:00')] }, '02T19:00'],
+  [
+    'before a shift that follows work',
+    { shifts: [span('02T23:00', '03T01:00'), span('02T17:00', '02T22:00')] },
+    '02T17:00',
+  ],
+  ['in an on-call week', { shifts: [span('01T09:00', '08T09:00')] }, '03T09:00'],
+  ['as a shift starts', { shifts: [span('02T16:00', '08T09:00')] }, '03T09:00'],
+  [
+    'on call before a morning off',
+    { shifts: [span('01T09:00', '08T09:00')], events: [timed('OOO', '03T09:00', '03T12:00')] },
+    '03T12:00',
+  ],
+  ['on call, with no workday', { shifts: [span('01T09:00', '04T09:00')], days: ALL_OFF }, '04T09:00'],
+  ['with work hours that never end', { days: ALWAYS_ON }, '03T00:00'],
+])('Block now %s ends as its button said', async (_, { events, shifts = [], days = [] }, end) => {
+  const { app } = await onboarded(events);
+  await app.act('changeWorkDays', days);
+  for (const shift of shifts) await app.act('saveShift', shift);
+  expect(app.state().moment.blockWouldEnd).toBe(march(end));
+  await app.act('blockNow');
+  expect([overrideOf(app).until, app.state().moment.blocked]).toEqual([march(end), true]);
+});
+
+test('a block shrinks for a new shift, and does not grow back', async () => {
+  const { app, screen } = await onboarded();
+  await app.act('blockNow');
+  await app.act('saveShift', span('02T22:00', '02T23:00'));
+  expect(screen().next).toBe('2027-03-02T22:00');
+  await app.act('removeShift', app.state().records.shifts[0].id);
+  expect(overrideOf(app).until).toBe(march('02T22:00'));
+});
+
+test.each([
+  ['blockNow', null],
+  ['allowForAnHour', { kind: 'allow' }],
+])('after %s, saving a shift that covers the present leaves the override %j', async (action, expected) => {
+  const { app } = await onboarded();
+  await app.act(action);
+  await app.act('saveShift', span('02T16:00', '02T23:00'));
+  expect(overrideOf(app)).toEqual(expected && expect.objectContaining(expected));
+});
+
+test('an allow runs from the full minute for 60 of them, whatever starts meanwhile', async () => {
+  const { app, clock } = await onboarded();
+  clock.now = march('03T08:30:45');
+  await app.act('allowForAnHour');
+  await app.act('saveShift', span('03T08:40', '03T08:50'));
+  expect(overrideOf(app)).toEqual({ kind: 'allow', start: march('03T08:30'), until: march('03T09:30') });
+});
+
+test.each([
+  ['02T15:59', false],
+  ['02T16:59', true],
+  ['02T17:00', false],
+])('an allow from 16:00 is still there at %s: %s', async (time, isThere) => {
+  const { app, clock } = await onboarded();
+  await app.act('allowForAnHour');
+  clock.now = march(time);
+  await app.open();
+  expect(overrideOf(app) !== null).toBe(isThere);
+});
+
+test('the next change is looked for a year ahead, and no further', async () => {
+  const { app, screen } = await onboarded();
+  await app.act('changeWorkDays', ALL_OFF);
+  await app.act('saveShift', { start: Date.parse('2028-06-01T18:00'), end: Date.parse('2028-06-02T08:00') });
+  expect(screen().next).toBeNull();
+  await app.act('saveShift', { start: Date.parse('2028-02-01T18:00'), end: Date.parse('2028-02-02T08:00') });
+  expect(screen().next).toBe('2028-02-01T18:00');
+});
