@@ -71,7 +71,9 @@ test('Pick Apps keeps its Done button after an empty pick', async () => {
 test('after the database is lost, Work Hours says so and can lift the shield', async () => {
   await onboard();
   await relaunch(() => iphone.databases.clear());
-  expect(screen.getByText(/keywords were lost\. Your last schedule stays in force/)).toBeVisible();
+  expect(
+    screen.getByText(/keywords were lost\. Unless you unblock, your last schedule stays in force/),
+  ).toBeVisible();
   expect(iphone.screenTime.system.shieldedIds).toHaveLength(3);
   await tap('Unblock work apps');
   expect(screen.getByText(/Work apps are unblocked/)).toBeVisible();

@@ -4,7 +4,7 @@ export const workHours = {
   explanation: 'Work apps are available during these hours and blocked at all other times.',
   confirm: 'Start blocking',
   lost: 'Your saved hours, shifts, days off and keywords were lost.',
-  stillInForce: 'Your last schedule stays in force until you confirm the hours below.',
+  stillInForce: 'Unless you unblock, your last schedule stays in force until you confirm the hours below.',
   unblock: 'Unblock work apps',
   unblocked: 'Work apps are unblocked. Confirm the hours below to start blocking again.',
   weekdays: ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'],

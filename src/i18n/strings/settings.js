@@ -34,7 +34,7 @@ export const wakes = {
 
 export const failure = {
   title: 'Work Blocker cannot start',
-  shieldKept: 'Your last schedule stays in force.',
+  shieldKept: 'Unless you unblock, your last schedule stays in force.',
   unblock: 'Unblock work apps',
   unblocked: 'Work apps are unblocked, and nothing was erased. Blocking resumes once the app starts again.',
   allowed: 'Work apps are allowed for 1 hour.',
