@@ -35,6 +35,9 @@ test.each([
   expect(judgeAccess({ selectionToken: null }, evidence)).toEqual({ screenTimeAuthorized });
 });
 
+const rejecting = (call, code) => (name) =>
+  name === call && Promise.reject(Object.assign(new Error(), { code }));
+
 async function blocked() {
   const phone = await onboarded();
   phone.clock.now = march('02T20:00');
@@ -101,6 +104,65 @@ test('a slow answer about an older plan neither sets the shield nor speaks for t
   expect([status(), isShielded()]).toEqual(['Not confirmed', true]);
 });
 
+test('an older plan that found the activities gone does not undo a new pick', async () => {
+  const { app, standIn, status } = await blocked();
+  standIn.revoke();
+  standIn.approve();
+  const slow = holdUp(app, /registerIntervals/, 'afterCall');
+  const opened = app.open();
+  await slow.arrived;
+  await app.store.actions.pickApps();
+  await until(() => status() === 'Blocked');
+  slow.release();
+  await opened;
+  expect(status()).toBe('Blocked');
+});
+
+test('a slow status does not confirm a plan that has since been replaced and failed', async () => {
+  const { app, prompts, standIn } = await blocked();
+  prompts.pick = () => [];
+  await app.act('pickApps');
+  let answer;
+  const late = new Promise((resolve) => (answer = resolve));
+  const readStatus = jest
+    .fn(async () => 'approved')
+    .mockResolvedValueOnce('undetermined')
+    .mockReturnValueOnce(late);
+  standIn.screenTime.getAuthorizationStatus = readStatus;
+  await app.store.actions.refresh();
+  await until(() => readStatus.mock.calls.length === 2);
+
+  app.beforeCall = rejecting('clear', 'cannotWrite');
+  await app.store.actions.refresh();
+  await until(() => app.state().enforcement.state === 'failed');
+  answer('approved');
+  await app.settled();
+  expect([app.state().enforcement, readStatus.mock.calls.length]).toEqual([
+    { state: 'failed', problem: 'cannotWrite' },
+    3,
+  ]);
+});
+
+test('with live activities, an undetermined status is read once and not waited for', async () => {
+  const { app, standIn, status } = await blocked();
+  const readStatus = jest.fn(async () => 'undetermined');
+  standIn.screenTime.getAuthorizationStatus = readStatus;
+  await app.open();
+  expect([status(), readStatus.mock.calls.length]).toEqual(['Blocked', 1]);
+});
+
+test('with nothing chosen, access going off and on in Settings is followed', async () => {
+  const { app, prompts, standIn, status } = await blocked();
+  prompts.pick = () => [];
+  await app.act('pickApps');
+  standIn.revoke();
+  await app.open();
+  expect(status()).toBe('Not active');
+  standIn.approve();
+  await app.open();
+  expect(status()).toBe('Choose work apps');
+});
+
 test('a change that leaves the shield as it is does not take back Home’s claim, but a new pick does', async () => {
   const { app, standIn, status } = await blocked();
   const shown = new Set();
@@ -111,9 +173,6 @@ test('a change that leaves the shield as it is does not take back Home’s claim
   await app.act('pickApps');
   expect([...shown]).toEqual(['Blocked', 'Checking…']);
 });
-
-const rejecting = (call, code) => (name) =>
-  name === call && Promise.reject(Object.assign(new Error(), { code }));
 
 test.each([
   ['registerIntervals', 'failed', 'Not confirmed'],

@@ -108,3 +108,31 @@ test('declined leave that has ended does not take the rest of its day', async ()
   const { screen } = await onboarded([timed('OOO', '02T09:00', '02T15:00', { declined: true })]);
   expect(screen().reason).toBe('Work hours');
 });
+
+test('a far invitation on a day off opens it once it is accepted', async () => {
+  const { app, work } = await onboarded([
+    allDay('OOO', '25'),
+    timed('Call', '25T10:00', '25T11:00', { unanswered: true }),
+  ]);
+  expect(kindsOf(app)).toEqual(['vacation', 'ignored']);
+  Object.assign(work.events[1], { unanswered: false, invited: true });
+  await app.open();
+  expect(kindsOf(app)).toEqual(['vacation', 'meeting']);
+});
+
+test('an invitation to a group, which does not list the user, counts as accepted and is not asked again', async () => {
+  const { app, work } = await onboarded();
+  app.calendar.calendars.getAttendeesForEventAsync = async () => [
+    { isCurrentUser: false, status: 'declined' },
+  ];
+  work.events.push(timed('All hands', '03T18:00', '03T19:00', { invited: true }));
+  await app.open();
+  expect(Object.values(app.state().records.answers)).toMatchObject([{ answer: 'accepted' }]);
+});
+
+test('answers are forgotten with their events', async () => {
+  const { app, work } = await onboarded([timed('Old', '03T18:00', '03T19:00', { invited: true })]);
+  work.events[0] = timed('New', '04T18:00', '04T19:00', { invited: true });
+  await app.open();
+  expect(Object.keys(app.state().records.answers)).toEqual([app.state().entries[0].key]);
+});

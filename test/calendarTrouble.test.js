@@ -1,3 +1,4 @@
+import { strings } from '../src/i18n/strings';
 import { calendarsPaused, goneRoles } from '../src/store/selectors';
 import { allDay, timed } from './march';
 import { failing, holdUp, onboarded, relaunch, until } from './onboardedApp';
@@ -176,4 +177,37 @@ test('a launch with unchanged calendars, in any order, hands over one plan and w
   app.beforeCall = (name) => void calls.push(name);
   await relaunch(app);
   expect(calls.filter((name) => /INSERT|DELETE|registerIntervals/.test(name))).toEqual(['registerIntervals']);
+  await app.act('allowForAnHour');
+  expect(calls.filter((name) => /cache.db INSERT/.test(name))).toEqual([]);
+});
+
+test('the pickers list the phone’s calendars, and keep that list through an empty one', async () => {
+  const { app } = await withBoth();
+  app.calendar.system.listsNothing = true;
+  await app.open();
+  expect(app.state().calendarListing).toEqual([
+    { id: 'work', title: 'Work', account: 'Office', readOnly: false },
+    { id: 'feasts', title: 'Feasts', account: 'Feeds', readOnly: true },
+  ]);
+});
+
+test('a burst of calendar changes is read once more, and the preview waits for that read', async () => {
+  const { app } = await withBoth();
+  const slow = holdUp(app, /getCalendarsAsync/, 'afterCall');
+  await app.store.actions.refresh();
+  await slow.arrived;
+  for (let change = 0; change < 5; change += 1) await app.store.actions.refresh();
+  const readingAtEachRead = [];
+  app.beforeCall = (name) =>
+    name === 'getCalendarsAsync' && readingAtEachRead.push(app.state().readingCalendars);
+  slow.release();
+  await app.settled();
+  expect([readingAtEachRead, app.state().readingCalendars]).toEqual([[true], false]);
+});
+
+test('a request for calendar access that fails says so', async () => {
+  const { app } = await withBoth();
+  app.beforeCall = failing(/requestCalendar/);
+  await app.act('grantCalendar');
+  expect(app.toasts).toEqual([strings.problems.calendarAccessFailed]);
 });

@@ -69,3 +69,35 @@ test('a day’s kind follows shifts, then leave, then hours, whatever an overrid
     'workHours',
   ]);
 });
+
+test('only events of the deciding kind are named, also for each part of a leave', async () => {
+  const { app } = await onboarded(
+    [
+      timed('Pikett', '03T18:00', '03T20:00'),
+      timed('Sync', '03T19:00', '03T21:00'),
+      timed('OOO', '04T12:00', '05T12:00'),
+      timed('Next', '03T21:05', '03T21:30', { status: 'cancelled' }),
+    ],
+    [timed('Briefing', '03T18:00', '03T21:00')],
+  );
+  const named = [1, 2, 3]
+    .flatMap((index) => listed(app.state(), index))
+    .filter((line) => !line.endsWith('Hours'));
+  expect(named).toEqual([
+    '18:00 onCall Pikett',
+    '20:00 meeting Sync',
+    '12:00 timeOff OOO',
+    '00:00 timeOff OOO',
+  ]);
+});
+
+test('holidays in a row keep their own names in the plan, and a day off inside another does not cut it short', async () => {
+  const { app, screen, clock } = await onboarded([], [allDay('Eve', '03'), allDay('Feast', '04')]);
+  await app.act('saveDayOff', { startDate: '2027-03-05', endDate: '2027-03-11' });
+  await app.act('saveDayOff', { startDate: '2027-03-08' });
+  await app.act('saveDayOff', { startDate: '2027-03-10' });
+  clock.now = march('04T10:00');
+  await app.open();
+  expect(screen()).toMatchObject({ reason: 'Holiday: Feast', next: '2027-03-12T09:00' });
+  expect(listed(app.state(), 5)).toEqual(['00:00 dayOff']);
+});

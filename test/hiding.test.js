@@ -102,3 +102,15 @@ test('a timed holiday that has ended, but still takes today, is not hidden with 
   const { app } = await onboarded([], [timed('Closed', '02T09:00', '02T15:00'), allDay('Closed', '09')]);
   expect(countNamesakes(app.state().entries[0], app.state())).toBe(2);
 });
+
+test('Undo leaves a mark that was changed meanwhile', async () => {
+  const { app } = await onboarded([
+    timed('Run', '03T18:00', '03T19:00'),
+    timed('Swim', '04T18:00', '04T19:00'),
+  ]);
+  const [run, swim] = app.state().entries;
+  await app.act('setHidden', swim.mark, true);
+  const { undo } = await app.act('setHidden', run.mark, true);
+  await app.act('setHidden', swim.mark, false);
+  expect([await undo(), hiddenOf(app)]).toEqual([{ ok: true }, [false, false]]);
+});

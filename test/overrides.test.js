@@ -79,3 +79,8 @@ test('the next change is looked for a year ahead, and no further', async () => {
   await app.act('saveShift', { start: Date.parse('2028-02-01T18:00'), end: Date.parse('2028-02-02T08:00') });
   expect(screen().next).toBe('2028-02-01T18:00');
 });
+
+test('a calendar shift of no length does not end a block', async () => {
+  const { app } = await onboarded([timed('Pikett', '02T20:00', '02T20:00')]);
+  expect(app.state().moment.blockWouldEnd).toBe(march('03T09:00'));
+});

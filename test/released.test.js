@@ -106,7 +106,8 @@ test('a version 1 hide mark still hides its event, and now outlives new ids', as
     expect(hiddenOf(app)).toEqual([true, false]);
   }
   // The holidays calendar was deleted before its name was ever stored.
-  expect(goneRoles(app.state().records.settings)).toEqual(['holiday']);
+  const { settings } = app.state().records;
+  expect([goneRoles(settings), settings.calendarNames.holiday.title]).toEqual([['holiday'], '']);
 });
 
 test.each(['DELETE FROM events;', 'DROP TABLE events; DROP TABLE transitions;'])(

@@ -36,6 +36,17 @@ test('onboarding asks for access, then a pick, and blocks nothing until hours ar
   expect(standIn.system.shieldedIds).toHaveLength(6);
 });
 
+test('the answer to a request counts even if the status cannot be read', async () => {
+  const { app, prompts } = installed();
+  app.beforeCall = failing(/getAuthorizationStatus/);
+  await app.open();
+  for (const isGranted of [false, true]) {
+    prompts.authorize = () => isGranted;
+    await app.act('grantScreenTime');
+    expect(app.state().records.settings.screenTimeAuthorized).toBe(isGranted);
+  }
+});
+
 test('a grant resolves only once it is known that the earlier pick is void', async () => {
   const { app, standIn } = await onboarded();
   standIn.revoke();

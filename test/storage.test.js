@@ -111,7 +111,9 @@ const DAMAGED_SETTINGS = [
   '{',
   'null',
   '{"version":2,"settings":{}}',
-  '{"version":2,"settings":{"onboarded":"yes"}}',
+  '{"version":2,"settings":{"onboarded":true,"meetingLeadMin":"5"}}',
+  '{"version":2,"settings":{"onboarded":true,"calendarNames":null}}',
+  '{"settings":{"onboarded":true}}',
 ];
 
 test.each([
@@ -178,7 +180,7 @@ test.each([
   await app.act('changeWorkDays', [{ weekday: 3, startMin: 8 * 60 }]);
   await relaunch(app);
   expect([app.state().records.settings.hoursLost, onboardingStep(app.state())]).toEqual([true, 'hours']);
-  expect(standIn.system.transitions).toBe(transitions);
+  expect([app.state().records.settings.onboarded, standIn.system.transitions]).toEqual([false, transitions]);
 
   await app.act('finishOnboarding');
   expect(screen().status).toBe('Blocked');
@@ -194,11 +196,17 @@ test.each([
   "UPDATE cache SET json = '{}'",
   `UPDATE cache SET json = json_set(json, '$.schedule.fixed', 7) WHERE name = 'plan'`,
   `UPDATE cache SET json = json_set(json, '$.entries', 7) WHERE name = 'plan'`,
+  `UPDATE cache SET json = json_set(json, '$.schedule.fixed', json('[]')) WHERE name = 'plan'`,
   `UPDATE cache SET json = json_set(json, '$.events.work', json('[7]')) WHERE name = 'read'`,
 ])('stored events and the stored plan are made again after: %s', async (sql) => {
-  const { app, screen } = await lived();
+  const { app, screen, standIn } = await lived();
   app.databases.get(CACHE).run(sql);
-  await relaunch(app);
+  await app.quit();
+  const opened = app.open();
+  await until(() => app.store?.getState().moment);
+  expect(app.state().entries).toEqual(expect.any(Array));
+  await opened;
+  expect(standIn.system.transitions).toContainEqual({ at: march('02T22:00'), blocked: false });
   app.beforeCall = failing(/^getCalendar/);
   await relaunch(app);
   expect([screen().next, hasOwnEntries(app.state()), app.toasts]).toEqual(['2027-03-02T22:00', true, []]);
@@ -265,4 +273,44 @@ test('a calendar read that met a full disk is stored once there is room', async 
   app.beforeCall = failing(/^getCalendar/);
   await relaunch(app);
   expect(screen().next).toBe('2027-03-02T21:00');
+});
+
+test('an override outlasts another edit and a restart', async () => {
+  const { app, screen } = await lived();
+  await app.act('allowForAnHour');
+  await app.act('saveDayOff', { startDate: '2027-03-09' });
+  await relaunch(app);
+  expect(screen().reason).toBe('Allowed for 1 hour');
+});
+
+test('while the records cannot be read, an action is refused with the cause', async () => {
+  const { app } = await lived();
+  damageSettings('{')(app);
+  await relaunch(app);
+  await app.act('allowForAnHour');
+  await app.act('saveDayOff', { startDate: '2027-03-09' });
+  app.beforeCall = failing(/removeItem/);
+  await app.act('discardUnreadable');
+  const { notLoaded, discardFailed } = strings.problems;
+  expect(app.toasts).toEqual([notLoaded, notLoaded, discardFailed]);
+});
+
+test('data that has opened after all is not given up', async () => {
+  const { app } = await lived();
+  app.beforeCall = failing(/blocker.db PRAGMA/);
+  await relaunch(app);
+  app.beforeCall = null;
+  await Promise.all([app.act('refresh'), app.act('discardUnreadable')]);
+  await relaunch(app);
+  expect(hasOwnEntries(app.state())).toBe(true);
+});
+
+test('the stored plan holds only the entries that Home can name', async () => {
+  const { app } = await onboarded([
+    timed('Named', '15T18:00', '15T19:00'),
+    timed('Cancelled', '15T18:00', '15T19:00', { status: 'cancelled' }),
+    timed('Too far', '16T18:00', '16T19:00'),
+  ]);
+  const [[json]] = app.databases.get(CACHE).exec("SELECT json FROM cache WHERE name = 'plan'")[0].values;
+  expect(JSON.parse(json).entries).toMatchObject([{ title: 'Named' }]);
 });

@@ -19,6 +19,13 @@ test('one timer moves an open Home on, also where only the reason changes', asyn
   expect(screen().reason).toBe('Meeting until 16:45');
 });
 
+test('while blocked, the timer waits for the next change or midnight', async () => {
+  const { app, clock } = await onboarded();
+  clock.now = march('02T20:00');
+  await app.open();
+  expect([...app.timers].map(({ at }) => at)).toEqual([march('03T00:00')]);
+});
+
 test('the stale banner shows for the one visit after more than a week away', async () => {
   const { app, clock } = await onboarded();
   clock.now = march('10T16:00');
@@ -42,7 +49,7 @@ test.each([
   const before = app.state().records[list];
   const { undo } = await app.act(action, before[1].id);
   expect(app.state().records[list]).toEqual([before[0], ...before.slice(2)]);
-  await Promise.all([undo(), undo()]);
+  expect(await Promise.all([undo(), undo()])).toEqual([{ ok: true }, { ok: true }]);
   expect(app.state().records[list]).toEqual(before);
 });
 

@@ -14,6 +14,11 @@ test.each([
   ['saveDayOff', { startDate: '2027-02-29' }, 'dateMissing'],
   ['saveDayOff', { startDate: '2027-03-04', label: 'x'.repeat(81) }, 'labelTooLong'],
   ['changeWorkDays', [{ weekday: 1, startMin: 22 * 60, endMin: 6 * 60 }], 'hoursOrder'],
+  ['changeWorkDays', [{ weekday: 1, startMin: 600, endMin: 600 }], 'hoursOrder'],
+  ['changeWorkDays', [{ weekday: 1, startMin: NaN }], 'timeMissing'],
+  ['changeWorkDays', [{ weekday: 1, endMin: NaN }], 'timeMissing'],
+  ['saveShift', { ...shift, end: NaN }, 'timeMissing'],
+  ['saveDayOff', { startDate: '2027-03-04', endDate: '' }, 'dateMissing'],
   ['addKeyword', { kind: 'oncall', text: ' \u200B\n' }, 'keywordEmpty'],
   ['addKeyword', { kind: 'oncall', text: 'x'.repeat(41) }, 'keywordTooLong'],
   ['addKeyword', { kind: 'vacation', text: 'ON\u2013CALL ' }, 'keywordDuplicate'],
@@ -59,4 +64,22 @@ test.each(['(P1)', 'c++', '[a-z]+', '.*'])('the keyword %s is plain text', async
   ]);
   await app.act('addKeyword', { kind: 'oncall', text });
   expect(app.state().entries.map(({ kind }) => kind)).toEqual(['oncall', 'meeting']);
+});
+
+test.each([
+  ['İzin', 'izin'],
+  ['Bereitschaft β', 'bereitschaft   β'],
+  ['Founder’s day', "Founder's day"],
+  ['on - duty', 'On duty'],
+  ['Rota \u200B', 'Rota'],
+])('the keyword %j finds %j', async (text, title) => {
+  const { app } = await onboarded([{ title, ...shift }]);
+  await app.act('addKeyword', { kind: 'oncall', text });
+  expect(app.state().entries.map(({ kind }) => kind)).toEqual(['oncall']);
+});
+
+test('a shift without a note has an empty one, and an essay of a title is cut', async () => {
+  const { app } = await onboarded([{ title: 'x'.repeat(5000), ...shift }]);
+  await app.act('saveShift', shift);
+  expect([app.state().records.shifts[0].note, app.state().entries[0].title.length]).toEqual(['', 400]);
 });
