@@ -8,7 +8,12 @@ const TRIES = 100;
 async function touchFiles() {
   const root = await navigator.storage.getDirectory();
   const folder = await root.getDirectoryHandle('expo-sqlite', { create: true });
-  for await (const file of folder.values()) await (await file.createWritable()).abort();
+  const files = [];
+  for await (const file of folder.values()) files.push(file);
+  const touches = files.map(async (file) => (await file.createWritable()).abort());
+  // No writer may still be open when SQLite asks for its file.
+  await Promise.allSettled(touches);
+  await Promise.all(touches);
 }
 
 // After a reload, the last page's worker can hold the files for a moment, and expo-sqlite tries only once.

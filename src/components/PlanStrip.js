@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { memo, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../constants/theme';
 import { useBlocker } from '../hooks/useBlocker';
@@ -12,7 +12,7 @@ import { Words } from './ui/Words';
 const DAYS_IN_A_ROW = 7;
 
 /** The plan as two rows of days, and the chosen day's stretches under them. */
-export function PlanStrip() {
+export const PlanStrip = memo(function PlanStrip() {
   const days = useBlocker((state) => state.days);
   const entries = useBlocker((state) => state.entries);
   const describe = useDescriber();
@@ -55,7 +55,7 @@ export function PlanStrip() {
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: space.sm },

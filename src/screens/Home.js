@@ -35,7 +35,7 @@ function StatusCard({ status, children }) {
         <Words kind="value">{text.heading}</Words>
         <Icon source={icon} size={24} color={colors[color]} />
       </View>
-      <LiveWords kind="status" color={color} role="heading" maxFontSizeMultiplier={1.5}>
+      <LiveWords kind="status" color={color} role="heading" maxFontSizeMultiplier={1.3}>
         {text.status[status]}
       </LiveWords>
       {children}
