@@ -146,6 +146,18 @@ test('after Unblock, data that can be read again blocks again, with the same wor
   expect([app.state().loadProblem, screen().status, isShielded()]).toEqual([null, 'Blocked', true]);
 });
 
+test('Unblock does not wipe out the sign that the selection is void', async () => {
+  const { app, standIn, screen } = await lived();
+  standIn.revoke();
+  standIn.approve();
+  app.beforeCall = failing(/getItem/);
+  await relaunch(app);
+  await app.act('unblock');
+  app.beforeCall = null;
+  await app.act('refresh');
+  expect(screen().status).toBe('Not confirmed');
+});
+
 test('an Unblock that Screen Time does not confirm says so', async () => {
   const { app } = await lived();
   app.beforeCall = failing(/getItem|registerIntervals/);
