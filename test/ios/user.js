@@ -19,10 +19,17 @@ beforeEach(() => {
   jest.useFakeTimers({ now: march('02T18:00') });
 });
 
+/** iOS refuses text outside a Text, which the test renderer and a release build for the web let pass. */
+const strayText = () =>
+  screen.UNSAFE_root.findAll((node) => typeof node.type === 'string' && node.type !== 'Text')
+    .flatMap((node) => node.children)
+    .filter((child) => typeof child === 'string');
+
 /** Does something to the app, then lets its saves and animations finish. */
 export async function andWait(event, milliseconds = 1000) {
   await act(async () => event());
   await act(() => jest.advanceTimersByTimeAsync(milliseconds));
+  expect(strayText()).toEqual([]);
 }
 
 export async function launch() {

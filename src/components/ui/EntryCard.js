@@ -30,7 +30,6 @@ export function EntryCard({ title, when, badges, muted, children }) {
   const stacked = useWindowDimensions().fontScale > LARGEST_SCALE_SIDE_BY_SIDE;
   return (
     <View style={styles.spacing}>
-      {' '}
       <TitledCard style={stacked ? styles.stack : styles.row}>
         <View style={[styles.text, stacked ? styles.wide : styles.share]}>
           <Words kind="cardTitle" color={muted ? 'onSurfaceVariant' : 'onSurface'}>
