@@ -45,7 +45,6 @@ async function blocked() {
   return {
     ...phone,
     status: () => phone.screen().status,
-    isShielded: () => phone.standIn.system.shieldedIds.length > 0,
   };
 }
 

@@ -1,8 +1,7 @@
 import { countNamesakes, holidaysToReview, ownMark } from '../src/store/selectors';
 import { allDay, march, span, timed } from './march';
-import { onboarded, relaunch } from './onboardedApp';
+import { hiddenOf, onboarded, relaunch } from './onboardedApp';
 
-const hiddenOf = (app) => app.state().entries.map(({ hidden }) => hidden);
 const weekly = (title) =>
   ['03', '10', '17'].map((day) => timed(title, `${day}T18:00`, `${day}T19:00`, { id: 'series' }));
 

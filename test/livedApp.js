@@ -10,11 +10,11 @@ export const [DATABASE, CACHE, SETTINGS] = [
 /** In the evening, blocked, with own hours, a shift of the user's own and one from a calendar. */
 export async function lived() {
   const phone = await onboarded([timed('Pikett', '02T22:00', '02T23:00')]);
-  const { app, clock, standIn } = phone;
+  const { app, clock } = phone;
   clock.now = march('02T20:00');
   await app.act('changeWorkDays', [{ weekday: 3, startMin: 7 * 60 }]);
   await app.act('saveShift', span('05T18:00', '06T08:00'));
-  return { ...phone, isShielded: () => standIn.system.shieldedIds.length > 0 };
+  return phone;
 }
 
 export const hasOwnEntries = ({ records }) =>

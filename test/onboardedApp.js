@@ -12,7 +12,8 @@ export function installed() {
   const prompts = { authorize: () => true, pick: () => PICKER_ITEMS };
   const standIn = createScreenTimeStandIn({ prompts });
   const app = createAppHost({ screenTime: standIn.screenTime, now: () => clock.now });
-  return { app, standIn, prompts, clock, screen: () => screenOf(app.state()) };
+  const isShielded = () => standIn.system.shieldedIds.length > 0;
+  return { app, standIn, prompts, clock, isShielded, screen: () => screenOf(app.state()) };
 }
 
 /** Onboarded, with a work and a holidays calendar chosen, and meetings on. */
@@ -30,6 +31,8 @@ export async function onboarded(workEvents = [], holidays = []) {
   await app.act('chooseCalendar', 'holiday', feasts);
   return { app, work, feasts, ...rest };
 }
+
+export const hiddenOf = (app) => app.state().entries.map(({ hidden }) => hidden);
 
 export async function relaunch(app) {
   await app.quit();

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import initSqlJs from 'sql.js';
 import { goneRoles } from '../src/store/selectors';
 import { march, span, timed } from './march';
-import { failing, installed, relaunch } from './onboardedApp';
+import { failing, hiddenOf, installed, relaunch } from './onboardedApp';
 
 const [DATABASE, SETTINGS] = ['work-blocker.db', 'work-blocker.settings'];
 const fixture = (name) => readFileSync(`test/released/${name}`, 'utf8');
@@ -96,7 +96,6 @@ test('version 2 of the database, the settings and the cache opens whole', async 
 
 const MARK_THE_SHIFT = "INSERT INTO hiddenMarks VALUES ('work-event-0 1804100400000');";
 const shifts = () => [timed('Astreinte', '03T20:00', '03T23:00'), timed('Astreinte', '04T20:00', '04T23:00')];
-const hiddenOf = (app) => app.state().entries.map(({ hidden }) => hidden);
 
 test('a version 1 hide mark still hides its event, and now outlives new ids', async () => {
   const { app } = await withReleasedData(1, MARK_THE_SHIFT);

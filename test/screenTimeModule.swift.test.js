@@ -1,32 +1,22 @@
 import { writeFileSync } from 'node:fs';
 import { createScreenTimeStandIn } from '../modules/screen-time/standIn';
-import { bootPhone } from '../simulator/phone/modelPhone';
-import { startSwift } from '../simulator/phone/swiftProcess';
 import { march } from './march';
+import { setUpModelPhone } from './modelPhoneSetup';
 
 const NOW = march('01T20:00');
 const planOf = (blocked, week) => [[{ at: NOW, blocked }], { fixed: [], dates: [], week }];
 const BLOCKED = planOf(true, [{ start: 540, end: 1020, blocked: false }]);
 
-let swift;
-let phone;
-beforeAll(() => {
-  swift = startSwift();
-});
-afterEach(() => {
-  phone?.discard();
-  phone = null;
-});
-afterAll(() => swift.stop());
+const { boot, phone } = setUpModelPhone();
 
 async function modelPhone(switches) {
-  phone = await bootPhone(swift, { zone: 'Europe/Zurich', now: NOW, switches });
-  phone.choice = { apps: 1, categories: 0, websites: 0 };
+  await boot('01T20:00', switches);
+  phone().choice = { apps: 1, categories: 0, websites: 0 };
   return {
-    screenTime: phone.screenTime,
-    revoke: () => phone.send('revoke'),
-    approve: () => phone.send('approve'),
-    isShielded: async () => (await phone.observe()).shielded !== false,
+    screenTime: phone().screenTime,
+    revoke: () => phone().send('revoke'),
+    approve: () => phone().send('approve'),
+    isShielded: async () => (await phone().observe()).shielded !== false,
   };
 }
 
@@ -105,13 +95,13 @@ test.each([
 ])('activities stay live under an always-available plan of %s', async (_, week) => {
   const { screenTime, isShielded } = await blocking(modelPhone);
   expect(await screenTime.registerIntervals(...planOf(false, week))).toEqual({ vanished: false });
-  await phone.pickUp(march('02T20:00'), march('28T20:00'));
+  await phone().pickUp(march('02T20:00'), march('28T20:00'));
   expect([await liveCount(screenTime), await isShielded()]).toEqual([4, false]);
 });
 
 test('a restore shows as vanished, although no App Group file came along', async () => {
   const { screenTime, token, isShielded } = await blocking(modelPhone);
-  await phone.send('restore');
+  await phone().send('restore');
   await expect(screenTime.applyShield(token, true)).rejects.toMatchObject({ code: 'failed' });
   expect(await screenTime.getAuthorizationStatus()).toBe('approved');
   expect(await screenTime.registerIntervals(...BLOCKED)).toEqual({ vanished: true });
@@ -120,7 +110,7 @@ test('a restore shows as vanished, although no App Group file came along', async
 
 test('a status that never settles reads approved only after a request', async () => {
   const { screenTime } = await blocking(() => modelPhone({ statusNeverSettles: true }));
-  await phone.send('launchApp');
+  await phone().send('launchApp');
   for (let poll = 0; poll < 11; poll += 1)
     expect(await screenTime.getAuthorizationStatus()).toBe('undetermined');
   await screenTime.requestAuthorization();
@@ -129,14 +119,14 @@ test('a status that never settles reads approved only after a request', async ()
 
 test('wakes reach JavaScript newest first, with nulls and nothing else, until clear', async () => {
   const { screenTime } = await blocking(modelPhone);
-  await phone.pickUp(march('02T09:05'));
-  writeFileSync(`${phone.appGroup}/handover.json`, '{');
-  await phone.pickUp(march('02T20:00'));
+  await phone().pickUp(march('02T09:05'));
+  writeFileSync(`${phone().appGroup}/handover.json`, '{');
+  await phone().pickUp(march('02T20:00'));
   const wakes = [
     { at: march('02T20:00'), blocked: null, code: 'cannotRead' },
     { at: march('02T09:05'), blocked: true, code: null },
   ];
-  const { activities } = await phone.observe();
+  const { activities } = await phone().observe();
   expect(await screenTime.getWakeRecord()).toEqual({ activities: activities.length, wakes });
 
   await screenTime.clear();

@@ -1,4 +1,5 @@
 import { useDescriber } from '../hooks/useDescriber';
+import { describeWhen } from '../i18n/describeEntry';
 import { strings } from '../i18n/strings';
 import { HideButton } from './HideButton';
 import { IconAction } from './ui/Buttons';
@@ -16,7 +17,7 @@ export function ScheduleRow({ row, fallbackTitle, onEdit, onRemove }) {
   const removeWithUndo = useRemoveWithUndo();
   const { source, manual, hidden } = row;
   const title = row.title || fallbackTitle;
-  const when = row.startDate ? describe.dates(row) : describe.span(row);
+  const when = describeWhen(row, describe);
   const name = `${title}, ${when}`;
   const badges = [
     { label: text.sources[source], tone: SOURCE_TONES[source] },

@@ -1,10 +1,9 @@
 import { stretchesOf } from './flatten';
 import { PLAN_DAYS } from './plan';
 import { withOverride, withoutShiftsAndMeetings } from './schedule';
-import { clip, overlay, runsOf } from './spans';
+import { clip, isOpen, overlay, runsOf } from './spans';
 import { localDate, nextMidnight, startOfDayAt } from './time';
 
-const isOpen = ({ blocked }) => !blocked;
 const hasReason = (spans, code) => spans.some(({ reason }) => reason.code === code);
 
 function planDay(schedule, overridden, start) {

@@ -1,7 +1,7 @@
 import { flipsOf } from './flatten';
 import { withOverride } from './schedule';
-import { byStart } from './spans';
-import { DAY, dayNumber, localDate } from './time';
+import { byStart, isOpen } from './spans';
+import { DAY, dayNumberAt } from './time';
 
 // The outlook keeps this much of the past, in case the clock is set back while the app is closed.
 const HINDSIGHT = 30 * DAY;
@@ -45,7 +45,7 @@ function roughened(spans, count) {
 function nearest(future, most) {
   if (future.length <= most) return future;
   const exact = future.slice(0, most - ROUGH_SPANS);
-  const farOpen = future.slice(exact.length).filter((span) => !span.blocked);
+  const farOpen = future.slice(exact.length).filter(isOpen);
   return farOpen.length > 0 ? [...exact, ...roughened(farOpen, ROUGH_SPANS)] : future.slice(0, most);
 }
 
@@ -59,10 +59,9 @@ function capped(layer, most, { earliest, present }) {
 /** The layers without their reasons: all that the extension needs to carry a plan on by itself. */
 export function buildOutlook(schedule, override, now) {
   const { fixed, dates, week } = withOverride(schedule, override);
-  const dayOf = (instant) => dayNumber(localDate(instant));
   return {
     fixed: capped(fixed, MOST.fixed, { earliest: now - HINDSIGHT, present: now }),
-    dates: capped(dates, MOST.dates, { earliest: dayOf(now - HINDSIGHT), present: dayOf(now) }),
+    dates: capped(dates, MOST.dates, { earliest: dayNumberAt(now - HINDSIGHT), present: dayNumberAt(now) }),
     // Not joined, since each day's hours get a daily activity of their own.
     week: week.map(bare),
   };

@@ -1,5 +1,5 @@
 import { stretchesOf } from './flatten';
-import { clip } from './spans';
+import { clip, isOpen } from './spans';
 import { datesOf, HOUR, nextMidnight, startOfDayAt } from './time';
 
 const SHARE_FOR_A_DAY_OFF = 3 / 4;
@@ -11,9 +11,7 @@ const lengthOf = (spans) => spans.reduce((sum, { start, end }) => sum + end - st
 function judgeDate(event, instant, week) {
   const date = { start: startOfDayAt(instant), end: nextMidnight(instant) };
   const part = { start: Math.max(event.start, date.start), end: Math.min(event.end, date.end) };
-  const hours = stretchesOf({ fixed: [], dates: [], week }, date.start, date.end).filter(
-    ({ blocked }) => !blocked,
-  );
+  const hours = stretchesOf({ fixed: [], dates: [], week }, date.start, date.end).filter(isOpen);
   const covered = lengthOf(clip(hours, part.start, part.end));
   const isWholeDate = part.start === date.start && part.end === date.end;
 

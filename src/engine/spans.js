@@ -5,6 +5,8 @@ export const byStart = (first, second) => first.start - second.start;
 
 export const resized = ({ blocked, reason }, start, end) => ({ start, end, blocked, reason });
 
+export const isOpen = ({ blocked }) => !blocked;
+
 export const overlaps = (first, second) => first.start < second.end && second.start < first.end;
 
 export const spanAt = (spans, point) => spans.find(({ start, end }) => start <= point && point < end);

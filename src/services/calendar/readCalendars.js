@@ -1,6 +1,5 @@
 import { addDays } from 'date-fns/addDays';
-import { startOfDay } from 'date-fns/startOfDay';
-import { fold, keywordMatcher } from '../../engine';
+import { fold, keywordMatcher, startOfDayAt } from '../../engine';
 import { withDeadline } from '../deadline';
 import { titleOf, toEvent } from './toEvent';
 
@@ -27,7 +26,7 @@ export async function readListing(calendars) {
 /** A year of one calendar, less the far events of a work calendar that have no keyword. */
 export async function readEvents(calendars, { id, role, readOnly }, keywords, now) {
   // Yesterday too: a block that began then still ends by yesterday's events.
-  const from = addDays(startOfDay(now), -1);
+  const from = addDays(startOfDayAt(now), -1);
   const natives = await withDeadline(calendars.getEventsAsync([id], from, addDays(now, DAYS_AHEAD)));
 
   const meetingsEnd = addDays(now, MEETING_DAYS_AHEAD).toISOString();
