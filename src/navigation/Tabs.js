@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { Icon, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { HideQuestion } from '../components/HideButton';
+import { HideQuestion } from '../components/calendars/HideButton';
 import { UndoHost } from '../components/ui/Undo';
 import { space, textStyles } from '../constants/theme';
 import { strings } from '../i18n/strings';

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
-import { CalendarNotices, useCalendarAccessButton } from '../components/CalendarNotices';
-import { CalendarPicker } from '../components/CalendarPicker';
-import { KeywordCard } from '../components/KeywordCard';
-import { MeetingsCard } from '../components/MeetingsCard';
-import { NoEventsCard } from '../components/NoEventsCard';
-import { PreviewRow } from '../components/PreviewRow';
+import { CalendarNotices, useCalendarAccessButton } from '../components/calendars/CalendarNotices';
+import { CalendarPicker } from '../components/calendars/CalendarPicker';
+import { KeywordCard } from '../components/calendars/KeywordCard';
+import { MeetingsCard } from '../components/calendars/MeetingsCard';
+import { NoEventsCard } from '../components/calendars/NoEventsCard';
+import { PreviewRow } from '../components/calendars/PreviewRow';
 import { ActionButton } from '../components/ui/Buttons';
 import { EmptyCard, ListHeading, TitledCard } from '../components/ui/Cards';
 import { ListPage, Page } from '../components/ui/Page';

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ResetRow } from '../components/ResetRow';
+import { ResetRow } from '../components/settings/ResetRow';
 import { ActionButton } from '../components/ui/Buttons';
 import { TitledCard } from '../components/ui/Cards';
 import { Emblem } from '../components/ui/Emblem';

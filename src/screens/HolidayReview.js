@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
-import { NoEventsCard } from '../components/NoEventsCard';
+import { NoEventsCard } from '../components/calendars/NoEventsCard';
 import { ActionButton } from '../components/ui/Buttons';
 import { ListPage } from '../components/ui/Page';
 import { InfoRow } from '../components/ui/Rows';

@@ -1,8 +1,8 @@
 import { useCallback, useMemo } from 'react';
-import { DayOffSheet, newDayOff, newShift, ShiftSheet } from '../components/ScheduleSheets';
+import { DayOffSheet, newDayOff, newShift, ShiftSheet } from '../components/schedule/ScheduleSheets';
 import { ListPage } from '../components/ui/Page';
-import { useScheduleList } from '../components/useScheduleList';
-import { WorkHoursCard } from '../components/WorkHoursCard';
+import { useScheduleList } from '../components/schedule/useScheduleList';
+import { WorkHoursCard } from '../components/schedule/WorkHoursCard';
 import { useActions, useBlocker, usePhone } from '../hooks/useBlocker';
 import { strings } from '../i18n/strings';
 import { currentMinute, upcomingDaysOff, upcomingShifts } from '../store/selectors';

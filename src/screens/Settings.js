@@ -1,7 +1,7 @@
 import { privacyPolicyUrl } from '../../identity.json';
 import { TitledCard } from '../components/ui/Cards';
 import { Page } from '../components/ui/Page';
-import { ResetRow } from '../components/ResetRow';
+import { ResetRow } from '../components/settings/ResetRow';
 import { InfoRow } from '../components/ui/Rows';
 import { Hint } from '../components/ui/Words';
 import { useBlocker, usePhone, useSetting } from '../hooks/useBlocker';

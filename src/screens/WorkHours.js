@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { ActionButton } from '../components/ui/Buttons';
 import { Notice } from '../components/ui/Notice';
 import { Page } from '../components/ui/Page';
-import { WorkHoursCard } from '../components/WorkHoursCard';
+import { WorkHoursCard } from '../components/schedule/WorkHoursCard';
 import { useActions, useSetting } from '../hooks/useBlocker';
 import { strings } from '../i18n/strings';
 

@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useActions } from '../hooks/useBlocker';
-import { useSheet } from '../hooks/useSheet';
-import { strings } from '../i18n/strings';
-import { InfoRow } from './ui/Rows';
-import { Sheet } from './ui/Sheet';
-import { Words } from './ui/Words';
+import { useActions } from '../../hooks/useBlocker';
+import { useSheet } from '../../hooks/useSheet';
+import { strings } from '../../i18n/strings';
+import { InfoRow } from '../ui/Rows';
+import { Sheet } from '../ui/Sheet';
+import { Words } from '../ui/Words';
 
 const text = strings.settings;
 

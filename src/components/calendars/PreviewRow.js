@@ -1,8 +1,8 @@
-import { useDescriber } from '../hooks/useDescriber';
-import { describeKind, describeTitle, describeWhen } from '../i18n/describeEntry';
-import { strings } from '../i18n/strings';
+import { useDescriber } from '../../hooks/useDescriber';
+import { describeKind, describeTitle, describeWhen } from '../../i18n/describeEntry';
+import { strings } from '../../i18n/strings';
 import { HideButton } from './HideButton';
-import { EntryCard } from './ui/EntryCard';
+import { EntryCard } from '../ui/EntryCard';
 
 const KIND_TONES = {
   oncall: 'green',

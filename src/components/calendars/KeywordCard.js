@@ -1,12 +1,12 @@
-import { useActions, useBlocker } from '../hooks/useBlocker';
-import { useForm } from '../hooks/useForm';
-import { useSheet } from '../hooks/useSheet';
-import { strings } from '../i18n/strings';
-import { TitledCard } from './ui/Cards';
-import { ActionChip, ChipRow } from './ui/Chips';
-import { TextField } from './ui/Fields';
-import { FormSheet } from './ui/Sheet';
-import { useRemoveWithUndo } from './ui/Undo';
+import { useActions, useBlocker } from '../../hooks/useBlocker';
+import { useForm } from '../../hooks/useForm';
+import { useSheet } from '../../hooks/useSheet';
+import { strings } from '../../i18n/strings';
+import { TitledCard } from '../ui/Cards';
+import { ActionChip, ChipRow } from '../ui/Chips';
+import { TextField } from '../ui/Fields';
+import { FormSheet } from '../ui/Sheet';
+import { useRemoveWithUndo } from '../ui/Undo';
 
 const text = strings.calendars;
 

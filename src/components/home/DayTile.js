@@ -2,10 +2,10 @@ import isEqual from 'fast-deep-equal';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, useTheme } from 'react-native-paper';
-import { radius, space } from '../constants/theme';
-import { describeDay } from '../i18n/describePlan';
-import { Tappable } from './ui/Buttons';
-import { Words } from './ui/Words';
+import { radius, space } from '../../constants/theme';
+import { describeDay } from '../../i18n/describePlan';
+import { Tappable } from '../ui/Buttons';
+import { Words } from '../ui/Words';
 
 const KIND_LOOKS = {
   workHours: { icon: 'briefcase-outline', color: 'primary' },

@@ -1,11 +1,11 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { space } from '../constants/theme';
-import { useSheet } from '../hooks/useSheet';
-import { strings } from '../i18n/strings';
+import { space } from '../../constants/theme';
+import { useSheet } from '../../hooks/useSheet';
+import { strings } from '../../i18n/strings';
 import { ScheduleRow } from './ScheduleRow';
-import { ActionButton } from './ui/Buttons';
-import { EmptyCard, ListHeading } from './ui/Cards';
+import { ActionButton } from '../ui/Buttons';
+import { EmptyCard, ListHeading } from '../ui/Cards';
 
 const text = strings.schedule;
 const FIRST_FEW = 3;

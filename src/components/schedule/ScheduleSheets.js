@@ -1,15 +1,15 @@
 import { addDays } from 'date-fns/addDays';
 import { getISODay } from 'date-fns/getISODay';
-import { localDate, startOfDate } from '../engine';
-import { useActions } from '../hooks/useBlocker';
-import { useForm } from '../hooks/useForm';
-import { BY_DAYS, BY_TIME, useStartAndEnd } from '../hooks/useStartAndEnd';
-import { minuteOfDay } from '../i18n/describe';
-import { strings } from '../i18n/strings';
+import { localDate, startOfDate } from '../../engine';
+import { useActions } from '../../hooks/useBlocker';
+import { useForm } from '../../hooks/useForm';
+import { BY_DAYS, BY_TIME, useStartAndEnd } from '../../hooks/useStartAndEnd';
+import { minuteOfDay } from '../../i18n/describe';
+import { strings } from '../../i18n/strings';
 import { DateField } from './DateField';
-import { ActionButton } from './ui/Buttons';
-import { TextField } from './ui/Fields';
-import { FormSheet } from './ui/Sheet';
+import { ActionButton } from '../ui/Buttons';
+import { TextField } from '../ui/Fields';
+import { FormSheet } from '../ui/Sheet';
 
 const text = strings.schedule;
 

@@ -2,13 +2,13 @@ import isEqual from 'fast-deep-equal';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider, Icon, useTheme } from 'react-native-paper';
-import { space } from '../constants/theme';
-import { entriesBehind } from '../engine';
-import { useSetting } from '../hooks/useBlocker';
-import { describeDate, describeStretch } from '../i18n/describePlan';
+import { space } from '../../constants/theme';
+import { entriesBehind } from '../../engine';
+import { useSetting } from '../../hooks/useBlocker';
+import { describeDate, describeStretch } from '../../i18n/describePlan';
 import { DecidingEntry } from './DecidingEntry';
-import { TitledCard } from './ui/Cards';
-import { Words } from './ui/Words';
+import { TitledCard } from '../ui/Cards';
+import { Words } from '../ui/Words';
 
 // A rebuild makes every stretch anew, and most are as they were.
 const Stretch = memo(function Stretch({ blocked, times, meaning, behind }) {

@@ -1,8 +1,8 @@
-import { useActions, useBlocker, usePhone, useSetting } from '../hooks/useBlocker';
-import { shortTitle } from '../i18n/describe';
-import { strings } from '../i18n/strings';
-import { calendarsPaused, goneRoles, hasCalendar } from '../store/selectors';
-import { Notice } from './ui/Notice';
+import { useActions, useBlocker, usePhone, useSetting } from '../../hooks/useBlocker';
+import { shortTitle } from '../../i18n/describe';
+import { strings } from '../../i18n/strings';
+import { calendarsPaused, goneRoles, hasCalendar } from '../../store/selectors';
+import { Notice } from '../ui/Notice';
 
 const text = strings.calendars;
 

@@ -1,11 +1,11 @@
-import { useDescriber } from '../hooks/useDescriber';
-import { describeWhen } from '../i18n/describeEntry';
-import { strings } from '../i18n/strings';
-import { HideButton } from './HideButton';
-import { IconAction } from './ui/Buttons';
-import { EntryCard } from './ui/EntryCard';
-import { SwipeToDelete } from './ui/SwipeToDelete';
-import { useRemoveWithUndo } from './ui/Undo';
+import { useDescriber } from '../../hooks/useDescriber';
+import { describeWhen } from '../../i18n/describeEntry';
+import { strings } from '../../i18n/strings';
+import { HideButton } from '../calendars/HideButton';
+import { IconAction } from '../ui/Buttons';
+import { EntryCard } from '../ui/EntryCard';
+import { SwipeToDelete } from '../ui/SwipeToDelete';
+import { useRemoveWithUndo } from '../ui/Undo';
 
 const text = strings.schedule;
 const SOURCE_TONES = { manual: 'blue', calendar: 'green', holiday: 'orange' };

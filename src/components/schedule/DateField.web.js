@@ -1,8 +1,8 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import { useTheme } from 'react-native-paper';
-import { textStyles, TOUCH_TARGET } from '../constants/theme';
-import { timeOfDay } from '../i18n/describe';
-import { DateFieldBox } from './ui/Fields';
+import { textStyles, TOUCH_TARGET } from '../../constants/theme';
+import { timeOfDay } from '../../i18n/describe';
+import { DateFieldBox } from '../ui/Fields';
 
 const INPUTS = {
   time: {

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import { space } from '../constants/theme';
-import { describeTitle } from '../i18n/describeEntry';
-import { strings } from '../i18n/strings';
-import { HideButton } from './HideButton';
-import { Hint, Words } from './ui/Words';
+import { space } from '../../constants/theme';
+import { describeTitle } from '../../i18n/describeEntry';
+import { strings } from '../../i18n/strings';
+import { HideButton } from '../calendars/HideButton';
+import { Hint, Words } from '../ui/Words';
 
 const text = strings.plan;
 

@@ -1,13 +1,13 @@
 import { create } from 'zustand';
-import { useActions, useBlockerStore } from '../hooks/useBlocker';
-import { useDescriber } from '../hooks/useDescriber';
-import { describeTitle, describeWhen } from '../i18n/describeEntry';
-import { strings } from '../i18n/strings';
-import { countNamesakes, ownMark } from '../store/selectors';
-import { ActionButton } from './ui/Buttons';
-import { InfoRow } from './ui/Rows';
-import { Sheet } from './ui/Sheet';
-import { useUndoable } from './ui/Undo';
+import { useActions, useBlockerStore } from '../../hooks/useBlocker';
+import { useDescriber } from '../../hooks/useDescriber';
+import { describeTitle, describeWhen } from '../../i18n/describeEntry';
+import { strings } from '../../i18n/strings';
+import { countNamesakes, ownMark } from '../../store/selectors';
+import { ActionButton } from '../ui/Buttons';
+import { InfoRow } from '../ui/Rows';
+import { Sheet } from '../ui/Sheet';
+import { useUndoable } from '../ui/Undo';
 
 const text = strings.hiding;
 const verbFor = (entry) => (entry.hidden ? text.unhide : text.hide);

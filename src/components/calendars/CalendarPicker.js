@@ -1,11 +1,11 @@
-import { idSetting, ROLES } from '../constants/calendarRoles';
-import { useActions, useBlocker } from '../hooks/useBlocker';
-import { useSheet } from '../hooks/useSheet';
-import { shortTitle } from '../i18n/describe';
-import { strings } from '../i18n/strings';
-import { InfoRow } from './ui/Rows';
-import { Sheet } from './ui/Sheet';
-import { Hint } from './ui/Words';
+import { idSetting, ROLES } from '../../constants/calendarRoles';
+import { useActions, useBlocker } from '../../hooks/useBlocker';
+import { useSheet } from '../../hooks/useSheet';
+import { shortTitle } from '../../i18n/describe';
+import { strings } from '../../i18n/strings';
+import { InfoRow } from '../ui/Rows';
+import { Sheet } from '../ui/Sheet';
+import { Hint } from '../ui/Words';
 
 const text = strings.calendars;
 

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useActions, useBlocker, useSetting } from '../hooks/useBlocker';
-import { useGrantScreenTime } from '../hooks/useGrantScreenTime';
-import { strings } from '../i18n/strings';
-import { CalendarNotices } from './CalendarNotices';
-import { Notice } from './ui/Notice';
+import { useActions, useBlocker, useSetting } from '../../hooks/useBlocker';
+import { useGrantScreenTime } from '../../hooks/useGrantScreenTime';
+import { strings } from '../../i18n/strings';
+import { CalendarNotices } from '../calendars/CalendarNotices';
+import { Notice } from '../ui/Notice';
 
 const text = strings.banners;
 

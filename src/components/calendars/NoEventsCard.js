@@ -1,6 +1,6 @@
-import { useBlocker } from '../hooks/useBlocker';
-import { strings } from '../i18n/strings';
-import { EmptyCard } from './ui/Cards';
+import { useBlocker } from '../../hooks/useBlocker';
+import { strings } from '../../i18n/strings';
+import { EmptyCard } from '../ui/Cards';
 
 /** For an empty list of events. It says `message` only once the calendars have been read. */
 export function NoEventsCard({ message }) {

@@ -3,11 +3,11 @@ import { useEffect, useId } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Icon, useTheme } from 'react-native-paper';
 import { create } from 'zustand';
-import { MINUTE } from '../engine';
-import { useDescriber } from '../hooks/useDescriber';
-import { Tappable } from './ui/Buttons';
-import { DateFieldBox } from './ui/Fields';
-import { Words } from './ui/Words';
+import { MINUTE } from '../../engine';
+import { useDescriber } from '../../hooks/useDescriber';
+import { Tappable } from '../ui/Buttons';
+import { DateFieldBox } from '../ui/Fields';
+import { Words } from '../ui/Words';
 
 const DESCRIPTIONS = { time: 'time', date: 'date', datetime: 'dateAndTime' };
 

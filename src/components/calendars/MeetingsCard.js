@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { LIMITS } from '../constants/limits';
-import { useActions, useSetting } from '../hooks/useBlocker';
-import { strings } from '../i18n/strings';
-import { IconAction } from './ui/Buttons';
-import { TitledCard } from './ui/Cards';
-import { SwitchRow } from './ui/Rows';
-import { LiveWords } from './ui/Words';
+import { LIMITS } from '../../constants/limits';
+import { useActions, useSetting } from '../../hooks/useBlocker';
+import { strings } from '../../i18n/strings';
+import { IconAction } from '../ui/Buttons';
+import { TitledCard } from '../ui/Cards';
+import { SwitchRow } from '../ui/Rows';
+import { LiveWords } from '../ui/Words';
 
 const text = strings.calendars;
 

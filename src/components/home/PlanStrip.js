@@ -1,13 +1,13 @@
 import { memo, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space } from '../constants/theme';
-import { useBlocker } from '../hooks/useBlocker';
-import { useDescriber } from '../hooks/useDescriber';
-import { strings } from '../i18n/strings';
+import { space } from '../../constants/theme';
+import { useBlocker } from '../../hooks/useBlocker';
+import { useDescriber } from '../../hooks/useDescriber';
+import { strings } from '../../i18n/strings';
 import { DayStretches } from './DayStretches';
 import { DayTile } from './DayTile';
-import { TitledCard } from './ui/Cards';
-import { Words } from './ui/Words';
+import { TitledCard } from '../ui/Cards';
+import { Words } from '../ui/Words';
 
 const DAYS_IN_A_ROW = 7;
 
