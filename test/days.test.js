@@ -31,7 +31,7 @@ test('a day names the events that decide it, and no meeting within work hours', 
     '17:00 outsideHours',
     '18:55 meeting Late Later',
     '20:00 outsideHours',
-    '22:00 onCall Pikett',
+    '22:00 shift Pikett',
   ]);
 });
 
@@ -59,15 +59,7 @@ test('a day’s kind follows shifts, then leave, then hours, whatever an overrid
   clock.now = march('02T00:00');
   await app.act('blockNow');
   const kinds = app.state().days.map(({ kind }) => kind);
-  expect(kinds.slice(0, 7)).toEqual([
-    'workHours',
-    'holiday',
-    'onCall',
-    'dayOff',
-    'free',
-    'free',
-    'workHours',
-  ]);
+  expect(kinds.slice(0, 7)).toEqual(['workHours', 'holiday', 'shift', 'dayOff', 'free', 'free', 'workHours']);
 });
 
 test('only events of the deciding kind are named, also for each part of a leave', async () => {
@@ -84,7 +76,7 @@ test('only events of the deciding kind are named, also for each part of a leave'
     .flatMap((index) => listed(app.state(), index))
     .filter((line) => !line.endsWith('Hours'));
   expect(named).toEqual([
-    '18:00 onCall Pikett',
+    '18:00 shift Pikett',
     '20:00 meeting Sync',
     '12:00 timeOff OOO',
     '00:00 timeOff OOO',

@@ -13,7 +13,7 @@ test.each([
   ['01T23:59', 'On call until Mon 8 Mar 08:00'],
   ['02T00:00', 'On call until Mon 08:00'],
 ])('at %s a shift that ends on Monday the 8th reads "%s"', (time, words) => {
-  expect(seenAt(time).reason({ code: 'onCall', until: march('08T08:00') })).toBe(words);
+  expect(seenAt(time).reason({ code: 'shift', until: march('08T08:00') })).toBe(words);
 });
 
 test('"today" has a capital only where it stands alone', () => {

@@ -1,6 +1,6 @@
 import { naiveStateAt } from '../simulator/lives/naiveRules';
 import { ZONES } from '../simulator/lives/randomLife';
-import { bareFlips, buildPlan, DAY, HOUR, MINUTE, planDays } from '../src/engine';
+import { bareFlips, buildPlan, DAY, HOUR, MINUTE, daysAhead } from '../src/engine';
 import { withNaiveCalendar } from './naiveCalendar';
 import { randomRules, scheduleOf } from './randomRules';
 
@@ -42,7 +42,7 @@ test.each(ZONES)(
     for (let seed = 0; seed < 40; seed += 1) {
       const random = randomRules(zone, seed);
       const inputs = [scheduleOf(random), random.rules.override, random.now];
-      const days = planDays(...inputs);
+      const days = daysAhead(...inputs);
       const handedOver = bareFlips(buildPlan(...inputs)).filter(({ at }) => at < days.at(-1).end);
 
       expect(new Set(days.map(({ date }) => date)).size).toBe(14);

@@ -15,7 +15,7 @@ export function naiveStateAt(
   if (override && covers({ start: override.start, end: override.until })) {
     return { blocked: override.kind === 'block', code: override.kind };
   }
-  if (shifts.some(covers)) return { blocked: false, code: 'onCall' };
+  if (shifts.some(covers)) return { blocked: false, code: 'shift' };
   if (meetings.some(covers)) return { blocked: false, code: 'meeting' };
   if (holidays.some(includesDate)) return { blocked: true, code: 'holiday' };
   if (daysOff.some(includesDate)) return { blocked: true, code: 'dayOff' };

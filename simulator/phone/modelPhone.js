@@ -14,7 +14,8 @@ export async function bootPhone(swift, { zone, now, switches = {} }) {
     getAuthorizationStatus: () => swift.send('getAuthorizationStatus'),
     requestAuthorization: () => swift.send('requestAuthorization', { refusal: phone.refusal }),
     presentPicker: (token) => swift.send('presentPicker', { token, choice: phone.choice }),
-    registerIntervals: (plan, fromNothing) => swift.send('registerIntervals', { plan, fromNothing }),
+    registerIntervals: (timetable, fromNothing) =>
+      swift.send('registerIntervals', { timetable, fromNothing }),
     applyShield: (token, blocked) => swift.send('applyShield', { token, blocked }),
     clear: () => swift.send('clear'),
     getWakeRecord: () => swift.send('getWakeRecord'),

@@ -15,17 +15,17 @@ function planDay(schedule, overridden, start) {
   );
   const stretches = stretchesOf({ ...schedule, fixed }, start, end);
   // An override does not change what kind of day it is.
-  const kind = hasReason(clip(schedule.fixed, start, end), 'onCall')
-    ? 'onCall'
+  const kind = hasReason(clip(schedule.fixed, start, end), 'shift')
+    ? 'shift'
     : (['holiday', 'dayOff', 'workHours'].find((code) => hasReason(usual, code)) ?? 'free');
   return { date: localDate(start), start, end, kind, stretches, openings: runsOf(stretches.filter(isOpen)) };
 }
 
 /**
  * The plan as whole local days from today, each `{ date, start, end, kind, stretches, openings }`.
- * `kind` is 'onCall', 'holiday', 'dayOff', 'workHours' or 'free'. `openings` are the runs of available stretches.
+ * `kind` is 'shift', 'holiday', 'dayOff', 'workHours' or 'free'. `openings` are the runs of available stretches.
  */
-export function planDays(schedule, override, now) {
+export function daysAhead(schedule, override, now) {
   const overridden = withOverride(schedule, override);
   const days = [planDay(schedule, overridden, startOfDayAt(now))];
   while (days.length < PLAN_DAYS) days.push(planDay(schedule, overridden, days.at(-1).end));

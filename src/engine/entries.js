@@ -28,7 +28,7 @@ export function entriesBehind(stretch, entries, leadMin) {
   const takesItsDate = ({ daysOff }) =>
     daysOff.some((dates) => dates.startDate <= endDate && startDate <= dates.endDate);
   const decides = {
-    onCall: (entry) => entry.kind === 'oncall' && overlaps(entry, stretch),
+    shift: (entry) => entry.kind === 'oncall' && overlaps(entry, stretch),
     meeting: (entry) => entry.kind === 'meeting' && overlaps(withLead(entry, leadMin), stretch),
     holiday: ({ kind, leave }) => kind === 'holiday' && takesItsDate(leave),
     dayOff: ({ kind, leave }) => kind === 'vacation' && takesItsDate(leave),

@@ -1,5 +1,5 @@
 export { adjustEntries, classifyEvents } from './classify';
-export { planDays } from './days';
+export { daysAhead } from './days';
 export { entriesBehind, isAhead, keysWorthAsking, scheduleWith } from './entries';
 export { bareFlips, buildOutlook } from './handover';
 export { fold, keywordMatcher } from './keywords';

@@ -46,7 +46,7 @@ export const isOnLeave = ({ dates, timeOff }, instant) =>
 export function compileSchedule({ workDays, shifts, meetings, holidays, daysOff, timeOff = [] }) {
   const leave = leaveOf({ holidays, daysOff, timeOff });
   return {
-    fixed: overlay(openRuns(shifts, 'onCall'), overlay(openRuns(meetings, 'meeting'), leave.timeOff)),
+    fixed: overlay(openRuns(shifts, 'shift'), overlay(openRuns(meetings, 'meeting'), leave.timeOff)),
     dates: leave.dates,
     week: weekOf(workDays),
     timeOff: leave.timeOff,

@@ -82,7 +82,7 @@ export function createDescriber({ now, uses24Hours, region }) {
 
     reason({ code, until, title }) {
       const { reasons } = strings;
-      if (code === 'onCall') return reasons.onCall(dayAndTime(until));
+      if (code === 'shift') return reasons.shift(dayAndTime(until));
       if (code === 'meeting') return reasons.meeting(isFar(until) ? dateAndTime(until) : time(until));
       return code === 'holiday' ? reasons.holiday(shortTitle(title)) : reasons[code];
     },

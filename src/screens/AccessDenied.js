@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { ButtonRow } from '../components/ui/Buttons';
-import { TitledCard } from '../components/ui/Cards';
+import { SectionCard } from '../components/ui/Cards';
 import { Emblem } from '../components/ui/Emblem';
 import { Page } from '../components/ui/Page';
 import { useActions, usePhone, useSetting } from '../hooks/useBlocker';
@@ -43,14 +43,14 @@ export function AccessDenied({ navigation, route }) {
       onBack={onboarded && navigation.goBack}
       footer={<ButtonRow buttons={buttons} />}
     >
-      <TitledCard>
+      <SectionCard>
         <Emblem
           icon="alert"
           color="error"
           title={strings.accessDenied.heading}
           message={route.params.message}
         />
-      </TitledCard>
+      </SectionCard>
     </Page>
   );
 }

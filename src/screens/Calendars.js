@@ -7,9 +7,9 @@ import { MeetingsCard } from '../components/calendars/MeetingsCard';
 import { NoEventsCard } from '../components/calendars/NoEventsCard';
 import { PreviewRow } from '../components/calendars/PreviewRow';
 import { ActionButton } from '../components/ui/Buttons';
-import { EmptyCard, ListHeading, TitledCard } from '../components/ui/Cards';
+import { EmptyCard, ListHeading, SectionCard } from '../components/ui/Cards';
 import { ListPage, Page } from '../components/ui/Page';
-import { InfoRow } from '../components/ui/Rows';
+import { ListRow } from '../components/ui/Rows';
 import { Hint } from '../components/ui/Words';
 import { useBlocker, useSetting } from '../hooks/useBlocker';
 import { strings } from '../i18n/strings';
@@ -19,10 +19,10 @@ const text = strings.calendars;
 
 const NoAccess = () => (
   <Page title={strings.tabs.Calendars}>
-    <TitledCard title={text.heading}>
+    <SectionCard title={text.heading}>
       <Hint>{useSetting('calendarAccess') === 'denied' ? text.denied : text.offer}</Hint>
       <ActionButton {...useCalendarAccessButton()} />
-    </TitledCard>
+    </SectionCard>
   </Page>
 );
 
@@ -33,16 +33,16 @@ function Choices() {
   return (
     <>
       <CalendarNotices />
-      <TitledCard title={text.heading}>
+      <SectionCard title={text.heading}>
         <CalendarPicker role="holiday" icon="party-popper" onChosen={review} />
         {hasHolidays && (
-          <InfoRow icon="checkbox-marked" title={strings.holidayReview.open} onPress={review} />
+          <ListRow icon="checkbox-marked" title={strings.holidayReview.open} onPress={review} />
         )}
         <CalendarPicker role="work" icon="briefcase-outline" />
         <CalendarPicker role="oncall" icon="bell-ring-outline" />
         <Hint>{text.addAccount}</Hint>
         <Hint>{text.pickedUp}</Hint>
-      </TitledCard>
+      </SectionCard>
       <KeywordCard kind="oncall" />
       <KeywordCard kind="vacation" />
       <MeetingsCard />

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { ResetRow } from '../components/settings/ResetRow';
 import { ActionButton } from '../components/ui/Buttons';
-import { TitledCard } from '../components/ui/Cards';
+import { SectionCard } from '../components/ui/Cards';
 import { Emblem } from '../components/ui/Emblem';
 import { Page } from '../components/ui/Page';
-import { InfoRow } from '../components/ui/Rows';
+import { ListRow } from '../components/ui/Rows';
 import { Sheet } from '../components/ui/Sheet';
 import { Hint, LiveWords, Words } from '../components/ui/Words';
 import { useActions } from '../hooks/useBlocker';
@@ -23,7 +23,7 @@ function DiscardRow({ title, detail, warning }) {
   const confirm = { label: strings.common.continue, tone: 'danger', onPress: discard };
   return (
     <>
-      <InfoRow icon="history" title={title} detail={detail} onPress={() => sheet.open(true)} />
+      <ListRow icon="history" title={title} detail={detail} onPress={() => sheet.open(true)} />
       {sheet.item && (
         <Sheet title={`${title}?`} visible={sheet.visible} onClose={sheet.close} confirm={confirm}>
           <Words centered>{warning}</Words>
@@ -47,7 +47,7 @@ export function Failure({ problem, resetErrorBoundary }) {
 
   return (
     <Page pushed>
-      <TitledCard>
+      <SectionCard>
         <Emblem
           icon="alert"
           color="error"
@@ -62,11 +62,11 @@ export function Failure({ problem, resetErrorBoundary }) {
           onPress={async () => setOpened((await wayOut.action()).ok)}
         />
         <LiveWords centered>{isOpened ? wayOut.done : ''}</LiveWords>
-      </TitledCard>
-      <TitledCard>
+      </SectionCard>
+      <SectionCard>
         {problem in text.discard && <DiscardRow {...text.discard[problem]} />}
         <ResetRow />
-      </TitledCard>
+      </SectionCard>
     </Page>
   );
 }

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { NoEventsCard } from '../components/calendars/NoEventsCard';
 import { ActionButton } from '../components/ui/Buttons';
 import { ListPage } from '../components/ui/Page';
-import { InfoRow } from '../components/ui/Rows';
+import { ListRow } from '../components/ui/Rows';
 import { Hint } from '../components/ui/Words';
 import { space } from '../constants/theme';
 import { useBlocker, useBlockerStore } from '../hooks/useBlocker';
@@ -19,7 +19,7 @@ function HolidayRow({ holiday }) {
   const store = useBlockerStore();
   const when = describeWhen(holiday, useDescriber());
   return (
-    <InfoRow
+    <ListRow
       role="checkbox"
       aria-checked={!holiday.hidden}
       icon={holiday.hidden ? 'checkbox-blank-outline' : 'checkbox-marked'}

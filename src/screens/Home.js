@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Divider, Icon, useTheme } from 'react-native-paper';
 import { ActionButton } from '../components/ui/Buttons';
-import { TitledCard } from '../components/ui/Cards';
+import { SectionCard } from '../components/ui/Cards';
 import { DecidingEntry } from '../components/home/DecidingEntry';
 import { HomeBanners } from '../components/home/HomeBanners';
 import { PlanStrip } from '../components/home/PlanStrip';
@@ -30,7 +30,7 @@ function StatusCard({ status, children }) {
   const { colors } = useTheme();
   const { icon, color } = STATUS_LOOKS[status];
   return (
-    <TitledCard prominent>
+    <SectionCard prominent>
       <View style={styles.heading}>
         <Words kind="value">{text.heading}</Words>
         <Icon source={icon} size={24} color={colors[color]} />
@@ -39,7 +39,7 @@ function StatusCard({ status, children }) {
         {text.status[status]}
       </LiveWords>
       {children}
-    </TitledCard>
+    </SectionCard>
   );
 }
 

@@ -1,8 +1,8 @@
 import { ActionButton } from '../components/ui/Buttons';
-import { TitledCard } from '../components/ui/Cards';
+import { SectionCard } from '../components/ui/Cards';
 import { Emblem } from '../components/ui/Emblem';
 import { Page } from '../components/ui/Page';
-import { InfoRow } from '../components/ui/Rows';
+import { ListRow } from '../components/ui/Rows';
 import { Hint } from '../components/ui/Words';
 import { useGrantScreenTime } from '../hooks/useGrantScreenTime';
 import { strings } from '../i18n/strings';
@@ -14,11 +14,11 @@ export function Intro() {
   return (
     <Page pushed footer={<ActionButton label={text.grant} onPress={grant} />}>
       <Emblem icon="briefcase-clock" color="primary" title={strings.appName} message={text.lead} />
-      <TitledCard>
-        <InfoRow icon="clock-outline" {...text.hours} />
-        <InfoRow icon="bell-ring-outline" {...text.onCall} />
-        <InfoRow icon="shield-check-outline" {...text.privacy} />
-      </TitledCard>
+      <SectionCard>
+        <ListRow icon="clock-outline" {...text.hours} />
+        <ListRow icon="bell-ring-outline" {...text.shifts} />
+        <ListRow icon="shield-check-outline" {...text.privacy} />
+      </SectionCard>
       <Hint centered>{text.why}</Hint>
     </Page>
   );

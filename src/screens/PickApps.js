@@ -1,5 +1,5 @@
 import { ActionButton } from '../components/ui/Buttons';
-import { TitledCard } from '../components/ui/Cards';
+import { SectionCard } from '../components/ui/Cards';
 import { Notice } from '../components/ui/Notice';
 import { Page } from '../components/ui/Page';
 import { Hint, Words } from '../components/ui/Words';
@@ -28,7 +28,7 @@ export function PickApps({ navigation }) {
   return (
     <Page pushed title={text.title} onBack={navigation.goBack} footer={(onboarded || hasSelection) && footer}>
       {trouble && <Notice tone="warning" message={text.troubles[trouble]} />}
-      <TitledCard prominent title={text.heading}>
+      <SectionCard prominent title={text.heading}>
         <Words kind="screenTitle" color="primary">
           {describeSelection(counts)}
         </Words>
@@ -42,7 +42,7 @@ export function PickApps({ navigation }) {
         ) : (
           <ActionButton label={strings.banners.regrant} onPress={grant} />
         )}
-      </TitledCard>
+      </SectionCard>
       <Notice tone="info" message={text.leaveOut} />
     </Page>
   );

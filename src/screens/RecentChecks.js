@@ -1,6 +1,6 @@
-import { EmptyCard, TitledCard } from '../components/ui/Cards';
+import { EmptyCard, SectionCard } from '../components/ui/Cards';
 import { Page } from '../components/ui/Page';
-import { InfoRow } from '../components/ui/Rows';
+import { ListRow } from '../components/ui/Rows';
 import { Hint } from '../components/ui/Words';
 import { useDescriber } from '../hooks/useDescriber';
 import { useWakeRecord } from '../hooks/useWakeRecord';
@@ -11,7 +11,7 @@ const text = strings.wakes;
 function WakeRow({ wake: { at, blocked, code } }) {
   const state = text.states[blocked ?? null];
   return (
-    <InfoRow
+    <ListRow
       icon={code ? 'alert' : blocked ? 'lock' : 'lock-open-variant'}
       title={useDescriber().dateAndTime(at)}
       detail={code ? text.withError(state, code) : state}
@@ -26,11 +26,11 @@ export function RecentChecks({ navigation }) {
     <Page pushed title={text.title} onBack={navigation.goBack}>
       <Hint>{text.explanation}</Hint>
       {record?.wakes?.length > 0 ? (
-        <TitledCard>
+        <SectionCard>
           {record.wakes.map((wake, index) => (
             <WakeRow key={index} wake={wake} />
           ))}
-        </TitledCard>
+        </SectionCard>
       ) : (
         record && <EmptyCard message={record.ok ? text.none : record.message} />
       )}

@@ -1,8 +1,8 @@
 import { privacyPolicyUrl } from '../../identity.json';
-import { TitledCard } from '../components/ui/Cards';
+import { SectionCard } from '../components/ui/Cards';
 import { Page } from '../components/ui/Page';
 import { ResetRow } from '../components/settings/ResetRow';
-import { InfoRow } from '../components/ui/Rows';
+import { ListRow } from '../components/ui/Rows';
 import { Hint } from '../components/ui/Words';
 import { useBlocker, usePhone, useSetting } from '../hooks/useBlocker';
 import { useDescriber } from '../hooks/useDescriber';
@@ -22,7 +22,7 @@ function LastCheckRow({ onPress }) {
   const detail = record?.ok
     ? summary(last ? describe.dateAndTime(last.at) : never, record.activities)
     : record?.message;
-  return <InfoRow icon="history" title={lastChecked} detail={detail} onPress={onPress} />;
+  return <ListRow icon="history" title={lastChecked} detail={detail} onPress={onPress} />;
 }
 
 export function Settings({ navigation }) {
@@ -32,37 +32,37 @@ export function Settings({ navigation }) {
   const authorized = useSetting('screenTimeAuthorized');
   return (
     <Page title={strings.tabs.Settings}>
-      <TitledCard title={text.blocking}>
-        <InfoRow
+      <SectionCard title={text.blocking}>
+        <ListRow
           icon="apps"
           title={text.repick}
           detail={describeSelection(counts)}
           onPress={() => navigation.navigate('PickApps')}
         />
-        <InfoRow
+        <ListRow
           icon="timer-sand"
           title={strings.banners.regrant}
           detail={authorized ? text.granted : text.notGranted}
           onPress={grant}
         />
         <LastCheckRow onPress={() => navigation.navigate('RecentChecks')} />
-      </TitledCard>
-      <TitledCard title={text.data}>
+      </SectionCard>
+      <SectionCard title={text.data}>
         <ResetRow />
-      </TitledCard>
-      <TitledCard title={text.about}>
+      </SectionCard>
+      <SectionCard title={text.about}>
         {text.statement.map((sentence) => (
           <Hint key={sentence}>{sentence}</Hint>
         ))}
         {Boolean(privacyPolicyUrl) && (
-          <InfoRow
+          <ListRow
             icon="shield-check-outline"
             title={text.privacyPolicy}
             trailing="open-in-new"
             onPress={() => openURL(privacyPolicyUrl)}
           />
         )}
-      </TitledCard>
+      </SectionCard>
     </Page>
   );
 }

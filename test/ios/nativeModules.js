@@ -11,8 +11,8 @@ const ScreenTime = {
   getAuthorizationStatus: () => screenTime().getAuthorizationStatus(),
   requestAuthorization: () => screenTime().requestAuthorization(),
   presentPicker: async (token) => (await screenTime().presentPicker(token)) ?? {},
-  async registerIntervals(plan, fromNothing) {
-    const { transitions, outlook } = JSON.parse(plan);
+  async registerIntervals(timetable, fromNothing) {
+    const { transitions, outlook } = JSON.parse(timetable);
     return (await screenTime().registerIntervals(transitions, outlook, { fromNothing })).vanished;
   },
   applyShield: (token, blocked) => screenTime().applyShield(token, blocked),

@@ -3,7 +3,7 @@ import { useActions, useBlocker } from '../../hooks/useBlocker';
 import { useSheet } from '../../hooks/useSheet';
 import { shortTitle } from '../../i18n/describe';
 import { strings } from '../../i18n/strings';
-import { InfoRow } from '../ui/Rows';
+import { ListRow } from '../ui/Rows';
 import { Sheet } from '../ui/Sheet';
 import { Hint } from '../ui/Words';
 
@@ -19,7 +19,7 @@ function describeChoice(settings, role) {
 }
 
 const Option = ({ chosen, ...props }) => (
-  <InfoRow
+  <ListRow
     role="radio"
     aria-checked={chosen}
     icon={chosen ? 'radiobox-marked' : 'radiobox-blank'}
@@ -60,7 +60,7 @@ export function CalendarPicker({ role, icon, onChosen }) {
 
   return (
     <>
-      <InfoRow
+      <ListRow
         icon={icon}
         title={text.roles[role]}
         detail={describeChoice(settings, role)}

@@ -5,7 +5,7 @@ import { describeTitle, describeWhen } from '../../i18n/describeEntry';
 import { strings } from '../../i18n/strings';
 import { countNamesakes, ownMark } from '../../store/selectors';
 import { ActionButton } from '../ui/Buttons';
-import { InfoRow } from '../ui/Rows';
+import { ListRow } from '../ui/Rows';
 import { Sheet } from '../ui/Sheet';
 import { useUndoable } from '../ui/Undo';
 
@@ -53,13 +53,13 @@ function QuestionSheet({ entry, count, visible }) {
       visible={visible}
       onClose={closeQuestion}
     >
-      <InfoRow
+      <ListRow
         icon="calendar-outline"
         title={text.thisOne}
         detail={describeWhen(entry, describe)}
         onPress={() => answer(entry.mark)}
       />
-      <InfoRow
+      <ListRow
         icon="repeat"
         title={text.all}
         detail={text.allDetail(count)}

@@ -2,7 +2,7 @@ import { useActions, useBlocker } from '../../hooks/useBlocker';
 import { useForm } from '../../hooks/useForm';
 import { useSheet } from '../../hooks/useSheet';
 import { strings } from '../../i18n/strings';
-import { TitledCard } from '../ui/Cards';
+import { SectionCard } from '../ui/Cards';
 import { ActionChip, ChipRow } from '../ui/Chips';
 import { TextField } from '../ui/Fields';
 import { FormSheet } from '../ui/Sheet';
@@ -38,7 +38,7 @@ export function KeywordCard({ kind }) {
   const removeWithUndo = useRemoveWithUndo();
   const { key, ...sheet } = useSheet();
   return (
-    <TitledCard title={text.keywords[kind]}>
+    <SectionCard title={text.keywords[kind]}>
       <ChipRow>
         {keywords.map(({ id, text: word }) => (
           <ActionChip
@@ -58,6 +58,6 @@ export function KeywordCard({ kind }) {
         />
       </ChipRow>
       {sheet.item && <KeywordSheet key={key} {...sheet} />}
-    </TitledCard>
+    </SectionCard>
   );
 }

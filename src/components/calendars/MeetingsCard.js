@@ -3,7 +3,7 @@ import { LIMITS } from '../../constants/limits';
 import { useActions, useSetting } from '../../hooks/useBlocker';
 import { strings } from '../../i18n/strings';
 import { IconAction } from '../ui/Buttons';
-import { TitledCard } from '../ui/Cards';
+import { SectionCard } from '../ui/Cards';
 import { SwitchRow } from '../ui/Rows';
 import { LiveWords } from '../ui/Words';
 
@@ -14,7 +14,7 @@ export function MeetingsCard() {
   const open = useSetting('meetingsOpen');
   const lead = useSetting('meetingLeadMin');
   return (
-    <TitledCard title={text.meetings}>
+    <SectionCard title={text.meetings}>
       <SwitchRow
         label={text.meetingsOpen}
         value={open}
@@ -41,7 +41,7 @@ export function MeetingsCard() {
           />
         </View>
       )}
-    </TitledCard>
+    </SectionCard>
   );
 }
 

@@ -7,7 +7,7 @@ import { entriesBehind } from '../../engine';
 import { useSetting } from '../../hooks/useBlocker';
 import { describeDate, describeStretch } from '../../i18n/describePlan';
 import { DecidingEntry } from './DecidingEntry';
-import { TitledCard } from '../ui/Cards';
+import { SectionCard } from '../ui/Cards';
 import { Words } from '../ui/Words';
 
 // A rebuild makes every stretch anew, and most are as they were.
@@ -34,7 +34,7 @@ const Stretch = memo(function Stretch({ blocked, times, meaning, behind }) {
 export const DayStretches = memo(function DayStretches({ day, isToday, entries, describe }) {
   const leadMin = useSetting('meetingLeadMin');
   return (
-    <TitledCard title={describeDate(day, isToday, describe)}>
+    <SectionCard title={describeDate(day, isToday, describe)}>
       {day.stretches.map((stretch) => (
         <Stretch
           key={stretch.start}
@@ -43,7 +43,7 @@ export const DayStretches = memo(function DayStretches({ day, isToday, entries, 
           {...describeStretch(stretch, day, describe)}
         />
       ))}
-    </TitledCard>
+    </SectionCard>
   );
 });
 

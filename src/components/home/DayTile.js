@@ -9,7 +9,7 @@ import { Words } from '../ui/Words';
 
 const KIND_LOOKS = {
   workHours: { icon: 'briefcase-outline', color: 'primary' },
-  onCall: { icon: 'bell-ring-outline', color: 'secondary' },
+  shift: { icon: 'bell-ring-outline', color: 'secondary' },
   dayOff: { icon: 'beach', color: 'tertiary' },
   holiday: { icon: 'party-popper', color: 'tertiary' },
   free: { icon: 'sofa-outline', color: 'onSurfaceVariant' },

@@ -6,7 +6,7 @@ import { useDescriber } from '../../hooks/useDescriber';
 import { strings } from '../../i18n/strings';
 import { DayStretches } from './DayStretches';
 import { DayTile } from './DayTile';
-import { TitledCard } from '../ui/Cards';
+import { SectionCard } from '../ui/Cards';
 import { Words } from '../ui/Words';
 
 const DAYS_IN_A_ROW = 7;
@@ -24,7 +24,7 @@ export const PlanStrip = memo(function PlanStrip() {
 
   return (
     <>
-      <TitledCard style={styles.card}>
+      <SectionCard style={styles.card}>
         <Words kind="cardTitle" role="heading" centered>
           {strings.plan.heading}
         </Words>
@@ -44,7 +44,7 @@ export const PlanStrip = memo(function PlanStrip() {
             </View>
           ))}
         </View>
-      </TitledCard>
+      </SectionCard>
       {listed && (
         <DayStretches
           day={listed}

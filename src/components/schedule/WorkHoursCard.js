@@ -7,7 +7,7 @@ import { useSheet } from '../../hooks/useSheet';
 import { minuteOfDay, timeOfDay } from '../../i18n/describe';
 import { strings } from '../../i18n/strings';
 import { Tappable } from '../ui/Buttons';
-import { TitledCard } from '../ui/Cards';
+import { SectionCard } from '../ui/Cards';
 import { DateField } from './DateField';
 import { SwitchRow } from '../ui/Rows';
 import { FormSheet } from '../ui/Sheet';
@@ -46,7 +46,7 @@ export function WorkHoursCard() {
   const { key, ...sheet } = useSheet();
 
   return (
-    <TitledCard title={text.heading}>
+    <SectionCard title={text.heading}>
       <Hint>{text.explanation}</Hint>
       <View>
         {workDays.map((day) => {
@@ -74,7 +74,7 @@ export function WorkHoursCard() {
         })}
       </View>
       {sheet.item && <HoursSheet key={key} workDays={workDays} {...sheet} />}
-    </TitledCard>
+    </SectionCard>
   );
 }
 

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useActions } from '../../hooks/useBlocker';
 import { useSheet } from '../../hooks/useSheet';
 import { strings } from '../../i18n/strings';
-import { InfoRow } from '../ui/Rows';
+import { ListRow } from '../ui/Rows';
 import { Sheet } from '../ui/Sheet';
 import { Words } from '../ui/Words';
 
@@ -24,7 +24,7 @@ export function ResetRow() {
   const confirm = { label, tone: 'danger', busy, onPress: start };
   return (
     <>
-      <InfoRow
+      <ListRow
         icon="delete"
         color="error"
         title={text.reset}

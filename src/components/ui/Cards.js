@@ -5,7 +5,7 @@ import { ActionButton, IconAction } from './Buttons';
 import { Hint, Words } from './Words';
 
 /** `style` lays out what is inside it. */
-export const TitledCard = ({ title, prominent, style, children }) => (
+export const SectionCard = ({ title, prominent, style, children }) => (
   <Card mode="contained" style={prominent ? styles.prominent : styles.card}>
     <View style={[styles.inside, style]}>
       {title && (
@@ -29,12 +29,12 @@ export const ListHeading = ({ title, add }) => (
 );
 
 export const EmptyCard = ({ message, add }) => (
-  <TitledCard style={styles.empty}>
+  <SectionCard style={styles.empty}>
     <Hint kind="value" centered>
       {message}
     </Hint>
     {add && <ActionButton icon="plus" {...add} />}
-  </TitledCard>
+  </SectionCard>
 );
 
 const styles = StyleSheet.create({

@@ -2,7 +2,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { LARGEST_SCALE_SIDE_BY_SIDE, radius, space } from '../../constants/theme';
 import { shortTitle } from '../../i18n/describe';
-import { TitledCard } from './Cards';
+import { SectionCard } from './Cards';
 import { Hint, Words } from './Words';
 
 const BADGE_TONES = {
@@ -30,7 +30,7 @@ export function EntryCard({ title, when, badges, muted, children }) {
   const stacked = useWindowDimensions().fontScale > LARGEST_SCALE_SIDE_BY_SIDE;
   return (
     <View style={styles.spacing}>
-      <TitledCard style={stacked ? styles.stack : styles.row}>
+      <SectionCard style={stacked ? styles.stack : styles.row}>
         <View style={[styles.text, stacked ? styles.wide : styles.share]}>
           <Words kind="cardTitle" color={muted ? 'onSurfaceVariant' : 'onSurface'}>
             {shortTitle(title)}
@@ -43,7 +43,7 @@ export function EntryCard({ title, when, badges, muted, children }) {
           </View>
         </View>
         {children}
-      </TitledCard>
+      </SectionCard>
     </View>
   );
 }

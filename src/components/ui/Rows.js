@@ -22,7 +22,7 @@ const Row = ({ onPress, style, ...props }) => (
 );
 
 /** A line of a card: icon, title, and the current value under it. With `onPress` it is a button. */
-export function InfoRow({ icon, title, detail, color = 'onSurface', trailing = 'chevron-right', ...props }) {
+export function ListRow({ icon, title, detail, color = 'onSurface', trailing = 'chevron-right', ...props }) {
   const { colors } = useTheme();
   const draw = (source, role) => source && (() => <Icon source={source} size={24} color={colors[role]} />);
   const asButton = props.onPress && {

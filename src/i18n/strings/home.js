@@ -23,7 +23,7 @@ export const home = {
 export const reasons = {
   allow: 'Allowed for 1 hour',
   block: 'Blocked early',
-  onCall: (time) => `On call until ${time}`,
+  shift: (time) => `On call until ${time}`,
   meeting: (time) => `Meeting until ${time}`,
   holiday: (title) => (title ? `Holiday: ${title}` : 'Holiday'),
   dayOff: 'Day off',
@@ -34,7 +34,7 @@ export const reasons = {
 
 export const plan = {
   heading: '14-day plan',
-  kinds: { workHours: 'workday', onCall: 'on call', dayOff: 'day off', holiday: 'holiday', free: 'free day' },
+  kinds: { workHours: 'workday', shift: 'on call', dayOff: 'day off', holiday: 'holiday', free: 'free day' },
   today: (date) => `Today, ${date}`,
   tile: (date, kind, openings) => `${date}, ${kind}. Work apps are ${openings}.`,
   openings: (ranges) => `available ${ranges.join(', ')}`,
@@ -46,7 +46,7 @@ export const plan = {
   reasons: {
     allow: 'allowed for 1 hour',
     block: 'blocked early',
-    onCall: 'on call',
+    shift: 'on call',
     meeting: 'meeting',
     holiday: 'holiday',
     dayOff: 'day off',

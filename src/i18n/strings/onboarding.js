@@ -4,7 +4,7 @@ export const intro = {
     title: 'Set your hours once',
     detail: 'Evenings, weekends and days off are blocked, even with this app closed.',
   },
-  onCall: { title: 'Ready for on-call', detail: 'Shifts and late meetings open your work apps on time.' },
+  shifts: { title: 'Ready for on-call', detail: 'Shifts and late meetings open your work apps on time.' },
   privacy: {
     title: 'Private',
     detail: 'No account and no network. The app cannot see which apps you choose.',

@@ -6,7 +6,7 @@ import {
   adjustEntries,
   classifyEvents,
   overlaps,
-  planDays,
+  daysAhead,
   planEnd,
   scheduleWith,
   startOfDayAt,
@@ -63,7 +63,7 @@ export function createInterpreter({ clock, logError }, cache) {
         'plan',
         ({ basis, schedule, entries }) =>
           isEqual(basis, basisOf(records, clock.zone())) &&
-          planDays(schedule, null, clock.now()) &&
+          daysAhead(schedule, null, clock.now()) &&
           [entries, schedule.timeOff, schedule.shiftStarts].every(Array.isArray),
       ),
 

@@ -1,6 +1,6 @@
 import isEqual from 'fast-deep-equal';
 import pLimit from 'p-limit';
-import { DAY, describeMoment, planDays, reviseOverride } from '../../engine';
+import { DAY, describeMoment, daysAhead, reviseOverride } from '../../engine';
 import { Problem, rethrowAs } from '../problem';
 import { createEnforcer } from '../screenTime/enforcer';
 import { createStorage } from '../storage/storage';
@@ -93,7 +93,7 @@ export function createPlanner(device, { publish, inBackground }) {
     const { records, entries, schedule, moment } = snapshot;
     if (!isEqual(wantedShield(snapshot), wantedShield(current))) enforcer.withdraw();
     current = snapshot;
-    const days = planDays(schedule, records.override, moment.at);
+    const days = daysAhead(schedule, records.override, moment.at);
     publish({ records, entries, moment, days, loadProblem: null });
     cancelTimer?.();
     cancelTimer = clock.after(moment.validUntil - clock.now(), () => inBackground(inTurn(refresh)));
