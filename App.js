@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
@@ -30,9 +29,8 @@ const log = (text) => __DEV__ && console.warn(text);
 
 // The composition root: the one place where the store meets the phone.
 function compose() {
-  const { clock, calendars, screenTime, sqlite } = phone;
-  const device = { clock, calendars, screenTime, sqlite, keyValueStore: AsyncStorage, newId: randomUUID };
-  return { store: createBlockerStore({ ...device, notify: showToast, log }), phone };
+  const store = createBlockerStore({ ...phone, newId: randomUUID, notify: showToast, log });
+  return { store, phone, notify: showToast };
 }
 
 function Content() {

@@ -33,6 +33,9 @@ module.exports = [
   // Imports run one way: screens, store, services, engine.
   forbid(['src/engine/**'], ...PLATFORM, '**/store/*', '**/services/*'),
   forbid(['src/services/**'], ...PLATFORM, '**/store/*'),
+  // Planning ties the other services together.
+  forbid(['src/services/{calendar,screenTime,storage}/**'], ...PLATFORM, '**/store/*', '**/planning/*'),
   forbid(['src/store/**'], ...PLATFORM),
-  forbid(['src/{screens,components,hooks,navigation}/**'], '**/services/*'),
+  forbid(['src/{screens,components,navigation}/**'], '**/services/*'),
+  forbid(['src/hooks/**'], '**/services/*', '**/components/*'),
 ];

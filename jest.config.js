@@ -1,6 +1,6 @@
 const expoPreset = require('jest-expo/jest-preset');
 
-const UNTRANSPILED = 'p-limit|p-timeout|yocto-queue';
+const UNTRANSPILED = 'p-limit|yocto-queue';
 const [expoPackages, ...neverTransformed] = expoPreset.transformIgnorePatterns;
 
 module.exports = {

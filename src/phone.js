@@ -1,9 +1,12 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { reloadAppAsync } from 'expo';
 import * as calendars from 'expo-calendar/legacy';
+import { Paths } from 'expo-file-system';
 import { openSettings, openURL } from 'expo-linking';
 import { getCalendars } from 'expo-localization';
 import * as sqlite from 'expo-sqlite';
 import { Fragment } from 'react';
+import { calendarExtras } from '../modules/calendar-extras';
 import { screenTime } from '../modules/screen-time';
 import { systemTimers } from './services/systemTimers';
 
@@ -15,7 +18,11 @@ let restarting = false;
 export const phone = {
   screenTime,
   calendars,
+  calendarExtras,
   sqlite,
+  // Backups leave it out.
+  cacheFolder: Paths.cache.uri,
+  keyValueStore: AsyncStorage,
   openSettings,
   openURL,
   clock: { ...systemTimers, now: () => Date.now(), zone: () => launchZone },

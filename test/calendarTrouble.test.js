@@ -1,9 +1,8 @@
 import { strings } from '../src/i18n/strings';
 import { calendarsPaused, goneRoles } from '../src/store/selectors';
 import { allDay, timed } from './march';
-import { failing, holdUp, onboarded, relaunch, until } from './onboardedApp';
+import { addRota, failing, holdUp, onboarded, relaunch, titlesOf } from './onboardedApp';
 
-const titlesOf = (app) => app.state().entries.map(({ title }) => title);
 const settingsOf = (app) => app.state().records.settings;
 const withBoth = () => onboarded([timed('Pikett', '03T18:00', '03T19:00')], [allDay('Feast', '04')]);
 const resynced = (calendar, suffix = '+') => ({ ...calendar, id: calendar.id + suffix, idSuffix: suffix });
@@ -17,10 +16,10 @@ test('a deleted calendar is named in a notice that outlasts a restart, and count
     holidayCalendarId: null,
     calendarNames: { holiday: { title: 'Feasts' } },
   });
-  expect([goneRoles(settingsOf(app)), titlesOf(app), app.state().calendarsUnreadable]).toEqual([
+  expect([goneRoles(settingsOf(app)), titlesOf(app), app.state().calendarRead]).toEqual([
     ['holiday'],
     ['Pikett'],
-    false,
+    'done',
   ]);
 
   await app.act('dismissGoneCalendar', 'holiday');
@@ -66,6 +65,31 @@ test('a namesake that has another role is no replacement', async () => {
   expect(settingsOf(app)).toMatchObject({ workCalendarId: null, holidayCalendarId: 'feasts' });
 });
 
+test('a calendar that drops out of a listing is not replaced by its twin, and returns to its role', async () => {
+  const { app, work, feasts } = await withBoth();
+  const twin = { ...work, id: 'twin', events: [] };
+  for (const [calendars, id] of [
+    [[work, twin], 'work'],
+    [[twin], null],
+    [[twin], null],
+    [[twin, work], 'work'],
+  ]) {
+    app.calendar.system.calendars = [feasts, ...calendars];
+    await relaunch(app);
+    expect(settingsOf(app).workCalendarId).toBe(id);
+  }
+});
+
+test('twins that are the work and the on-call calendar never swap', async () => {
+  const { app, work, feasts } = await withBoth();
+  const rota = await addRota(app, [], { title: work.title, account: work.account });
+  for (const calendars of [[], [rota], [rota, work]]) {
+    app.calendar.system.calendars = [feasts, ...calendars];
+    await app.open();
+  }
+  expect(settingsOf(app)).toMatchObject({ workCalendarId: 'work', oncallCalendarId: 'rota' });
+});
+
 test('a renamed calendar is found again by its new name, and keeps its events until it can be read', async () => {
   const { app, work, feasts } = await withBoth();
   work.title = 'Office';
@@ -80,7 +104,10 @@ test("a calendar deleted just after the listing does not take the others' events
   const { app, work } = await withBoth();
   app.beforeCall = (name) => name === 'getEventsAsync' && (app.calendar.system.calendars = [work]);
   await app.open();
-  expect(app.state().entries.map(({ kind }) => kind)).toEqual(['oncall']);
+  expect(app.state().entries.map(({ kind, title }) => `${kind} ${title}`)).toEqual([
+    'oncall Pikett',
+    'holiday Feast',
+  ]);
 });
 
 test.each([
@@ -92,7 +119,7 @@ test.each([
   const { app } = await withBoth();
   trouble(app);
   await relaunch(app);
-  expect([titlesOf(app), app.state().calendarsUnreadable]).toEqual([['Pikett', 'Feast'], true]);
+  expect([titlesOf(app), app.state().calendarRead]).toEqual([['Pikett', 'Feast'], 'failed']);
   expect(settingsOf(app)).toMatchObject({
     workCalendarId: 'work',
     calendarNames: { work: { title: 'Work' } },
@@ -101,7 +128,7 @@ test.each([
   app.beforeCall = null;
   app.calendar.system.listsNothing = false;
   await app.open();
-  expect(app.state()).toMatchObject({ calendarsUnreadable: false, readingCalendars: false });
+  expect(app.state().calendarRead).toBe('done');
 });
 
 test('one calendar that cannot be read keeps its events, and the other is read', async () => {
@@ -111,20 +138,7 @@ test('one calendar that cannot be read keeps its events, and the other is read',
   };
   work.events.push(timed('On call', '05T18:00', '05T19:00'));
   await app.open();
-  expect([titlesOf(app), app.state().calendarsUnreadable]).toEqual([['Pikett', 'Feast', 'On call'], true]);
-});
-
-test('a slow calendar holds up neither the other one nor Allow', async () => {
-  const { app, work, screen } = await withBoth();
-  work.events.push(timed('On call', '05T18:00', '05T19:00'));
-  const slow = holdUp(app, /getEventsAsync/);
-  const opened = app.open();
-  await slow.arrived;
-  await until(() => titlesOf(app).includes('On call'));
-  await app.store.actions.allowForAnHour();
-  expect([screen().reason, app.state().readingCalendars]).toEqual(['Allowed for 1 hour', true]);
-  slow.release();
-  await opened;
+  expect([titlesOf(app), app.state().calendarRead]).toEqual([['Pikett', 'Feast', 'On call'], 'failed']);
 });
 
 test.each([
@@ -133,7 +147,7 @@ test.each([
 ])('a calendar’s events are not stored if %s during its read', async (_, [action, ...input]) => {
   const { app, work } = await withBoth();
   work.events.push(timed('Telltale', '05T18:00', '05T19:00'));
-  const slow = holdUp(app, /getEventsAsync/, 'afterCall');
+  const slow = holdUp(app, /getEventsAsync work/, 'afterCall');
   const opened = app.open();
   await slow.arrived;
   await app.store.actions[action](...input);
@@ -186,8 +200,8 @@ test('the pickers list the phone’s calendars, and keep that list through an em
   app.calendar.system.listsNothing = true;
   await app.open();
   expect(app.state().calendarListing).toEqual([
-    { id: 'work', title: 'Work', account: 'Office', readOnly: false },
-    { id: 'feasts', title: 'Feasts', account: 'Feeds', readOnly: true },
+    { id: 'work', title: 'Work', account: 'Office', readOnly: false, nameIsShared: false },
+    { id: 'feasts', title: 'Feasts', account: 'Feeds', readOnly: true, nameIsShared: false },
   ]);
 });
 
@@ -198,11 +212,10 @@ test('a burst of calendar changes is read once more, and the preview waits for t
   await slow.arrived;
   for (let change = 0; change < 5; change += 1) await app.store.actions.refresh();
   const readingAtEachRead = [];
-  app.beforeCall = (name) =>
-    name === 'getCalendarsAsync' && readingAtEachRead.push(app.state().readingCalendars);
+  app.beforeCall = (name) => name === 'getCalendarsAsync' && readingAtEachRead.push(app.state().calendarRead);
   slow.release();
   await app.settled();
-  expect([readingAtEachRead, app.state().readingCalendars]).toEqual([[true], false]);
+  expect([readingAtEachRead, app.state().calendarRead]).toEqual([['reading'], 'done']);
 });
 
 test('a request for calendar access that fails says so', async () => {

@@ -1,11 +1,11 @@
-import { entriesBehind } from '../src/engine';
+import { namesBehind } from '../src/engine';
 import { allDay, march, span, timed } from './march';
 import { onboarded } from './onboardedApp';
 
 /** A day of Home's plan as 'start code titles'. */
-function listed({ days, entries }, index) {
+function listed({ days, namesOnHome }, index) {
   return days[index].stretches.map((stretch) => {
-    const titles = entriesBehind(stretch, entries, 5).map(({ title }) => title);
+    const titles = namesBehind(stretch, namesOnHome, 5).map(({ title }) => title);
     return [new Date(stretch.start).toTimeString().slice(0, 5), stretch.reason.code, ...titles].join(' ');
   });
 }

@@ -1,5 +1,6 @@
 import { setZone } from '../simulator/phone/zone';
-import { bareFlips, buildOutlook, DAY, HOUR, MINUTE } from '../src/engine';
+import { INITIAL_WORK_DAYS } from '../src/constants/initialRecords';
+import { bareFlips, buildOutlook, compileSchedule, DAY, HOUR, MINUTE } from '../src/engine';
 import { dayNumber } from '../src/engine/time';
 import { march } from './march';
 
@@ -37,8 +38,15 @@ test('the past goes before the future, oldest first', () => {
 });
 
 test('the nearest spans stay exact, and no shift beyond them is blocked', () => {
-  const fixed = hourly(5000, NOW, (index) => index % 7 === 3);
-  const capped = outlookOf({ fixed }).fixed;
+  // The blocks fall in work hours, at half past, so that every span changes something.
+  const week = spaced(7 * 24, 30, { step: 60, unit: 10 }).map((span) => ({
+    ...span,
+    reason: { code: 'workHours' },
+  }));
+  const fixed = hourly(5000, NOW, (index) => index % 7 === 3).map((span) =>
+    span.blocked ? { ...span, start: span.start + 30 * MINUTE, end: span.end + 30 * MINUTE } : span,
+  );
+  const capped = outlookOf({ fixed, week }).fixed;
   expect(capped).toHaveLength(600);
   expect(capped.slice(0, 550)).toEqual(fixed.slice(0, 550));
   expect(capped.slice(550).filter(({ blocked }) => blocked)).toEqual([]);
@@ -46,6 +54,27 @@ test('the nearest spans stay exact, and no shift beyond them is blocked', () => 
 
   const isOpen = ({ start, end }) => stateAt(capped, start) === false && stateAt(capped, end - 1) === false;
   expect(fixed.filter((span) => !span.blocked && !isOpen(span))).toEqual([]);
+});
+
+test('meetings within work hours give way, farthest first, to a year of shifts', () => {
+  const at = (day, hour, minute = 0) => new Date(2027, 2, 2 + day, hour, minute).getTime();
+  const count = (length) => Array.from({ length }, (_, index) => index);
+  const meetings = count(90)
+    .filter((day) => day % 7 !== 4 && day % 7 !== 5)
+    .flatMap((day) =>
+      count(11).map((slot) => ({ start: at(day, 9, 40 * slot), end: at(day, 9, 40 * slot + 30) })),
+    );
+  const shifts = count(120).map((turn) => ({ start: at(3 * turn, 20), end: at(3 * turn + 1, 6) }));
+  const schedule = compileSchedule({
+    workDays: INITIAL_WORK_DAYS,
+    shifts,
+    meetings,
+    holidays: [],
+    daysOff: [],
+  });
+
+  const kept = [...shifts, ...meetings.slice(0, 480)].sort((first, second) => first.start - second.start);
+  expect(buildOutlook(schedule, null, NOW).fixed).toEqual(kept.map((span) => ({ ...span, blocked: false })));
 });
 
 test('one far shift does not open the months before it', () => {

@@ -3,7 +3,7 @@ import { onboarded } from './onboardedApp';
 
 export const [DATABASE, CACHE, SETTINGS] = [
   'work-blocker.db',
-  'work-blocker-cache.db',
+  'Caches/calendar-cache.db',
   'work-blocker.settings',
 ];
 

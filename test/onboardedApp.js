@@ -32,6 +32,23 @@ export async function onboarded(workEvents = [], holidays = []) {
   return { app, work, feasts, ...rest };
 }
 
+/** Chooses a rota with these events as the on-call calendar. */
+export async function addRota(app, events, more) {
+  const rota = { id: 'rota', title: 'Rota', account: 'Feeds', readOnly: true, events, ...more };
+  app.calendar.system.calendars.push(rota);
+  await app.act('chooseCalendar', 'oncall', rota);
+  return rota;
+}
+
+/** Gives a function that lists each state of the shield that the app has asked for since. */
+export function watchShields(standIn) {
+  const from = standIn.calls.length;
+  return () =>
+    standIn.calls.slice(from).flatMap(({ name, args }) => (name === 'applyShield' ? [args[1]] : []));
+}
+
+export const titlesOf = (app) => app.state().entries.map(({ title }) => title);
+
 export const hiddenOf = (app) => app.state().entries.map(({ hidden }) => hidden);
 
 export async function relaunch(app) {
@@ -42,18 +59,29 @@ export async function relaunch(app) {
 /** For `beforeCall`: the calls whose names match fail. */
 export const failing = (pattern) => (name) => pattern.test(name) && Promise.reject(new Error('injected'));
 
-/** Makes the first matching call wait in `hook`, which is 'beforeCall' or 'afterCall', until `release` is called. */
+/**
+ * Makes the first matching call wait in `hook`, which is 'beforeCall' or 'afterCall', until `release` is called.
+ * The pattern is tried on the call's name and first argument.
+ */
 export function holdUp(app, pattern, hook = 'beforeCall') {
   let release, noteArrival;
   const released = new Promise((resolve) => (release = resolve));
   const arrived = new Promise((resolve) => (noteArrival = resolve));
-  app[hook] = (name) => {
-    if (!pattern.test(name)) return;
+  app[hook] = (name, firstArgument) => {
+    if (!pattern.test(`${name} ${firstArgument}`)) return;
     app[hook] = null;
     noteArrival();
     return released;
   };
   return { arrived, release };
+}
+
+/** Keeps the app from what it does when idle, until the function that this gives is called. */
+export function stayBusy(app) {
+  let becomeIdle;
+  const idle = new Promise((resolve) => (becomeIdle = resolve));
+  app.beforeCall = (name) => name === 'whenIdle' && idle;
+  return becomeIdle;
 }
 
 export async function until(condition) {

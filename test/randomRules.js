@@ -65,9 +65,9 @@ export function scheduleOf({ rules, calendar }) {
     ],
   };
   const keywords = [{ kind: 'vacation', text: 'OOO' }];
-  const entries = adjustEntries(classifyEvents({ ...rules, eventsByRole, answers: {}, keywords }), {
-    ...rules,
-    marks: [],
-  });
+  const classified = Object.entries(eventsByRole).flatMap(([role, events]) =>
+    classifyEvents({ ...rules, role, events, keywords }),
+  );
+  const entries = adjustEntries(classified, { ...rules, marks: [] });
   return scheduleWith(entries, { ...rules, meetingsOpen: true, meetingLeadMin: 0 });
 }

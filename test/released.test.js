@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import initSqlJs from 'sql.js';
 import { goneRoles } from '../src/store/selectors';
 import { march, span, timed } from './march';
-import { failing, hiddenOf, installed, relaunch } from './onboardedApp';
+import { failing, hiddenOf, installed, relaunch, titlesOf } from './onboardedApp';
 
 const [DATABASE, SETTINGS] = ['work-blocker.db', 'work-blocker.settings'];
 const fixture = (name) => readFileSync(`test/released/${name}`, 'utf8');
@@ -13,6 +13,7 @@ async function withReleasedData(version, sql = '') {
   const { app, standIn } = phone;
   const { Database } = await initSqlJs();
   app.databases.set(DATABASE, new Database().run(fixture(`database-${version}.sql`) + sql));
+  if (version === 2) app.databases.set('work-blocker-cache.db', new Database().run(fixture('cache-2.sql')));
   app.values.set(SETTINGS, fixture(`settings-${version}.json`));
   Object.assign(standIn.system, { status: 'approved', hasActivities: true });
   app.beforeCall = failing(/^getCalendar/);
@@ -60,8 +61,6 @@ test('version 1 of the database and the settings opens whole, and again after it
 
 test('version 2 of the database, the settings and the cache opens whole', async () => {
   const { app, screen } = await withReleasedData(2);
-  const { Database } = await initSqlJs();
-  app.databases.set('work-blocker-cache.db', new Database().run(fixture('cache-2.sql')));
   await app.open();
   const { records, entries } = app.state();
   expect(screen()).toEqual({
@@ -132,6 +131,21 @@ test('a kill before any call of the upgrade loses nothing', async () => {
     await relaunch(app);
     expect([step, hiddenOf(app), app.state().records.shifts.length]).toEqual([step, [true, false, true], 1]);
   }
+});
+
+test('a cache that cannot be written does not stop the upgrade from version 1', async () => {
+  const { app } = await withReleasedData(1);
+  app.beforeCall = failing(/^getCalendar|cache.db/);
+  await app.open();
+  expect([app.state().loadProblem, titlesOf(app)]).toEqual([null, ['Astreinte', 'Town hall', 'Halloween']]);
+});
+
+test.each([1, 2])('the upgrade from version %i leaves no event where backups look', async (version) => {
+  const { app } = await withReleasedData(version);
+  await app.open();
+  const backedUp = [...app.databases].filter(([name]) => !name.startsWith('Caches/'));
+  expect(backedUp.map(([name]) => name)).toEqual([DATABASE]);
+  expect(new TextDecoder().decode(backedUp[0][1].export())).not.toContain('Town hall');
 });
 
 test('a version 1 doubt about the selection stays a doubt', async () => {

@@ -15,7 +15,7 @@ function expectErased(app, standIn) {
   ).not.toContain('"title":"Pikett"');
 }
 
-test.each([/^clear/, /cache.db delete/, /blocker.db delete/, /removeItem/])(
+test.each([/^clear$/, /cache.db delete/, /blocker.db delete/, /clearStorage/])(
   'a reset that fails at %s says so, shows no old hours, and finishes at the next try or launch',
   async (fault) => {
     for (const nextChance of [(app) => app.act('refresh'), relaunch]) {
@@ -48,5 +48,17 @@ test('once a reset is noted, a kill before any of its calls only delays it', asy
     app.beforeCall = null;
     await relaunch(app);
     expectErased(app, standIn);
+  }
+});
+
+test('a reset, or setting up again, gets past a manifest that AsyncStorage cannot read', async () => {
+  for (const action of ['reset', 'discardUnreadable']) {
+    const { app } = await lived();
+    // By its source, every call but `clear` needs the manifest.
+    app.beforeCall = (name) => app.values.size > 0 && failing(/^(get|set|remove)Item/)(name);
+    await relaunch(app);
+    expect(app.state().loadProblem).toBe('settingsUnreadable');
+    await app.act(action);
+    expect([action, app.state().loadProblem]).toEqual([action, null]);
   }
 });

@@ -3,7 +3,7 @@ import { onboarded } from './onboardedApp';
 
 test('Screen Time gets the plan, then the shield, and neither it nor storage gets a name', async () => {
   const { app, standIn } = await onboarded([{ title: 'Pikett Sydney', ...span('03T18:00', '03T22:00') }]);
-  expect(standIn.calls.slice(-2).map(({ name }) => name)).toEqual(['registerIntervals', 'applyShield']);
+  expect(standIn.calls.slice(-3, -1).map(({ name }) => name)).toEqual(['registerIntervals', 'applyShield']);
   expect(JSON.stringify(standIn.calls)).not.toMatch(/quokka|Sydney/i);
   const [database] = app.databases.values();
   expect(new TextDecoder().decode(database.export()) + [...app.values.values()]).not.toMatch(/quokka/i);

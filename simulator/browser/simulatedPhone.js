@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import memoizeOne from 'memoize-one';
 import { createStore } from 'zustand/vanilla';
 import { createScreenTimeStandIn } from '../../modules/screen-time/standIn';
@@ -70,11 +71,11 @@ phoneState.subscribe(({ dialog, ...lasting }) => {
 });
 
 const thenAnnounce =
-  (change) =>
+  (change, announce = screenTime.announceSystemChange) =>
   (...args) => {
     change(...args);
     redraw();
-    screenTime.announceSystemChange();
+    announce();
   };
 
 /** What the panel can read and do. */
@@ -87,8 +88,9 @@ export const controls = {
   setScreenTimeAccess: thenAnnounce((on) => (on ? screenTime.approve() : screenTime.revoke())),
   hasAccount: () => !phoneState.getState().accountRemoved,
   // As after a full sync, the calendars and events come back with new ids.
-  setAccount: thenAnnounce((on) =>
-    phoneState.setState(({ syncs }) => ({ accountRemoved: !on, syncs: syncs + Number(on) })),
+  setAccount: thenAnnounce(
+    (on) => phoneState.setState(({ syncs }) => ({ accountRemoved: !on, syncs: syncs + Number(on) })),
+    calendar.announceChange,
   ),
   setCalendarAccess: thenAnnounce((on) => (calendar.system.status = on ? 'granted' : 'denied')),
 };
@@ -100,6 +102,15 @@ export const simulatedPhone = {
     ...calendar.calendars,
     // A native call answers in a later task, which lets the screen draw first.
     getEventsAsync: (...args) => systemTimers.sleep(0).then(() => calendar.calendars.getEventsAsync(...args)),
+  },
+  calendarExtras: calendar.calendarExtras,
+  keyValueStore: {
+    ...AsyncStorage,
+    // In a browser it shares localStorage with this phone, whose state a reset of the app must spare.
+    async clear() {
+      const keys = await AsyncStorage.getAllKeys();
+      await AsyncStorage.multiRemove(keys.filter((key) => ![STORAGE_KEY, CALENDARS_KEY].includes(key)));
+    },
   },
   clock: { ...systemTimers, now, zone: () => ZONE },
   openSettings: () => showDialog('settings'),

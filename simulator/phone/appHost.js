@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import pLimit from 'p-limit';
 import { createBlockerStore } from '../../src/store/createBlockerStore';
 import { createCalendarStandIn } from './calendarStandIn';
 import { createMemorySqlite, keyValueStoreOver } from './memoryStorage';
@@ -6,37 +7,40 @@ import { currentZone } from './zone';
 
 /**
  * Runs the app's real store and services in Node, with storage and calendars that outlive it.
- * Tests may set `beforeCall(name)` to fail, delay or count any call that leaves the app,
- * and `afterCall(name)` to delay the answer of one that has taken effect.
+ * Tests may set `beforeCall(name, ...args)` to fail, delay or count any call that leaves the app,
+ * and `afterCall` to delay the answer of one that has taken effect.
  */
 export function createAppHost({ screenTime, now, onLaunch }) {
   const values = new Map();
   let killed = false;
 
-  async function beforeCall(name) {
-    if (!killed) await host.beforeCall?.(name);
+  async function beforeCall(name, ...args) {
+    if (!killed) await host.beforeCall?.(name, ...args);
     if (killed) throw new Error('The app is not running');
   }
 
-  const guarded = (calls) =>
-    Object.fromEntries(
-      Object.keys(calls).map((name) => [
-        name,
-        async (...args) => {
-          await beforeCall(name);
-          const answer = await calls[name](...args);
-          await host.afterCall?.(name);
-          return answer;
-        },
-      ]),
+  function guarded(calls, inTurn = (call) => call()) {
+    async function call(name, args) {
+      await beforeCall(name, ...args);
+      const result = await calls[name](...args);
+      await host.afterCall?.(name, ...args);
+      return result;
+    }
+    return Object.fromEntries(
+      Object.keys(calls).map((name) => [name, (...args) => inTurn(() => call(name, args))]),
     );
+  }
 
   const calendar = createCalendarStandIn({ status: 'undetermined', calendars: [] }, () => true);
   const sqlite = createMemorySqlite(beforeCall);
+  const { clearStorage, ...items } = guarded(keyValueStoreOver(values));
   const device = {
     sqlite,
-    keyValueStore: guarded(keyValueStoreOver(values)),
-    calendars: guarded(calendar.calendars),
+    cacheFolder: 'Caches',
+    keyValueStore: { ...items, clear: clearStorage },
+    // The library's calls share one serial queue.
+    calendars: guarded(calendar.calendars, pLimit(1)),
+    calendarExtras: guarded(calendar.calendarExtras),
     screenTime: guarded(screenTime),
     newId: randomUUID,
     notify: (message) => !killed && host.toasts.push(message),

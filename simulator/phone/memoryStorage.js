@@ -1,6 +1,11 @@
 import initSqlJs from 'sql.js';
 
-/** The part of expo-sqlite that the app calls, on real SQLite. `files` outlives the app, like a disk. */
+const pathOf = (name, folder) => (folder ? `${folder}/${name}` : name);
+
+/**
+ * The part of expo-sqlite that the app calls, on real SQLite. `files` outlives the app, like a disk.
+ * It has a file of the default folder, which backups include, under its bare name.
+ */
 export function createMemorySqlite(beforeCall) {
   const files = new Map();
 
@@ -39,23 +44,26 @@ export function createMemorySqlite(beforeCall) {
 
   return {
     files,
-    async openDatabaseAsync(name) {
+    async openDatabaseAsync(fileName, _options, folder) {
+      const name = pathOf(fileName, folder);
       await beforeCall(`sqlite ${name} open`);
       const { Database } = await initSqlJs();
       if (!files.has(name)) files.set(name, new Database());
       return connect(files.get(name), name);
     },
-    async deleteDatabaseAsync(name) {
+    async deleteDatabaseAsync(fileName, folder) {
+      const name = pathOf(fileName, folder);
       await beforeCall(`sqlite ${name} delete`);
-      files.get(name)?.close();
+      if (!files.has(name)) throw new Error('The database was not found');
+      files.get(name).close();
       files.delete(name);
     },
   };
 }
 
-/** The part of AsyncStorage that the app calls. */
+/** The part of AsyncStorage that the app calls. Its `clear` has a longer name, since Screen Time has one too. */
 export const keyValueStoreOver = (values) => ({
   getItem: (key) => values.get(key) ?? null,
   setItem: (key, value) => void values.set(key, value),
-  removeItem: (key) => void values.delete(key),
+  clearStorage: () => values.clear(),
 });

@@ -18,6 +18,8 @@ export async function bootPhone(swift, { zone, now, switches = {} }) {
       swift.send('registerIntervals', { timetable, fromNothing }),
     applyShield: (token, blocked) => swift.send('applyShield', { token, blocked }),
     clear: () => swift.send('clear'),
+    // The model phone suspends no app.
+    stayAwake: async () => {},
     getWakeRecord: () => swift.send('getWakeRecord'),
   });
   const app = createAppHost({ screenTime, now: () => phone.now, onLaunch: () => swift.send('launchApp') });

@@ -9,7 +9,7 @@ export const NO_CALENDARS = {
   holidayCalendarId: null,
   workCalendarId: null,
   oncallCalendarId: null,
-  // `{ title, account, dismissed }` by role. It outlasts a deleted calendar's id, in case the calendar returns.
+  // `{ id, title, account, nameIsShared, dismissed }` by role, as last seen. It stays in case a lost calendar returns.
   calendarNames: {},
 };
 
@@ -47,6 +47,3 @@ export const INITIAL_KEYWORDS = Object.entries({
     'Urlaub',
   ],
 }).flatMap(([kind, texts]) => texts.map((text) => ({ kind, text })));
-
-/** What a read of the calendars leaves: events by calendar id, and the user's answers by event key. */
-export const NOTHING_READ = { events: {}, answers: {} };

@@ -21,7 +21,7 @@ const instantsOf = (event) =>
     ? { start: startOfDate(event.startDate), end: nextMidnight(startOfDate(event.endDate)) }
     : event;
 
-/** Gives a function from an event, its role, its folded title and the user's answer to `{ kind, why }`. */
+/** Gives a function from an event, its role and its folded title to `{ kind, why }`. */
 function classifier({ keywords, workDays }) {
   const [isOnCall, isVacation] = ['oncall', 'vacation'].map((kind) =>
     keywordMatcher(keywords.filter((keyword) => keyword.kind === kind)),
@@ -33,15 +33,15 @@ function classifier({ keywords, workDays }) {
     return leave.daysOff.length + leave.timeOff.length > 0 ? { kind, why, leave } : ignored('tooShort');
   }
 
-  return (event, role, title, answer) => {
+  return (event, role, title) => {
     if (event.cancelled) return ignored('cancelled');
-    if (answer === 'declined') return ignored('declined');
+    if (event.reply === 'declined') return ignored('declined');
     if (role === 'oncall') return { kind: 'oncall', why: 'calendar' };
     if (role === 'holiday') return asLeave(event, 'holiday', event.observance ? 'observance' : 'calendar');
     if (isOnCall(title)) return { kind: 'oncall', why: 'keyword' };
     if (isVacation(title)) return asLeave(event, 'vacation', event.someoneElses ? 'someoneElses' : 'keyword');
     if (event.allDay || fillsADay(event)) return ignored('dayLong');
-    const isRoutine = event.repeats || (event.invited && answer === 'pending');
+    const isRoutine = event.repeats || (event.invited && event.reply === 'unanswered');
     return { kind: 'meeting', why: isRoutine ? 'routine' : 'single' };
   };
 }
@@ -59,36 +59,33 @@ export function leaveRules(entries, daysOff) {
 }
 
 /**
- * Turns the events of each role into entries, sorted by start. An entry's `kind` is 'oncall', 'vacation', 'holiday',
+ * Turns a calendar's events into entries. An entry's `kind` is 'oncall', 'vacation', 'holiday',
  * 'meeting' or 'ignored', and `why` is the code of the cause.
  */
-export function classifyEvents({ eventsByRole, answers, keywords, workDays }) {
+export function classifyEvents({ role, events, keywords, workDays }) {
   const classOf = classifier({ keywords, workDays });
 
-  function toEntry(event, role) {
+  function toEntry(event) {
     const { key, title, allDay = false, startDate = null, endDate = null } = event;
     const { start, end } = instantsOf(event);
     const folded = fold(title);
-    const answer = event.hasAttendees ? answers[key]?.answer : undefined;
-    const { kind, why, leave = null } = classOf(event, role, folded, answer);
+    const { kind, why, leave = null } = classOf(event, role, folded);
     const titleMark = titleMarkOf(role, folded);
     const mark = occurrenceMarkOf(titleMark, event.occurrence);
     const hidden = STARTS_HIDDEN.includes(why);
     return { key, kind, why, title, allDay, start, end, startDate, endDate, leave, mark, titleMark, hidden };
   }
 
-  return Object.entries(eventsByRole)
-    .flatMap(([role, events]) => events.map((event) => toEntry(event, role)))
-    .sort(byStart);
+  return events.map(toEntry);
 }
 
 /**
- * Classified entries under the user's own word: their hide marks, and the leave that then remains with their
+ * Classified entries, sorted by start, under the user's own word: their hide marks, and the leave that then remains with their
  * days off, on which a routine meeting is ignored.
  */
 export function adjustEntries(classified, { marks, daysOff }) {
   const userHid = markReader(marks);
-  const entries = classified.map((entry) => {
+  const entries = [...classified].sort(byStart).map((entry) => {
     const hidden = userHid(entry) ?? entry.hidden;
     return hidden === entry.hidden ? entry : { ...entry, hidden };
   });

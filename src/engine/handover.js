@@ -1,4 +1,4 @@
-import { flipsOf } from './flatten';
+import { flatten, flipsOf } from './flatten';
 import { withOverride } from './schedule';
 import { byStart, isOpen } from './spans';
 import { DAY, dayNumberAt } from './time';
@@ -10,6 +10,8 @@ const HINDSIGHT = 30 * DAY;
 const MOST = { transitions: 100, fixed: 600, dates: 200 };
 // When the future overflows a layer, this many of its spans stand in for all that did not fit.
 const ROUGH_SPANS = 50;
+// Calendars are read this far ahead.
+const YEAR = 366 * DAY;
 
 const bare = ({ start, end, blocked }) => ({ start, end, blocked });
 
@@ -41,6 +43,25 @@ function roughened(spans, count) {
   }));
 }
 
+/** Those of the spans that say what the wall clock's layers say anyway, such as meetings within work hours. */
+function idleAmong(spans, { dates, week }, now) {
+  const horizon = now + YEAR;
+  const flips = flipsOf(flatten({ fixed: [], dates, week }, now, horizon));
+  let index = 0;
+  return spans.filter(({ start, end, blocked }) => {
+    while (flips[index + 1]?.at <= start) index += 1;
+    return flips[index].blocked === blocked && end <= (flips[index + 1]?.at ?? horizon);
+  });
+}
+
+/** Idle spans matter only after a change of zone, so the farthest of them make room for those that matter here. */
+function withoutIdleOverflow(spans, schedule, now) {
+  const future = spans.filter(({ end }) => end > now);
+  if (future.length <= MOST.fixed) return spans;
+  const dropped = new Set(idleAmong(future, schedule, now).slice(MOST.fixed - future.length));
+  return spans.filter((span) => !dropped.has(span));
+}
+
 /** What does not fit errs towards open: a dropped shift would lock someone out, a dropped block does not. */
 function nearest(future, most) {
   if (future.length <= most) return future;
@@ -49,9 +70,8 @@ function nearest(future, most) {
   return farOpen.length > 0 ? [...exact, ...roughened(farOpen, ROUGH_SPANS)] : future.slice(0, most);
 }
 
-/** At most `most` spans of a layer. The past gets only the room that the future leaves. */
-function capped(layer, most, { earliest, present }) {
-  const spans = joined(layer.filter((span) => span.end > earliest));
+/** At most `most` of a layer's spans. The past gets only the room that the future leaves. */
+function capped(spans, most, present) {
   const past = spans.filter((span) => span.end <= present);
   return [...past, ...nearest(spans.slice(past.length), most)].slice(-most);
 }
@@ -59,9 +79,10 @@ function capped(layer, most, { earliest, present }) {
 /** The layers without their reasons: all that the extension needs to carry a plan on by itself. */
 export function buildOutlook(schedule, override, now) {
   const { fixed, dates, week } = withOverride(schedule, override);
+  const since = (earliest, layer) => joined(layer.filter((span) => span.end > earliest));
   return {
-    fixed: capped(fixed, MOST.fixed, { earliest: now - HINDSIGHT, present: now }),
-    dates: capped(dates, MOST.dates, { earliest: dayNumberAt(now - HINDSIGHT), present: dayNumberAt(now) }),
+    fixed: capped(withoutIdleOverflow(since(now - HINDSIGHT, fixed), schedule, now), MOST.fixed, now),
+    dates: capped(since(dayNumberAt(now - HINDSIGHT), dates), MOST.dates, dayNumberAt(now)),
     // Not joined, since each day's hours get a daily activity of their own.
     week: week.map(bare),
   };

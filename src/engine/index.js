@@ -1,11 +1,11 @@
 export { adjustEntries, classifyEvents } from './classify';
 export { daysAhead } from './days';
-export { entriesBehind, isAhead, keysWorthAsking, scheduleWith } from './entries';
+export { isAhead, namesBehind, namesOnHome, scheduleWith } from './entries';
 export { bareFlips, buildOutlook } from './handover';
-export { fold, keywordMatcher } from './keywords';
+export { fold, keywordMatcher, tidy } from './keywords';
 export { occurrenceMarkOf, titleMarkOf, withMark, withMarkUndone } from './marks';
 export { newOverride, reviseOverride } from './overrides';
 export { buildPlan, describeMoment, planEnd } from './plan';
-export { compileSchedule } from './schedule';
-export { byStart, overlaps } from './spans';
+export { ALWAYS_AVAILABLE, compileSchedule } from './schedule';
+export { byStart } from './spans';
 export { DAY, datesOf, HOUR, localDate, MINUTE, MINUTES_PER_DAY, startOfDate, startOfDayAt } from './time';

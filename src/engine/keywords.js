@@ -7,6 +7,9 @@ const WORD_CHARACTER = `(?!${UNSPACED})[\\p{L}\\p{N}\\p{M}]`;
 const STARTS_IN_A_WORD = new RegExp(`^${WORD_CHARACTER}`, 'u');
 const ENDS_IN_A_WORD = new RegExp(`${WORD_CHARACTER}$`, 'u');
 
+/** One line of text, without what pasting tends to bring along. */
+export const tidy = (text) => (text ?? '').replace(/[\s\p{Cc}]+/gu, ' ').trim();
+
 const foldUnicode = (text) =>
   text
     .replace(/[\p{Cf}\uFE0E\uFE0F]/gu, '')

@@ -20,11 +20,12 @@ export function newOverride(kind, schedule, now) {
   return { kind, start, until: kind === 'allow' ? start + HOUR : endOfBlock(schedule, start) };
 }
 
-/** The override under today's schedule: a block can only shrink. Null once it no longer covers `now`. */
+/** The override under today's schedule, if that is known: a block can only shrink. Null once it no longer covers `now`. */
 export function reviseOverride(override, schedule, now) {
   if (!override) return null;
   const { kind, start } = override;
-  const until = kind === 'block' ? Math.min(override.until, endOfBlock(schedule, start)) : override.until;
+  const until =
+    kind === 'block' && schedule ? Math.min(override.until, endOfBlock(schedule, start)) : override.until;
   if (now < start || now >= until) return null;
   return until === override.until ? override : { kind, start, until };
 }

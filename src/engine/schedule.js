@@ -54,6 +54,10 @@ export function compileSchedule({ workDays, shifts, meetings, holidays, daysOff,
   };
 }
 
+const wholeDays = [1, 2, 3, 4, 5, 6, 7].map((weekday) => ({ weekday, startMin: 0, endMin: MINUTES_PER_DAY }));
+
+export const ALWAYS_AVAILABLE = { fixed: [], dates: [], week: wholeDays.map(openMinutes) };
+
 /** Rules 4 to 6 alone. */
 export const withoutShiftsAndMeetings = (schedule) => ({ ...schedule, fixed: schedule.timeOff });
 

@@ -13,3 +13,6 @@ export const useActions = () => use(BlockerContext).store.actions;
 export const useBlockerStore = () => use(BlockerContext).store;
 
 export const usePhone = () => use(BlockerContext).phone;
+
+/** Gives the function that shows a toast. */
+export const useNotify = () => use(BlockerContext).notify;

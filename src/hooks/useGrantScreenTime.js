@@ -1,20 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { showToast } from '../components/ui/Toasts';
 import { strings } from '../i18n/strings';
 import { hasUsableSelection } from '../store/selectors';
-import { useBlockerStore } from './useBlocker';
+import { useBlockerStore, useNotify } from './useBlocker';
 
 /** Gives the step that follows once access is on: the picker, unless all is set up. */
 export function useStepAfterAccess() {
   const navigation = useNavigation();
   const store = useBlockerStore();
+  const notify = useNotify();
   return useCallback(() => {
     const state = store.getState();
-    if (state.records.settings.onboarded && hasUsableSelection(state))
-      showToast(strings.settings.stillGranted);
+    if (state.records.settings.onboarded && hasUsableSelection(state)) notify(strings.settings.stillGranted);
     else navigation.navigate('PickApps');
-  }, [navigation, store]);
+  }, [navigation, notify, store]);
 }
 
 /** Asks for access, then leads on, or to the explainer if it was refused. */

@@ -12,6 +12,7 @@ export function useSystemEvents() {
     const beginVisit = unlessRestarting(actions.beginVisit);
     const subscriptions = [
       phone.screenTime.onSystemChange(unlessRestarting(actions.refresh)),
+      phone.calendarExtras.onCalendarChange(unlessRestarting(actions.readCalendars)),
       AppState.addEventListener('change', (state) => {
         if (state === 'active') beginVisit();
         if (state === 'background') actions.endVisit();

@@ -13,7 +13,7 @@ import { ListRow } from '../components/ui/Rows';
 import { Hint } from '../components/ui/Words';
 import { useBlocker, useSetting } from '../hooks/useBlocker';
 import { strings } from '../i18n/strings';
-import { currentMinute, hasCalendar, previewEntries } from '../store/selectors';
+import { currentMinute, entriesSoFar, hasCalendar, previewEntries } from '../store/selectors';
 
 const text = strings.calendars;
 
@@ -51,7 +51,7 @@ function Choices() {
 }
 
 function WithAccess() {
-  const entries = useBlocker((state) => state.entries);
+  const entries = useBlocker(entriesSoFar);
   const now = useBlocker(currentMinute);
   const chosen = useBlocker(hasCalendar);
   const preview = {

@@ -10,7 +10,7 @@ import { useBlocker, useBlockerStore } from '../hooks/useBlocker';
 import { useDescriber } from '../hooks/useDescriber';
 import { describeTitle, describeWhen } from '../i18n/describeEntry';
 import { strings } from '../i18n/strings';
-import { currentMinute, holidaysToReview, ownMark } from '../store/selectors';
+import { currentMinute, entriesSoFar, holidaysToReview, ownMark } from '../store/selectors';
 
 const text = strings.holidayReview;
 
@@ -33,7 +33,7 @@ function HolidayRow({ holiday }) {
 }
 
 export function HolidayReview({ navigation }) {
-  const entries = useBlocker((state) => state.entries);
+  const entries = useBlocker(entriesSoFar);
   const workDays = useBlocker((state) => state.records.workDays);
   const now = useBlocker(currentMinute);
   const holidays = {

@@ -9,7 +9,7 @@ import { Page } from '../components/ui/Page';
 import { RoundButton } from '../components/ui/RoundButton';
 import { Hint, LiveWords, Words } from '../components/ui/Words';
 import { space } from '../constants/theme';
-import { entriesBehind } from '../engine';
+import { namesBehind } from '../engine';
 import { useActions, useBlocker, useSetting } from '../hooks/useBlocker';
 import { useDescriber } from '../hooks/useDescriber';
 import { strings } from '../i18n/strings';
@@ -45,11 +45,11 @@ function StatusCard({ status, children }) {
 
 function PlanInForce({ status }) {
   const { at, blocked, reason, nextChange, blockWouldEnd } = useBlocker((state) => state.moment);
-  const entries = useBlocker((state) => state.entries);
+  const names = useBlocker((state) => state.namesOnHome);
   const hasOverride = useBlocker((state) => state.records.override !== null);
   const { allowForAnHour, blockNow, cancelOverride } = useActions();
   const describe = useDescriber(at);
-  const behind = entriesBehind({ start: at, end: at + 1, reason }, entries, useSetting('meetingLeadMin'));
+  const behind = namesBehind({ start: at, end: at + 1, reason }, names, useSetting('meetingLeadMin'));
   const why = describe.reason(reason);
   // Without Screen Time's word, work apps may be blocked whatever the plan says.
   const mayBeBlocked = blocked || status === 'unconfirmed';

@@ -5,7 +5,7 @@ import { useScheduleList } from '../components/schedule/useScheduleList';
 import { WorkHoursCard } from '../components/schedule/WorkHoursCard';
 import { useActions, useBlocker, usePhone } from '../hooks/useBlocker';
 import { strings } from '../i18n/strings';
-import { currentMinute, upcomingDaysOff, upcomingShifts } from '../store/selectors';
+import { currentMinute, entriesSoFar, upcomingDaysOff, upcomingShifts } from '../store/selectors';
 
 const text = strings.schedule;
 
@@ -13,7 +13,7 @@ export function Schedule() {
   const workDays = useBlocker((state) => state.records.workDays);
   const shifts = useBlocker((state) => state.records.shifts);
   const daysOff = useBlocker((state) => state.records.daysOff);
-  const entries = useBlocker((state) => state.entries);
+  const entries = useBlocker(entriesSoFar);
   const now = useBlocker(currentMinute);
   const { removeShift, removeDayOff } = useActions();
   // The store's time moves only when the status does, which is too seldom for a new entry.

@@ -1,17 +1,20 @@
 import { createStore } from 'zustand/vanilla';
 import { strings } from '../i18n/strings';
-import { createCalendarSync } from '../services/calendar/calendarSync';
+import { createCalendarSync } from '../services/planning/calendarSync';
 import { withDeadline } from '../services/deadline';
 import { errorLogger } from '../services/errorLog';
 import * as edits from '../services/planning/edits';
 import { createPlanner } from '../services/planning/planner';
 import { Problem, rethrowAs } from '../services/problem';
 import { PENDING } from '../services/screenTime/enforcer';
-import { createSelection } from '../services/screenTime/selection';
+import { createSelection } from '../services/planning/selection';
 
 const INITIAL_STATE = {
   records: null,
-  entries: [],
+  // Null until the events are loaded, which is after Home is drawn.
+  entries: null,
+  namesOnHome: [],
+  schedule: null,
   moment: null,
   days: [],
   enforcement: PENDING,
@@ -20,8 +23,7 @@ const INITIAL_STATE = {
   unsaved: null,
   stale: false,
   calendarListing: [],
-  readingCalendars: true,
-  calendarsUnreadable: false,
+  calendarRead: 'reading',
 };
 
 const messageOf = (error) => strings.problems[error instanceof Problem ? error.code : 'unexpected'];
@@ -30,7 +32,8 @@ const messageOf = (error) => strings.problems[error instanceof Problem ? error.c
  * What the screens read, and the actions that they call. An action never rejects: it resolves to
  * `{ ok: true }` once it holds, or to `{ ok: false, message, field }` with nothing changed.
  *
- * `outside` is the phone: clock, newId, notify, log, sqlite, keyValueStore, calendars and screenTime.
+ * `outside` is the phone: clock, newId, notify, log, sqlite, cacheFolder, keyValueStore, calendars, calendarExtras
+ * and screenTime.
  */
 export function createBlockerStore(outside) {
   const device = { ...outside, logError: errorLogger(outside.log) };
@@ -63,9 +66,8 @@ export function createBlockerStore(outside) {
   const selection = createSelection(device, planner);
   const calendarSync = createCalendarSync(device, planner, { publish, inBackground });
 
-  const thenInBackground = (work, followUp) => work.then(() => inBackground(followUp()));
-  const edit = (change, followUp = calendarSync.recheckAnswers) =>
-    withToast(thenInBackground(planner.edit(change), followUp));
+  const readCalendars = () => inBackground(calendarSync.read());
+  const edit = (change, followUp) => withToast(planner.changeOrRefuse(change).then(followUp));
   const editAction =
     (makeChange, followUp) =>
     (...args) =>
@@ -88,16 +90,19 @@ export function createBlockerStore(outside) {
 
   /** For anything that loads the records anew. What cannot be loaded shows as `loadProblem`. */
   async function thenReadCalendars(loading) {
-    const result = await withToast(thenInBackground(loading, calendarSync.read));
-    return { ...result, ok: result.ok && store.getState().loadProblem === null };
+    const result = await withToast(loading);
+    const isLoaded = result.ok && store.getState().loadProblem === null;
+    if (isLoaded) readCalendars();
+    return { ...result, ok: isLoaded };
   }
 
   const actions = {
-    /** For a change of calendars, zone or clock, and for Try again. */
+    /** For a change of zone or clock, and for Try again. */
     refresh: () => thenReadCalendars(planner.refresh()),
     /** For launch and foreground. Anything may have happened meanwhile, so Screen Time has to confirm again. */
     beginVisit() {
       planner.withdrawClaim();
+      calendarSync.fetchWithNextRead();
       return actions.refresh();
     },
     endVisit: () => publish({ stale: false }),
@@ -113,9 +118,9 @@ export function createBlockerStore(outside) {
     readWakeRecord: () =>
       quietly(withDeadline(device.screenTime.getWakeRecord()).catch(rethrowAs('noWakeRecord'))),
 
-    allowForAnHour: () => withToast(planner.impose(edits.startOverride('allow'))),
-    blockNow: () => withToast(planner.impose(edits.startOverride('block'))),
-    cancelOverride: () => withToast(planner.impose(edits.cancelOverride)),
+    allowForAnHour: () => withToast(planner.changeEvenIfUnsaved(edits.startOverride('allow'))),
+    blockNow: () => withToast(planner.changeEvenIfUnsaved(edits.startOverride('block'))),
+    cancelOverride: () => withToast(planner.changeEvenIfUnsaved(edits.cancelOverride)),
 
     changeWorkDays: editAction(edits.changeWorkDays),
     saveShift: editAction(edits.saveShift),
@@ -125,15 +130,18 @@ export function createBlockerStore(outside) {
     setHidden: (mark, hidden) =>
       undoableEdit(edits.setHidden(mark, hidden), (before) => edits.undoHidden(mark, before)),
 
+    readCalendars,
+    /** Resolves once `entries` are there. */
+    loadEntries: () => withToast(planner.loadEvents()),
     grantCalendar: () => withToast(calendarSync.requestAccess()),
-    chooseCalendar: editAction(edits.chooseCalendar, calendarSync.read),
-    stopUsingCalendars: editAction(edits.stopUsingCalendars, calendarSync.read),
+    chooseCalendar: editAction(edits.chooseCalendar, readCalendars),
+    stopUsingCalendars: editAction(edits.stopUsingCalendars, readCalendars),
     dismissGoneCalendar: editAction(edits.dismissGoneCalendar),
     changeMeetings: editAction(edits.changeMeetings),
     stepMeetingLead: editAction(edits.stepMeetingLead),
     // Far events are stored only if they have a keyword.
-    addKeyword: editAction(edits.addKeyword, calendarSync.read),
-    removeKeyword: removeAction('keywords', calendarSync.read),
+    addKeyword: editAction(edits.addKeyword, readCalendars),
+    removeKeyword: removeAction('keywords', readCalendars),
   };
 
   /** Resolves once no work is left in the background. */

@@ -1,6 +1,6 @@
 import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 import { getISODay } from 'date-fns/getISODay';
-import { chosenRoles, idSetting, ROLES } from '../constants/calendarRoles';
+import { calendarsInUse, chosenRoles, idSetting, ROLES } from '../constants/calendarRoles';
 import { NO_SELECTION } from '../constants/initialRecords';
 import { byStart, isAhead, localDate, MINUTE, planEnd, startOfDate } from '../engine';
 
@@ -32,6 +32,15 @@ export const hasCalendar = ({ records }) => chosenRoles(records.settings).length
 
 export const calendarsPaused = (state) =>
   hasCalendar(state) && state.records.settings.calendarAccess !== 'granted';
+
+/** The roles whose calendar could not be read, and has no earlier events to go by. */
+export const rolesWithoutEvents = ({ records: { settings, events } }) =>
+  calendarsInUse(settings).flatMap(({ role, id }) => (events?.[id] === null ? role : []));
+
+const NO_ENTRIES = [];
+
+/** For a list that says by other means that the entries are still to come. */
+export const entriesSoFar = ({ entries }) => entries ?? NO_ENTRIES;
 
 /** The roles whose calendar was deleted, until the user dismisses the notice or chooses another. */
 export const goneRoles = (settings) =>

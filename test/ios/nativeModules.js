@@ -18,6 +18,7 @@ const ScreenTime = {
   applyShield: (token, blocked) => screenTime().applyShield(token, blocked),
   clear: () => screenTime().clear(),
   getWakeRecord: () => screenTime().getWakeRecord(),
+  stayAwake: (awake) => screenTime().stayAwake(awake),
   addListener: (event, listener) => event === 'systemChanged' && screenTime().onSystemChange(listener),
 };
 
@@ -34,7 +35,15 @@ const ExpoCalendar = {
   requestCalendarPermissionsAsync: () => calendars().requestCalendarPermissionsAsync(),
   getCalendarsAsync: (type) => calendars().getCalendarsAsync(type),
   getEventsAsync: async (from, to, ids) => calendars().getEventsAsync(ids, instantOf(from), instantOf(to)),
-  getAttendeesForEventAsync: ({ id, ...occurrence }) => calendars().getAttendeesForEventAsync(id, occurrence),
+};
+
+const calendarExtras = () => iphone.calendar.calendarExtras;
+
+const CalendarExtras = {
+  getReplies: (id, from, to) => calendarExtras().getReplies(id, from, to),
+  fetchAccounts: () => calendarExtras().fetchAccounts(),
+  addListener: (event, listener) =>
+    event === 'calendarsChanged' && calendarExtras().onCalendarChange(listener),
 };
 
 const ExpoLocalization = Object.assign(new globalThis.expo.NativeModule(), {
@@ -45,6 +54,7 @@ const ExpoLocalization = Object.assign(new globalThis.expo.NativeModule(), {
 export const expoModules = {
   ScreenTime,
   ExpoCalendar,
+  CalendarExtras,
   ExpoLocalization,
   ExpoCrypto: { randomUUID },
   ExpoSQLite: createNativeSqlite(iphone.databases),
@@ -63,8 +73,8 @@ export const RNCAsyncStorage = {
     pairs.forEach(([key, value]) => iphone.storedValues.set(key, value));
     done(null);
   },
-  multiRemove(keys, done) {
-    keys.forEach((key) => iphone.storedValues.delete(key));
+  clear(done) {
+    iphone.storedValues.clear();
     done(null);
   },
 };

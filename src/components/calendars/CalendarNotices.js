@@ -1,7 +1,7 @@
 import { useActions, useBlocker, usePhone, useSetting } from '../../hooks/useBlocker';
 import { shortTitle } from '../../i18n/describe';
 import { strings } from '../../i18n/strings';
-import { calendarsPaused, goneRoles, hasCalendar } from '../../store/selectors';
+import { calendarsPaused, goneRoles, hasCalendar, rolesWithoutEvents } from '../../store/selectors';
 import { Notice } from '../ui/Notice';
 
 const text = strings.calendars;
@@ -15,22 +15,29 @@ export function useCalendarAccessButton() {
     : { label: text.grant, onPress: () => grantCalendar() };
 }
 
+/** What to say of a read that is slow or has failed, or nothing. */
+function readTrouble(state) {
+  const trouble = hasCalendar(state) && text.troubles[state.calendarRead];
+  const roles = rolesWithoutEvents(state).map((role) => text.roles[role]);
+  return trouble && `${trouble} ${roles.length > 0 ? text.noEventsStay(roles) : text.eventsStay}`;
+}
+
 /** Whatever keeps a chosen calendar from counting. */
 export function CalendarNotices() {
-  const { dismissGoneCalendar, refresh, stopUsingCalendars } = useActions();
+  const { dismissGoneCalendar, readCalendars, stopUsingCalendars } = useActions();
   const accessButton = useCalendarAccessButton();
   const paused = useBlocker(calendarsPaused);
-  const unreadable = useBlocker((state) => state.calendarsUnreadable && hasCalendar(state));
+  const trouble = useBlocker(readTrouble);
   const settings = useBlocker((state) => state.records.settings);
 
   if (paused) {
     const stop = { label: text.stopUsing, onPress: () => stopUsingCalendars() };
     return <Notice tone="warning" message={text.paused} action={accessButton} otherAction={stop} />;
   }
-  const retry = { label: strings.common.tryAgain, onPress: () => refresh() };
+  const retry = { label: strings.common.tryAgain, onPress: readCalendars };
   return (
     <>
-      {unreadable && <Notice tone="warning" message={text.unreadable} action={retry} />}
+      {trouble && <Notice tone="warning" message={trouble} action={retry} />}
       {goneRoles(settings).map((role) => (
         <Notice
           key={role}

@@ -26,18 +26,21 @@ function useToggleHidden() {
       : runUndoable(() => setHidden(mark, true), text.hid(describeTitle(entry)));
 }
 
-/** Hides or unhides a calendar entry. Where its title occurs more than once, it asks first. */
-export function HideButton({ entry, name = describeTitle(entry) }) {
+/** Hides or unhides a calendar entry, of which `shown` may be only the name. Where its title recurs, it asks first. */
+export function HideButton({ entry: shown, name = describeTitle(shown) }) {
   const store = useBlockerStore();
   const toggle = useToggleHidden();
 
-  function askOrToggle() {
+  async function askOrToggle() {
+    await store.actions.loadEntries();
+    const entry = store.getState().entries?.find(({ key }) => key === shown.key);
+    if (!entry) return;
     const count = countNamesakes(entry, store.getState());
     if (count > 1) useQuestion.setState({ entry, count, visible: true });
     else toggle(entry, ownMark(entry, store.getState()));
   }
 
-  const verb = verbFor(entry);
+  const verb = verbFor(shown);
   return (
     <ActionButton tone="outlined" label={verb} aria-label={text.named(verb, name)} onPress={askOrToggle} />
   );

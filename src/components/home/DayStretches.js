@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider, Icon, useTheme } from 'react-native-paper';
 import { space } from '../../constants/theme';
-import { entriesBehind } from '../../engine';
+import { namesBehind } from '../../engine';
 import { useSetting } from '../../hooks/useBlocker';
 import { describeDate, describeStretch } from '../../i18n/describePlan';
 import { DecidingEntry } from './DecidingEntry';
@@ -31,7 +31,7 @@ const Stretch = memo(function Stretch({ blocked, times, meaning, behind }) {
 }, isEqual);
 
 /** One day of the plan, stretch by stretch. */
-export const DayStretches = memo(function DayStretches({ day, isToday, entries, describe }) {
+export const DayStretches = memo(function DayStretches({ day, isToday, names, describe }) {
   const leadMin = useSetting('meetingLeadMin');
   return (
     <SectionCard title={describeDate(day, isToday, describe)}>
@@ -39,7 +39,7 @@ export const DayStretches = memo(function DayStretches({ day, isToday, entries, 
         <Stretch
           key={stretch.start}
           blocked={stretch.blocked}
-          behind={entriesBehind(stretch, entries, leadMin)}
+          behind={namesBehind(stretch, names, leadMin)}
           {...describeStretch(stretch, day, describe)}
         />
       ))}

@@ -14,13 +14,13 @@ const DAYS_IN_A_ROW = 7;
 /** The plan as two rows of days, and the chosen day's stretches under them. */
 export const PlanStrip = memo(function PlanStrip() {
   const days = useBlocker((state) => state.days);
-  const entries = useBlocker((state) => state.entries);
+  const names = useBlocker((state) => state.namesOnHome);
   const describe = useDescriber();
   const [chosenDate, choose] = useState(null);
   const chosen = days.find(({ date }) => date === chosenDate) ?? days[0];
   // A day full of meetings is a long list, which the status above must not wait for.
   const listed = useDeferredValue(chosen, null);
-  const listedEntries = useDeferredValue(entries);
+  const listedNames = useDeferredValue(names);
 
   return (
     <>
@@ -49,7 +49,7 @@ export const PlanStrip = memo(function PlanStrip() {
         <DayStretches
           day={listed}
           isToday={listed.date === days[0].date}
-          entries={listedEntries}
+          names={listedNames}
           describe={describe}
         />
       )}

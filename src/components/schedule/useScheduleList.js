@@ -1,8 +1,10 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { space } from '../../constants/theme';
+import { useBlocker } from '../../hooks/useBlocker';
 import { useSheet } from '../../hooks/useSheet';
 import { strings } from '../../i18n/strings';
+import { hasCalendar } from '../../store/selectors';
 import { ScheduleRow } from './ScheduleRow';
 import { ActionButton } from '../ui/Buttons';
 import { EmptyCard, ListHeading } from '../ui/Cards';
@@ -35,6 +37,7 @@ export function useScheduleList({ words, rows, newEntry, onRemove }) {
   // What was just saved shows too, however far ahead it is.
   const [savedStart, onSaved] = useState(null);
   const { open } = sheet;
+  const awaitsEntries = useBlocker((state) => state.entries === null && hasCalendar(state));
 
   const sections = useMemo(() => {
     const counted = rows.filter((row) => !row.hidden);
@@ -50,7 +53,9 @@ export function useScheduleList({ words, rows, newEntry, onRemove }) {
       data: showsAll ? counted : few,
       renderItem,
       header: <ListHeading title={words.heading} add={counted.length > 0 && add} />,
-      empty: <EmptyCard message={words.empty} add={add} />,
+      empty: (
+        <EmptyCard message={awaitsEntries ? strings.calendars.noEventsYet.reading : words.empty} add={add} />
+      ),
       footer: few.length < counted.length && (
         <Fold
           open={showsAll}
@@ -74,7 +79,7 @@ export function useScheduleList({ words, rows, newEntry, onRemove }) {
       ),
     };
     return hidden.length > 0 ? [main, folded] : [main];
-  }, [words, rows, newEntry, onRemove, open, showsAll, showsHidden, savedStart]);
+  }, [words, rows, newEntry, onRemove, open, showsAll, showsHidden, savedStart, awaitsEntries]);
 
   return { sections, sheet };
 }

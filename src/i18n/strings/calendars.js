@@ -1,7 +1,7 @@
 export const calendars = {
   heading: 'Your calendars',
   offer:
-    'Work Blocker can find on-call shifts, vacations, holidays and meetings in your calendars. It reads them only on this iPhone.',
+    'Work Blocker can find on-call shifts, vacations, holidays and meetings in your calendars. It reads them only on this iPhone, and sends them nowhere.',
   grant: 'Grant calendar access',
   denied:
     'Calendar access is off, so calendar features are disabled. Shifts and days off that you add yourself still work. To turn it on, allow full access in Settings.',
@@ -27,8 +27,11 @@ export const calendars = {
   longerLead: 'One minute more',
   preview: 'Next 14 days',
   noEvents: 'No events in the next 14 days',
-  reading: 'Reading your calendars…',
-  notRead: 'Events show here once your calendars can be read',
+  noEventsYet: {
+    reading: 'Reading your calendars…',
+    slow: 'Still reading your calendars…',
+    failed: 'Events show here once your calendars can be read',
+  },
   noCalendar: 'Choose a calendar to see its events',
   kinds: {
     oncall: 'On-call',
@@ -49,7 +52,13 @@ export const calendars = {
   },
   paused: 'Calendar access is off. Shifts, days off and meetings from your calendars do not count.',
   stopUsing: 'Stop using calendars',
-  unreadable: 'A calendar could not be read. Its events from the last read still count.',
+  troubles: {
+    slow: 'Reading your calendars is taking a long time.',
+    failed: 'A calendar could not be read.',
+  },
+  eventsStay: 'Events from the last read still count.',
+  noEventsStay: (roles) =>
+    `No events count from your ${roles.join(' or ').toLowerCase()}, since no earlier read is stored.`,
   gone: (role, title) =>
     `Your ${role.toLowerCase()}${title && ` “${title}”`} is no longer on this iPhone, so its events do not count.`,
 };

@@ -1,6 +1,5 @@
 import { LIMITS } from '../../constants/limits';
-import { datesOf, localDate } from '../../engine';
-import { tidy } from '../planning/validation';
+import { datesOf, localDate, tidy } from '../../engine';
 
 // Room for a keyword late in a long title, without storing a pasted essay.
 const TITLE_LENGTH = 5 * LIMITS.noteLength;
@@ -16,15 +15,22 @@ const isObservance = (title, notes) =>
 
 export const titleOf = (native) => tidy(native.title).slice(0, TITLE_LENGTH);
 
+export const originalStartOf = (native) =>
+  Date.parse(native.originalStartDate) || Date.parse(native.startDate);
+
+export function makesSense({ startDate, endDate }) {
+  const [start, end] = [Date.parse(startDate), new Date(endDate)];
+  return start >= 0 && start <= end && end.getFullYear() <= 9999;
+}
+
 /** What is kept of an event from expo-calendar. Of its notes and people, that is only the flags that follow from them. */
-export function toEvent(native, { role, readOnly }) {
+export function toEvent(native, reply, { role, readOnly }) {
   const { id, allDay, status, organizer } = native;
   const title = titleOf(native);
   const span = { start: Date.parse(native.startDate), end: Date.parse(native.endDate) };
   // Occurrences of a series share an id. An all-day start moves with the zone, but its date does not.
-  const originalStart = Date.parse(native.originalStartDate ?? native.startDate);
-  const occurrence = allDay ? localDate(originalStart) : String(originalStart);
-  const event = { key: `${id} ${occurrence}`, id, occurrence, title, start: span.start, end: span.end };
+  const occurrence = allDay ? localDate(originalStartOf(native)) : String(originalStartOf(native));
+  const event = { key: `${id} ${occurrence}`, occurrence, title, start: span.start, end: span.end };
 
   // A flag that is off is left out, which halves what is stored.
   if (allDay) Object.assign(event, { allDay: true }, datesOf(span));
@@ -32,7 +38,7 @@ export function toEvent(native, { role, readOnly }) {
   if (status === 'cancelled' || status === 'canceled') event.cancelled = true;
   if (native.recurrenceRule || native.isDetached) event.repeats = true;
   if (role === 'holiday' && isObservance(title, native.notes ?? '')) event.observance = true;
-  if (organizer) Object.assign(event, { hasAttendees: true, revision: native.lastModifiedDate ?? null });
+  if (reply) event.reply = reply;
   if (organizer && !organizer.isCurrentUser) event.invited = true;
   // In a read-only calendar, the organiser is the leave tool.
   if (event.invited && native.availability === 'free' && !readOnly) event.someoneElses = true;

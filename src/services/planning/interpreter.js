@@ -1,86 +1,73 @@
 import isEqual from 'fast-deep-equal';
 import memoizeOne from 'memoize-one';
-import { idSetting, ROLES } from '../../constants/calendarRoles';
-import { NOTHING_READ } from '../../constants/initialRecords';
+import { calendarsInUse, ROLES } from '../../constants/calendarRoles';
 import {
   adjustEntries,
   classifyEvents,
-  overlaps,
   daysAhead,
-  planEnd,
+  namesOnHome,
   scheduleWith,
   startOfDayAt,
 } from '../../engine';
 
-/** All that a schedule follows from, apart from the calendar read. */
-function basisOf({ settings, workDays, shifts, daysOff, keywords, marks }, zone) {
-  const { meetingsOpen, meetingLeadMin } = settings;
-  const calendarIds = Object.fromEntries(ROLES.map((role) => [role, settings[idSetting(role)]]));
-  return { zone, workDays, shifts, daysOff, keywords, marks, calendarIds, meetingsOpen, meetingLeadMin };
-}
-
-function classify(events, answers, calendarIds, keywords, workDays, _zone) {
-  const eventsByRole = Object.fromEntries(ROLES.map((role) => [role, events[calendarIds[role]] ?? []]));
-  return classifyEvents({ eventsByRole, answers, keywords, workDays });
-}
-
 /**
- * Works out what the records mean: the calendar's `entries` and the engine's `schedule`.
- * The result is stored as the plan, so a launch needs no event before it shows Home and asks Screen Time.
+ * Works out what the records mean: the calendars' `entries`, the engine's `schedule`, and `namesOnHome`.
+ * The last two are stored as the digest, so a launch needs no event before it shows Home and asks Screen Time.
  */
-export function createInterpreter({ clock, logError }, cache) {
-  // Each step remembers its last answer, so that Allow, Hide or a new shift does not classify every event again.
-  const classified = memoizeOne(classify, isEqual);
-  const adjusted = memoizeOne(adjustEntries, isEqual);
-  const interpreted = memoizeOne((events, answers, basis) => {
-    const { calendarIds, keywords, workDays, zone, marks, daysOff } = basis;
-    const entries = adjusted(classified(events, answers, calendarIds, keywords, workDays, zone), {
-      marks,
-      daysOff,
-    });
-    return { entries, schedule: scheduleWith(entries, basis) };
-  }, isEqual);
+export function createInterpreter({ clock }, cache) {
+  // Each step remembers its last result, so that Allow, Hide or a new rota does not classify every event again.
+  const classifiers = Object.fromEntries(ROLES.map((role) => [role, memoizeOne(classifyEvents, isEqual)]));
+  const adjusted = memoizeOne(
+    (lists, marks, daysOff) => adjustEntries(lists.flat(), { marks, daysOff }),
+    isEqual,
+  );
+  const scheduled = memoizeOne(scheduleWith, isEqual);
+  const named = memoizeOne(namesOnHome);
 
-  /** A cached value counts only if `tryOut` gets through it. */
-  async function readCached(name, tryOut) {
-    const value = await cache.read(name);
-    try {
-      return value && tryOut(value) ? value : null;
-    } catch (damage) {
-      logError(damage);
-      return null;
-    }
+  const classify = (role, events, { keywords, workDays }) =>
+    classifiers[role]({ role, events, keywords, workDays }, clock.zone());
+
+  /** All that a schedule follows from, apart from the events. */
+  function basisOf({ settings, workDays, shifts, daysOff, keywords, marks }) {
+    const { meetingsOpen, meetingLeadMin } = settings;
+    const [zone, calendars] = [clock.zone(), calendarsInUse(settings)];
+    return { zone, calendars, workDays, shifts, daysOff, keywords, marks, meetingsOpen, meetingLeadMin };
   }
 
-  const interpret = (records) => interpreted(records.events, records.answers, basisOf(records, clock.zone()));
-
   return {
-    interpret,
-
-    /** The stored meaning, with only the entries that Home names. Null unless it was made from these records. */
-    loadPlan: (records) =>
-      readCached(
-        'plan',
-        ({ basis, schedule, entries }) =>
-          isEqual(basis, basisOf(records, clock.zone())) &&
-          daysAhead(schedule, null, clock.now()) &&
-          [entries, schedule.timeOff, schedule.shiftStarts].every(Array.isArray),
-      ),
-
-    /** The records with the stored calendar read. */
-    async withEvents(records) {
-      const read = await readCached('read', (value) => value.answers && interpret({ ...records, ...value }));
-      return { ...records, ...(read ?? NOTHING_READ) };
+    interpret(records) {
+      const basis = basisOf(records);
+      const lists = basis.calendars.map(({ role, id }) => classify(role, records.events[id] ?? [], basis));
+      const entries = adjusted(lists, basis.marks, basis.daysOff);
+      const schedule = scheduled(entries, basis);
+      return { entries, schedule, namesOnHome: named(entries, startOfDayAt(clock.now())) };
     },
 
-    async save({ records, entries, schedule, moment }) {
-      if (!records.events) return;
-      const shown = { start: startOfDayAt(moment.at), end: startOfDayAt(planEnd(moment.at)) };
-      const namedOnHome = entries.filter((entry) => entry.kind !== 'ignored' && overlaps(entry, shown));
-      await Promise.all([
-        cache.write('read', { events: records.events, answers: records.answers }),
-        cache.write('plan', { basis: basisOf(records, clock.zone()), schedule, entries: namedOnHome }),
-      ]).catch(logError);
+    /** Null unless it was made from these records, and Home can be drawn from it. */
+    loadDigest: (records) =>
+      cache.read(
+        'digest',
+        ({ basis, schedule, namesOnHome: names }) =>
+          isEqual(basis, basisOf(records)) &&
+          [names, schedule.shiftStarts].every(Array.isArray) &&
+          daysAhead(schedule, null, clock.now()),
+      ),
+
+    /** The records with the stored events of each calendar that has none yet. */
+    async withEvents(records) {
+      const events = { ...records.events };
+      for (const { role, id } of calendarsInUse(records.settings)) {
+        const stored = !events[id] && (await cache.read(id, (list) => classify(role, list, records)));
+        if (stored) events[id] = stored;
+      }
+      return { ...records, events };
+    },
+
+    /** A digest that lacks a calendar is not stored, since a launch would take it for whole. */
+    async saveDigest({ records, schedule, namesOnHome: names }) {
+      const basis = basisOf(records);
+      if (!records.events || !basis.calendars.every(({ id }) => records.events[id])) return;
+      await cache.save(records, { basis, schedule, namesOnHome: names });
     },
   };
 }

@@ -1,5 +1,6 @@
 import isEqual from 'fast-deep-equal';
 import pLimit from 'p-limit';
+import { calendarsInUse } from '../../constants/calendarRoles';
 import { DAY, describeMoment, daysAhead, reviseOverride } from '../../engine';
 import { Problem, rethrowAs } from '../problem';
 import { createEnforcer } from '../screenTime/enforcer';
@@ -16,11 +17,15 @@ const wantedShield = ({ records: { settings }, moment }) => [
   moment.blocked,
 ];
 
+/** A calendar has neither stored events nor the outcome of a read. A plan without it could block a shift. */
+const awaitsEvents = ({ settings, events }) =>
+  events !== undefined && calendarsInUse(settings).some(({ id }) => events[id] === undefined);
+
 /**
  * The one path of every change: interpret the records, save them, show them, then enforce the plan.
  * Changes take turns. Enforcing runs beside them, so a hung Screen Time call holds none up.
  *
- * A change is `(records, { now, schedule, newId }) => the parts of the records that it replaces`.
+ * A change is `(records, { now, schedule, newId }) => the parts of the records that it replaces`, or null for none.
  * `publish` receives what the screens show, and `inBackground` the work that nobody waits for.
  */
 export function createPlanner(device, { publish, inBackground }) {
@@ -29,7 +34,7 @@ export function createPlanner(device, { publish, inBackground }) {
   const interpreter = createInterpreter(device, storage.cache);
   const enforcer = createEnforcer(device, publish);
   const inTurn = pLimit(1);
-  // The newest snapshot: `{ records, entries, schedule, moment }`. Null while the records cannot be read.
+  // The newest snapshot: `{ records, entries, schedule, namesOnHome, moment }`. Null while the records cannot be read.
   let current = null;
   let enforcing = null;
   let cancelTimer = null;
@@ -37,31 +42,35 @@ export function createPlanner(device, { publish, inBackground }) {
   async function load() {
     try {
       const records = await storage.load();
-      const storedPlan = await interpreter.loadPlan(records);
-      current = snapshotOf(storedPlan ? records : await interpreter.withEvents(records), storedPlan);
+      const digest = await interpreter.loadDigest(records);
+      current = snapshotOf(digest ? records : await interpreter.withEvents(records), digest);
     } catch (error) {
       logError(error);
       publish({ loadProblem: error instanceof Problem ? error.code : 'databaseUnreadable' });
     }
   }
 
-  /** The stored events are loaded when something first needs them. They should mean what the stored plan did. */
   async function loadEvents() {
-    if (current.records.events) return;
     const records = await interpreter.withEvents(current.records);
-    const { entries, schedule } = interpreter.interpret(records);
-    if (!isEqual(schedule, current.schedule)) return rebuild(records);
-    current = { ...current, records, entries, schedule };
-    publish({ records, entries });
+    if (isEqual(records.events, current.records.events)) return;
+    const meaning = interpreter.interpret(records);
+    const isAsInDigest = current.entries === null && isEqual(meaning.schedule, current.schedule);
+    if (!isAsInDigest) return rebuild(records);
+    current = { ...current, ...meaning, records };
+    publish(current);
   }
 
-  /** Until the events are loaded, `earlier` gives the meaning of the records. */
-  function snapshotOf(records, earlier) {
-    const { entries, schedule } = records.events ? interpreter.interpret(records) : earlier;
+  /** Until the events are loaded, the digest gives the meaning of the records, and the entries are absent. */
+  function snapshotOf(records, digest) {
+    const {
+      entries = null,
+      schedule,
+      namesOnHome,
+    } = records.events ? interpreter.interpret(records) : digest;
     const now = clock.now();
-    const override = reviseOverride(records.override, schedule, now);
+    const override = reviseOverride(records.override, awaitsEvents(records) ? null : schedule, now);
     const moment = describeMoment(schedule, override, now);
-    return { records: { ...records, override }, entries, schedule, moment };
+    return { records: { ...records, override }, entries, schedule, namesOnHome, moment };
   }
 
   async function rebuild(records) {
@@ -71,8 +80,10 @@ export function createPlanner(device, { publish, inBackground }) {
     const snapshot = await save(snapshotOf(records, current));
     show(snapshot);
     enforce(snapshot, { hasNewToken: records.settings.selectionToken !== selectionToken });
-    inBackground(interpreter.save(snapshot));
+    inBackground(clock.whenIdle().then(() => inTurn(saveDigest)));
   }
+
+  const saveDigest = () => current && interpreter.saveDigest(current).catch(logError);
 
   /** Gives the snapshot with the time of this build, or as it was if it could not be saved. */
   async function save(snapshot) {
@@ -90,25 +101,25 @@ export function createPlanner(device, { publish, inBackground }) {
   }
 
   function show(snapshot) {
-    const { records, entries, schedule, moment } = snapshot;
+    const { records, schedule, moment } = snapshot;
     if (!isEqual(wantedShield(snapshot), wantedShield(current))) enforcer.withdraw();
     current = snapshot;
-    const days = daysAhead(schedule, records.override, moment.at);
-    publish({ records, entries, moment, days, loadProblem: null });
+    publish({ ...snapshot, days: daysAhead(schedule, records.override, moment.at), loadProblem: null });
     cancelTimer?.();
     cancelTimer = clock.after(moment.validUntil - clock.now(), () => inBackground(inTurn(refresh)));
   }
 
   function enforce(snapshot, { hasNewToken }) {
-    // The last good plan stays with Screen Time until lost hours are confirmed anew.
-    if (snapshot.records.settings.hoursLost) return;
+    const { records } = snapshot;
+    // The last good plan stays with Screen Time until lost hours are confirmed, or a missing calendar is read.
+    if (records.settings.hoursLost || (awaitsEvents(records) && !records.override && !hasNewToken)) return;
     // Activities that are gone are the only sign of a void token, so they stay gone until the doubt is stored.
     const fromNothing = hasNewToken || storage.stored().settings.selectionTrouble === 'doubted';
     enforcing = enforcer.enforce(snapshot, { fromNothing, learn });
     inBackground(enforcing);
   }
 
-  /** What Screen Time's answers show about access and the selection goes round once more, as a change. */
+  /** What Screen Time shows about access and the selection goes round once more, as a change. */
   function learn(settings, isNewest) {
     return inTurn(() => isNewest() && rebuild({ ...current.records, settings }));
   }
@@ -135,8 +146,10 @@ export function createPlanner(device, { publish, inBackground }) {
     withdrawClaim: enforcer.withdraw,
     unblock: enforcer.unblock,
 
+    loadEvents: () => inTurn(() => current && loadEvents()),
+
     /** For what the user enters. If it cannot be saved it rejects, and nothing has changed. */
-    edit: (change) =>
+    changeOrRefuse: (change) =>
       inTurn(async () => {
         if (!current) throw new Problem('notLoaded');
         await loadEvents();
@@ -145,20 +158,12 @@ export function createPlanner(device, { publish, inBackground }) {
         await rebuild({ ...current.records, ...changes });
       }),
 
-    /** For overrides and access, which hold even if they cannot be saved, and wait for no event. */
-    impose: (change) =>
+    /** For overrides, access and calendar reads. It waits for no event. */
+    changeEvenIfUnsaved: (change) =>
       inTurn(async () => {
         if (!current) throw new Problem('notLoaded');
-        await rebuild({ ...current.records, ...changesBy(change) });
-      }),
-
-    /** For what the calendars say. It holds even if it cannot be saved, and rebuilds only if it is news. */
-    observe: (change) =>
-      inTurn(async () => {
-        if (!current) return;
-        await loadEvents();
-        const observed = { ...current.records, ...changesBy(change) };
-        if (!isEqual(observed, current.records)) await rebuild(observed);
+        const changes = changesBy(change);
+        if (changes) await rebuild({ ...current.records, ...changes });
       }),
 
     reset: () =>

@@ -1,7 +1,7 @@
 import { isMatch } from 'date-fns/isMatch';
 import { chosenRoles, idSetting } from '../../constants/calendarRoles';
 import { LIMITS } from '../../constants/limits';
-import { fold, localDate, MINUTES_PER_DAY } from '../../engine';
+import { fold, localDate, MINUTES_PER_DAY, tidy } from '../../engine';
 import { Problem } from '../problem';
 
 // Each function returns its input ready to store, or throws a Problem that names the field.
@@ -13,9 +13,6 @@ function demand(condition, code, field) {
 const isWithin = (value, lowest, highest) => Number.isInteger(value) && value >= lowest && value <= highest;
 const isInstant = (value) => isWithin(value, 0, Date.UTC(10_000, 0));
 const isDate = (value) => /^\d{4}-\d\d-\d\d$/.test(value) && isMatch(value, 'yyyy-MM-dd');
-
-/** One line of text, without what pasting tends to bring along. */
-export const tidy = (text) => (text ?? '').replace(/[\s\p{Cc}]+/gu, ' ').trim();
 
 function validText(text, maxLength, code, field) {
   const tidied = tidy(text);

@@ -1,5 +1,4 @@
-import { INITIAL_WORK_DAYS } from '../../constants/initialRecords';
-import { bareFlips, buildOutlook, buildPlan, compileSchedule, MINUTES_PER_DAY } from '../../engine';
+import { ALWAYS_AVAILABLE, bareFlips, buildOutlook, buildPlan } from '../../engine';
 import { withDeadline } from '../deadline';
 
 // With these, the plan was handed over and other activities are live.
@@ -12,27 +11,13 @@ const REFUSED_INTERVAL = [
 ];
 
 /** It blocks nothing, yet keeps activities registered as evidence of access. */
-export const NEVER_BLOCKED = {
-  override: null,
-  schedule: compileSchedule({
-    workDays: INITIAL_WORK_DAYS.map((day) => ({
-      ...day,
-      enabled: true,
-      startMin: 0,
-      endMin: MINUTES_PER_DAY,
-    })),
-    shifts: [],
-    meetings: [],
-    daysOff: [],
-    holidays: [],
-  }),
-};
+export const NEVER_BLOCKED = { override: null, schedule: ALWAYS_AVAILABLE };
 
 // Only the code is kept: an error's text could hold the token.
 const outcomeOf = (call) =>
   withDeadline(call).then(
     (value) => ({ value }),
-    (error) => ({ failure: error?.name === 'TimeoutError' ? 'noAnswer' : (error?.code ?? 'failed') }),
+    (error) => ({ failure: error?.code ?? 'failed' }),
   );
 
 function activitiesAfter({ value, failure }) {

@@ -13,7 +13,7 @@ export const PENDING = { state: 'pending', problem: null };
 
 /**
  * Makes Screen Time follow the newest plan, and publishes as `enforcement` whether it does.
- * Calls do not wait for each other, since the module keeps their order. Only the newest one's answers count.
+ * Calls do not wait for each other, since the module keeps their order. Only the newest one's outcome counts.
  */
 export function createEnforcer({ screenTime, clock }, publish) {
   let attempts = 0;
@@ -38,19 +38,19 @@ export function createEnforcer({ screenTime, clock }, publish) {
   }
 
   return {
-    /** Takes back Home's claim, and disregards the answers that are still on their way. */
+    /** Takes back Home's claim, and disregards the outcomes that are still on their way. */
     withdraw() {
       attempts += 1;
       publish({ enforcement: PENDING });
     },
 
-    /** If Screen Time's answers call for other settings, it awaits `learn(settings, isNewest)` and claims nothing. */
+    /** If the outcome calls for other settings, it awaits `learn(settings, isNewest)` and claims nothing. */
     async enforce(snapshot, { fromNothing, learn }) {
       const attempt = (attempts += 1);
       const isNewest = () => attempt === attempts;
       const { settings } = snapshot.records;
-      const [firstStatus, answers] = await Promise.all([readStatus(), send(snapshot, fromNothing)]);
-      const { confirmed, failures, activities } = answers;
+      const [firstStatus, outcome] = await Promise.all([readStatus(), send(snapshot, fromNothing)]);
+      const { confirmed, failures, activities } = outcome;
       if (!isNewest()) return;
 
       if (!confirmed) publish({ enforcement: PENDING });

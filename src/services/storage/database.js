@@ -13,27 +13,28 @@ async function writeParts(db, { override, ...lists }) {
 }
 
 /** What the user entered, apart from settings. Calls must not overlap: a connection has one transaction. */
-export function createDatabase({ sqlite, newId }, cache) {
+export function createDatabase({ sqlite, newId, logError }) {
   const file = createSqliteFile(sqlite, 'work-blocker.db');
 
-  function migrate(db, version) {
-    return db.withTransactionAsync(async () => {
-      for (const migration of MIGRATIONS.slice(version)) await migration(db, cache);
+  async function migrate(db, version) {
+    await db.withTransactionAsync(async () => {
+      for (const migration of MIGRATIONS.slice(version)) await migration(db);
       await db.execAsync(`PRAGMA user_version = ${MIGRATIONS.length}`);
       if (version > 0) return;
       const keywords = INITIAL_KEYWORDS.map((keyword) => ({ id: newId(), ...keyword }));
       await writeParts(db, { workDays: INITIAL_WORK_DAYS, keywords });
     });
+    // Or the titles in a dropped table would stay in the file, and so in backups.
+    if (version > 0) await db.execAsync('VACUUM').catch(logError);
   }
 
   return {
-    /** If there is no database yet, it awaits `beforeCreating` and then makes one with the defaults. */
-    async load(beforeCreating) {
+    /** It awaits `beforeMigrating(version, db)` if the database is old, or at version 0 and so about to be made. */
+    async load(beforeMigrating) {
       const db = await file.open();
       const { user_version: version } = await db.getFirstAsync('PRAGMA user_version');
       if (version > MIGRATIONS.length) throw new Problem('newerData');
-      if (version === 0) await beforeCreating();
-      if (version < MIGRATIONS.length) await migrate(db, version);
+      if (version < MIGRATIONS.length) await beforeMigrating(version, db).then(() => migrate(db, version));
 
       const { overrides, ...lists } = await readTables(db, TABLES);
       if (lists.workDays.length !== INITIAL_WORK_DAYS.length) throw new Error('Weekdays are missing');

@@ -1,4 +1,5 @@
 import { fold, occurrenceMarkOf, titleMarkOf } from '../../engine';
+import { readVersion1Events } from './oldEvents';
 import { readTables, replaceRows } from './tables';
 
 /** The columns of each table. `overrides` holds one row at most. */
@@ -25,30 +26,11 @@ const createVersion1 = (db) =>
      cancelled INTEGER NOT NULL, declined INTEGER);
    CREATE TABLE transitions (at INTEGER PRIMARY KEY, blocked INTEGER NOT NULL, reason TEXT NOT NULL);`);
 
-const VERSION_1_EVENT = [
-  ...['key', 'id', 'calendarId', 'title', 'start', 'end'],
-  ...['allDay', 'startDate', 'endDate', 'cancelled', 'declined'],
-];
-
-async function readVersion1Events(db) {
-  // The next read of the calendars replaces damaged events.
-  const { events: rows } = await readTables(db, { events: VERSION_1_EVENT }).catch(() => ({ events: [] }));
-  const read = { events: {}, answers: {} };
-  for (const { calendarId, declined, ...row } of rows) {
-    const occurrence = row.key.slice(row.id.length + 1);
-    (read.events[calendarId] ??= []).push({ ...row, occurrence, hasAttendees: declined });
-    if (declined) read.answers[row.key] = { answer: 'declined' };
-  }
-  return read;
-}
-
 /** Events and the plan leave for the cache, and a mark names a title and start in place of an event's key. */
-async function upgradeToVersion2(db, cache) {
-  const read = await readVersion1Events(db);
+async function upgradeToVersion2(db) {
+  const events = await readVersion1Events(db).catch(() => []);
   const { hiddenMarks } = await readTables(db, { hiddenMarks: ['mark'] });
-  const eventsByKey = new Map(
-    Object.values(read.events).flatMap((list) => list.map((row) => [row.key, row])),
-  );
+  const eventsByKey = new Map(events.map((event) => [event.key, event]));
   const marks = hiddenMarks.map(({ mark }) => {
     const event = eventsByKey.get(mark);
     return event ? occurrenceMarkOf(titleMarkOf('work', fold(event.title)), event.occurrence) : mark;
@@ -58,8 +40,10 @@ async function upgradeToVersion2(db, cache) {
     CREATE TABLE marks (mark TEXT PRIMARY KEY, hidden INTEGER NOT NULL);`);
   const rows = [...new Set(marks)].map((mark) => ({ mark, hidden: true }));
   await replaceRows(db, 'marks', ['mark', 'hidden'], rows);
-  if (eventsByKey.size > 0) await cache.write('read', read);
 }
 
+/** The cache leaves the folder that backups include, which changes no table. */
+async function upgradeToVersion3() {}
+
 /** Entry n takes the database from version n to n + 1. A released entry never changes. */
-export const MIGRATIONS = [createVersion1, upgradeToVersion2];
+export const MIGRATIONS = [createVersion1, upgradeToVersion2, upgradeToVersion3];

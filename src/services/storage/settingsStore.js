@@ -38,6 +38,7 @@ export function createSettingsStore(keyValueStore) {
     },
     save: (settings) => write({ settings }),
     noteReset: () => write({ resetting: true }),
-    erase: () => keyValueStore.removeItem(KEY),
+    // Unlike `removeItem`, this also works when AsyncStorage cannot read its manifest.
+    erase: () => keyValueStore.clear(),
   };
 }

@@ -1,7 +1,7 @@
 /** One SQLite file, opened on first use. */
-export function createSqliteFile(sqlite, name) {
+export function createSqliteFile(sqlite, name, folder) {
   let connection;
-  const open = async () => (connection ??= await sqlite.openDatabaseAsync(name));
+  const open = async () => (connection ??= await sqlite.openDatabaseAsync(name, {}, folder));
 
   return {
     open,
@@ -12,7 +12,7 @@ export function createSqliteFile(sqlite, name) {
       const db = await open();
       connection = undefined;
       await db.closeAsync();
-      await sqlite.deleteDatabaseAsync(name);
+      await sqlite.deleteDatabaseAsync(name, folder);
     },
   };
 }

@@ -2,12 +2,13 @@ import { withDeadline } from '../deadline';
 import { rethrowAs } from '../problem';
 import { createCache } from './cache';
 import { createDatabase, DATABASE_PARTS } from './database';
+import { readOldEvents } from './oldEvents';
 import { createSettingsStore } from './settingsStore';
 
-/** The records, across the settings and the database. Calls must not overlap, except those of `cache`. */
+/** The records, across the settings, the database and the cache. Calls must not overlap. */
 export function createStorage(device) {
   const cache = createCache(device);
-  const database = createDatabase(device, cache);
+  const database = createDatabase(device);
   const settingsStore = createSettingsStore(device.keyValueStore);
   let stored = {};
   let resetWanted = false;
@@ -47,12 +48,20 @@ export function createStorage(device) {
         settings = { ...settings, onboarded: false, hoursLost: true };
         await settingsStore.save(settings);
       }
-      const entered = await database.load(noteLostHours).catch(rethrowAs('databaseUnreadable'));
+      let events;
+      async function keepOldEvents(version, db) {
+        events = await readOldEvents(version, db, device.sqlite);
+        await cache.save({ settings, events });
+      }
+      // Events can be read again, so no trouble with them stops an upgrade.
+      const beforeMigrating = (version, db) =>
+        version === 0 ? noteLostHours() : keepOldEvents(version, db).catch(device.logError);
+      const entered = await database.load(beforeMigrating).catch(rethrowAs('databaseUnreadable'));
       stored = { ...entered, settings };
-      return stored;
+      return { ...stored, events };
     },
 
-    /** Writes those of the given parts of the records that have changed, the settings last. */
+    /** Writes those of the given parts of the records that have changed. */
     async save(parts) {
       const entered = unsavedIn(parts, DATABASE_PARTS);
       if (Object.keys(entered).length > 0) await database.save(entered);
@@ -61,6 +70,7 @@ export function createStorage(device) {
       const { settings } = unsavedIn(parts, ['settings']);
       if (settings) await settingsStore.save(settings);
       stored = { ...stored, ...(settings && { settings }) };
+      if (parts.events) await cache.save(parts);
     },
 
     stored: () => stored,

@@ -1,6 +1,6 @@
 import { NO_SELECTION } from '../../constants/initialRecords';
 import { LIMITS } from '../../constants/limits';
-import { changeSettings } from '../planning/edits';
+import { changeSettings } from './edits';
 import { Problem } from '../problem';
 
 const AUTHORIZATION_ERRORS = ['noPasscode', 'noAccount', 'restricted', 'noConnection', 'conflict'];
@@ -12,7 +12,7 @@ export const createSelection = ({ screenTime }, planner) => ({
     const answer = await screenTime.requestAuthorization().catch((error) => {
       throw new Problem(AUTHORIZATION_ERRORS.includes(error?.code) ? error.code : 'accessFailed');
     });
-    await planner.impose(changeSettings({ screenTimeAuthorized: answer === 'approved' }));
+    await planner.changeEvenIfUnsaved(changeSettings({ screenTimeAuthorized: answer === 'approved' }));
     if (answer !== 'approved') throw new Problem('accessDenied');
     await planner.whenEnforced();
   },
@@ -29,6 +29,6 @@ export const createSelection = ({ screenTime }, planner) => ({
     const largest = Math.max(...Object.values(picked.counts));
     if (largest > LIMITS.pickedPerKind) throw new Problem('tooManyPicked');
     const selection = largest > 0 && { selectionToken: picked.token, selectionCounts: picked.counts };
-    await planner.edit(changeSettings({ ...NO_SELECTION, ...selection }));
+    await planner.changeOrRefuse(changeSettings({ ...NO_SELECTION, ...selection }));
   },
 });
