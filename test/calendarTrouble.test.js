@@ -1,3 +1,4 @@
+import { onlyThisOne } from '../src/engine';
 import { strings } from '../src/i18n/strings';
 import { calendarsPaused, goneRoles } from '../src/store/selectors';
 import { allDay, timed } from './march';
@@ -161,7 +162,7 @@ test.each([
 
 test('without access entries stop counting, and with it they return, still hidden', async () => {
   const { app } = await onboarded([allDay('OOO', '02'), allDay('Pikett', '03')]);
-  await app.act('setHidden', app.state().entries[1].mark, true);
+  await app.act('setHidden', onlyThisOne(app.state().entries[1]), true);
   app.calendar.system.status = 'denied';
   await app.open();
   expect([titlesOf(app), app.state().moment.blocked, calendarsPaused(app.state())]).toEqual([
@@ -223,4 +224,13 @@ test('a request for calendar access that fails says so', async () => {
   app.beforeCall = failing(/requestCalendar/);
   await app.act('grantCalendar');
   expect(app.toasts).toEqual([strings.problems.calendarAccessFailed]);
+});
+
+test('to stop using calendars can be undone', async () => {
+  const { app } = await withBoth();
+  const { undo } = await app.act('stopUsingCalendars');
+  expect(titlesOf(app)).toEqual([]);
+  await undo();
+  await app.settled();
+  expect([titlesOf(app), settingsOf(app).calendarNames.work.title]).toEqual([['Pikett', 'Feast'], 'Work']);
 });

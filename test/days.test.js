@@ -1,4 +1,4 @@
-import { namesBehind } from '../src/engine';
+import { namesBehind, onlyThisOne } from '../src/engine';
 import { allDay, march, span, timed } from './march';
 import { onboarded } from './onboardedApp';
 
@@ -22,7 +22,7 @@ test('a day names the events that decide it, and no meeting within work hours', 
     timed('Pikett next week', '10T22:00', '11T06:00'),
     timed('OOO another afternoon', '11T13:00', '11T17:00'),
   ]);
-  await app.act('setHidden', app.state().entries.find(({ title }) => title === 'Hidden').mark, true);
+  await app.act('setHidden', onlyThisOne(app.state().entries.find(({ title }) => title === 'Hidden')), true);
   expect(listed(app.state(), 1)).toEqual([
     '00:00 outsideHours',
     '08:25 meeting Early',

@@ -1,31 +1,39 @@
-import { countNamesakes, holidaysToReview, ownMark } from '../src/store/selectors';
+import { allWithTitle, onlyThisOne } from '../src/engine';
+import {
+  countNamesakes,
+  hiddenByUser,
+  holidaysToReview,
+  needsQuestion,
+  ownScope,
+} from '../src/store/hidingSelectors';
 import { allDay, march, span, timed } from './march';
-import { hiddenOf, onboarded, relaunch } from './onboardedApp';
+import { addRota, hiddenOf, onboarded, relaunch } from './onboardedApp';
 
 const weekly = (title) =>
   ['03', '10', '17'].map((day) => timed(title, `${day}T18:00`, `${day}T19:00`, { id: 'series' }));
 
-test('hiding takes one occurrence of a series, and follows it when it is moved', async () => {
+test('hiding takes one occurrence of a series, until that is moved', async () => {
   const events = weekly('Pikett');
   const { app } = await onboarded(events);
-  await app.act('setHidden', app.state().entries[0].mark, true);
+  await app.act('setHidden', onlyThisOne(app.state().entries[0]), true);
+  expect(hiddenOf(app)).toEqual([true, false, false]);
   Object.assign(events[0], { originalStart: events[0].start, ...span('04T18:00', '04T22:00') });
   await app.open();
-  expect([app.state().entries[0].start, hiddenOf(app)]).toEqual([march('04T18:00'), [true, false, false]]);
+  expect([app.state().entries[0].start, hiddenOf(app)]).toEqual([march('04T18:00'), [false, false, false]]);
 });
 
 test('the user’s newest word wins, about one or about all, and outlasts a restart', async () => {
   const { app } = await onboarded([...weekly('Run'), timed('Run club', '20T18:00', '20T19:00')]);
   const [first, second, , other] = app.state().entries;
-  for (const [mark, hidden, expected] of [
-    [other.mark, true, [false, false, false, true]],
-    [first.mark, false, [false, false, false, true]],
-    [first.titleMark, true, [true, true, true, true]],
-    [second.mark, false, [true, false, true, true]],
-    [first.mark, true, [true, false, true, true]],
-    [first.titleMark, false, [false, false, false, true]],
+  for (const [scope, hidden, expected] of [
+    [onlyThisOne(other), true, [false, false, false, true]],
+    [onlyThisOne(first), false, [false, false, false, true]],
+    [allWithTitle(first), true, [true, true, true, true]],
+    [onlyThisOne(second), false, [true, false, true, true]],
+    [onlyThisOne(first), true, [true, false, true, true]],
+    [allWithTitle(first), false, [false, false, false, true]],
   ]) {
-    await app.act('setHidden', mark, hidden);
+    await app.act('setHidden', scope, hidden);
     await relaunch(app);
     expect(hiddenOf(app)).toEqual(expected);
   }
@@ -34,7 +42,7 @@ test('the user’s newest word wins, about one or about all, and outlasts a rest
 test('a title’s mark covers later events in any spelling, but no holiday of that name', async () => {
   const events = weekly('Lake Day');
   const { app } = await onboarded(events, [allDay('Lake Day', '25')]);
-  await app.act('setHidden', app.state().entries[0].titleMark, true);
+  await app.act('setHidden', allWithTitle(app.state().entries[0]), true);
   events.push(timed('LAKE  day', '24T18:00', '24T19:00'));
   await app.open();
   expect(hiddenOf(app)).toEqual([true, true, true, true, false]);
@@ -42,7 +50,7 @@ test('a title’s mark covers later events in any spelling, but no holiday of th
 
 test('a hidden shift opens nothing, even once it has lost its keyword', async () => {
   const { app, screen } = await onboarded([timed('Pikett', '02T17:00', '02T19:00')]);
-  await app.act('setHidden', app.state().entries[0].mark, true);
+  await app.act('setHidden', onlyThisOne(app.state().entries[0]), true);
   await app.act('removeKeyword', app.state().records.keywords.find(({ text }) => text === 'Pikett').id);
   expect(screen().next).toBe('2027-03-02T17:00');
 });
@@ -60,7 +68,7 @@ test('a yearly holiday stays hidden next year, and one Bank Holiday leaves the o
   );
   const [bank, , halloween] = app.state().entries;
   expect([bank, halloween].map((entry) => countNamesakes(entry, app.state()))).toEqual([2, 1]);
-  for (const entry of [bank, halloween]) await app.act('setHidden', ownMark(entry, app.state()), true);
+  for (const entry of [bank, halloween]) await app.act('setHidden', ownScope(entry, app.state()), true);
   expect(hiddenOf(app)).toEqual([true, false, true]);
   clock.now = Date.parse('2028-10-01T12:00');
   await app.open();
@@ -90,9 +98,9 @@ test('the review lists the coming holidays that would block work hours', async (
 test('Undo brings back the marks that hiding a title replaced, and leaves later ones', async () => {
   const { app } = await onboarded([...weekly('Run'), timed('Swim', '20T18:00', '20T19:00')]);
   const [first, second, , other] = app.state().entries;
-  await app.act('setHidden', second.mark, true);
-  const { undo } = await app.act('setHidden', first.titleMark, true);
-  await app.act('setHidden', other.mark, true);
+  await app.act('setHidden', onlyThisOne(second), true);
+  const { undo } = await app.act('setHidden', allWithTitle(first), true);
+  await app.act('setHidden', onlyThisOne(other), true);
   await undo();
   expect(hiddenOf(app)).toEqual([false, true, false, true]);
 });
@@ -108,8 +116,82 @@ test('Undo leaves a mark that was changed meanwhile', async () => {
     timed('Swim', '04T18:00', '04T19:00'),
   ]);
   const [run, swim] = app.state().entries;
-  await app.act('setHidden', swim.mark, true);
-  const { undo } = await app.act('setHidden', run.mark, true);
-  await app.act('setHidden', swim.mark, false);
+  await app.act('setHidden', onlyThisOne(swim), true);
+  const { undo } = await app.act('setHidden', onlyThisOne(run), true);
+  await app.act('setHidden', onlyThisOne(swim), false);
   expect([await undo(), hiddenOf(app)]).toEqual([{ ok: true }, [false, false]]);
+});
+
+test('events that no mark can tell apart are listed once, as the one that counts most', async () => {
+  const { app } = await onboarded(
+    [{ repeats: true }, {}, { status: 'cancelled' }].map((more) =>
+      timed('Sync', '03T18:00', '03T19:00', more),
+    ),
+    [allDay('Lake Day', '04', { notes: 'Observance' }), allDay('LAKE DAY', '04')],
+  );
+  await app.act('setHidden', allWithTitle(app.state().entries[0]), true);
+  expect(app.state().entries).toMatchObject([
+    { why: 'single', hidden: true },
+    { why: 'cancelled', hidden: false },
+    { title: 'LAKE DAY', hidden: false },
+  ]);
+});
+
+test('the last entry under a mark on its title still asks, and one alone does not', async () => {
+  const { app, clock } = await onboarded(weekly('Pikett'));
+  await app.act('setHidden', allWithTitle(app.state().entries[0]), true);
+  clock.now = march('16T10:00');
+  await app.open();
+  const asks = () => needsQuestion(app.state().entries[0], app.state());
+  expect([app.state().entries.length, asks()]).toEqual([1, true]);
+  await app.act('setHidden', onlyThisOne(app.state().entries[0]), false);
+  expect(asks()).toBe(false);
+});
+
+test('all that the user hid is listed, also beyond the preview and with no event left', async () => {
+  const { app, work, clock } = await onboarded([
+    timed('Over', '02T16:00', '02T16:30'),
+    timed('Pikett', '04T18:00', '04T19:00'),
+    timed('Monthly', '25T18:00', '25T19:00'),
+    allDay('Lead OOO', '26', { invited: true }),
+  ]);
+  const [over, shift, monthly] = app.state().entries;
+  for (const scope of [onlyThisOne(over), allWithTitle(shift), onlyThisOne(monthly)])
+    await app.act('setHidden', scope, true);
+  work.events.splice(1, 1);
+  clock.now = march('02T17:00');
+  await app.open();
+  expect(hiddenByUser(app.state().records, app.state().entries, clock.now)).toMatchObject({
+    titles: [{ title: 'Pikett' }],
+    single: [{ title: 'Monthly' }],
+  });
+});
+
+test('a title that is cut through an emoji keeps its mark', async () => {
+  const { app } = await onboarded([timed(`${'x'.repeat(399)}📟`, '03T18:00', '03T19:00')]);
+  await app.act('setHidden', onlyThisOne(app.state().entries[0]), true);
+  await relaunch(app);
+  expect(hiddenOf(app)).toEqual([true]);
+});
+
+test('a mark stays with its role when another calendar takes it', async () => {
+  const { app } = await onboarded();
+  await addRota(app, [allDay('Backup', '06')]);
+  await app.act('setHidden', allWithTitle(app.state().entries[0]), true);
+  await addRota(app, [allDay('Backup', '13')], { id: 'new rota' });
+  expect(hiddenOf(app)).toEqual([true]);
+});
+
+test('the review looks at no more than a week of a holiday that runs to the year 9999', async () => {
+  const { app, clock } = await onboarded([], [allDay('Forever', '06', { end: '9999-12-31' })]);
+  let looks = 0;
+  const neverOn = {
+    get enabled() {
+      looks += 1;
+      return false;
+    },
+  };
+  expect(holidaysToReview(app.state().entries, Array(7).fill(neverOn), clock.now)).toEqual([]);
+  expect(looks).toBeLessThanOrEqual(7);
+  expect(holidaysToReview(app.state().entries, app.state().records.workDays, clock.now)).toHaveLength(1);
 });

@@ -65,7 +65,7 @@ export function scheduleOf({ rules, calendar }) {
     ],
   };
   const keywords = [{ kind: 'vacation', text: 'OOO' }];
-  const classified = Object.entries(eventsByRole).flatMap(([role, events]) =>
+  const classified = Object.entries(eventsByRole).map(([role, events]) =>
     classifyEvents({ ...rules, role, events, keywords }),
   );
   const entries = adjustEntries(classified, { ...rules, marks: [] });

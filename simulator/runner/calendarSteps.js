@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { fold, localDate } from '../../src/engine';
+import { allWithTitle, datesOf, fold, isCalledOff, onlyThisOne } from '../../src/engine';
 import { icsEvents } from './icsEvents';
 
 const PERSONAL = { id: 'personal', title: 'Personal', account: 'Model phone', events: [] };
@@ -42,15 +42,25 @@ export const CALENDAR_PHONE_STEPS = {
   },
 };
 
+function isMeant(entry, { title, on, until, role, invited }) {
+  const { startDate, endDate } = datesOf(entry);
+  const wanted = [
+    [fold(title), entry.foldedTitle],
+    [on, startDate],
+    [until, endDate],
+    [role, entry.role],
+    [invited, entry.origin === 'invitation'],
+  ];
+  return !isCalledOff(entry) && wanted.every(([given, actual]) => given === undefined || given === actual);
+}
+
 const settingHidden =
   (hidden) =>
-  async ({ app }, { title, on }) => {
-    const marks = app
-      .state()
-      .entries.filter((entry) => fold(entry.title) === fold(title) && (!on || localDate(entry.start) === on))
-      .map((entry) => (on ? entry.mark : entry.titleMark));
+  async ({ app }, step) => {
     let result = { ok: false };
-    for (const mark of new Set(marks)) result = await app.act('setHidden', mark, hidden);
+    for (const entry of app.state().entries.filter((listed) => isMeant(listed, step))) {
+      result = await app.act('setHidden', step.on ? onlyThisOne(entry) : allWithTitle(entry), hidden);
+    }
     return result;
   };
 

@@ -40,6 +40,7 @@ const eventFields = {
   invited: flag,
   unanswered: flag,
   declined: flag,
+  organised: flag,
 };
 const events = z.array(
   z.discriminatedUnion('allDay', [
@@ -47,6 +48,14 @@ const events = z.array(
     z.strictObject({ ...eventFields, allDay: z.literal(false).optional(), start: time, end: time }),
   ]),
 );
+
+const entryFields = {
+  title: z.string(),
+  on: date.optional(),
+  until: date.optional(),
+  role: role.optional(),
+  invited: flag,
+};
 
 const STEP_FIELDS = {
   use: {},
@@ -75,8 +84,8 @@ const STEP_FIELDS = {
   calendar: { role, events: events.optional(), ics: z.string().optional(), subscribed: flag },
   meetings: { leadMin: z.number().optional() },
   addKeyword: { kind: z.enum(['oncall', 'vacation']), text: z.string() },
-  hide: { title: z.string(), on: date.optional() },
-  unhide: { title: z.string(), on: date.optional() },
+  hide: entryFields,
+  unhide: entryFields,
 };
 
 const EXPECTABLE = ['shielded', 'activities', 'faults', 'refused', 'status', 'reason', 'next', 'selection'];

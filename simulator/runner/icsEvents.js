@@ -27,6 +27,7 @@ function toEvent({ start, end, isFullDay, summary, event }) {
     title: textOf(summary),
     status: textOf(event.status)?.toLowerCase(),
     notes: textOf(event.description),
+    free: event.transparency === 'TRANSPARENT',
     repeats: Boolean(event.rrule),
     allDay: isFullDay,
     ...(isFullDay ? inclusiveDates(start, end) : { start: start.getTime(), end: end.getTime() }),

@@ -1,4 +1,3 @@
-import { counted, leaveRules } from './classify';
 import { planEnd } from './plan';
 import { compileSchedule } from './schedule';
 import { overlaps } from './spans';
@@ -7,6 +6,18 @@ import { datesOf, localDate, MINUTE } from './time';
 // What classified entries mean for the schedule.
 
 const withLead = ({ start, end }, leadMin) => ({ start: start - leadMin * MINUTE, end });
+
+const counted = (entries, kind) => entries.filter((entry) => entry.kind === kind && !entry.hidden);
+
+/** The user's own days off and the entries' leave, as `compileSchedule` takes them. */
+export function leaveRules(entries, daysOff) {
+  const [holidays, vacations] = [counted(entries, 'holiday'), counted(entries, 'vacation')];
+  return {
+    holidays: holidays.flatMap(({ leave, title }) => leave.daysOff.map((dates) => ({ ...dates, title }))),
+    daysOff: [...daysOff, ...vacations.flatMap(({ leave }) => leave.daysOff)],
+    timeOff: [...holidays, ...vacations].flatMap(({ leave }) => leave.timeOff),
+  };
+}
 
 /** The schedule of the user's own rules and the entries that count. */
 export const scheduleWith = (entries, { workDays, shifts, daysOff, meetingsOpen, meetingLeadMin }) =>

@@ -1,9 +1,11 @@
-export { adjustEntries, classifyEvents } from './classify';
+export { adjustEntries } from './adjust';
+export { classifyEvents, isCalledOff } from './classify';
 export { daysAhead } from './days';
 export { isAhead, namesBehind, namesOnHome, scheduleWith } from './entries';
+export { doubtsInNotes } from './feedWords';
 export { bareFlips, buildOutlook } from './handover';
 export { fold, keywordMatcher, tidy } from './keywords';
-export { occurrenceMarkOf, titleMarkOf, withMark, withMarkUndone } from './marks';
+export { allWithTitle, isOnTitle, onlyThisOne, withMark, withMarkUndone } from './marks';
 export { newOverride, reviseOverride } from './overrides';
 export { buildPlan, describeMoment, planEnd } from './plan';
 export { ALWAYS_AVAILABLE, compileSchedule } from './schedule';

@@ -1,3 +1,5 @@
+import { NEGATIONS } from './feedWords';
+
 const PLAIN_ASCII = /^[ -~]*$/;
 // Thai, kana and Han are written without spaces, so each of their characters is a word boundary.
 const UNSPACED =
@@ -6,9 +8,10 @@ const UNSPACED =
 const WORD_CHARACTER = `(?!${UNSPACED})[\\p{L}\\p{N}\\p{M}]`;
 const STARTS_IN_A_WORD = new RegExp(`^${WORD_CHARACTER}`, 'u');
 const ENDS_IN_A_WORD = new RegExp(`${WORD_CHARACTER}$`, 'u');
+const NOT_NEGATED = `(?<!(?<!${WORD_CHARACTER})(?:${NEGATIONS.join('|')})[ _\\-]?)`;
 
-/** One line of text, without what pasting tends to bring along. */
-export const tidy = (text) => (text ?? '').replace(/[\s\p{Cc}]+/gu, ' ').trim();
+/** One line of text, without what pasting tends to bring along, or half an emoji, which SQLite would alter. */
+export const tidy = (text) => (text ?? '').replace(/[\s\p{Cc}\uD800-\uDFFF]+/gu, ' ').trim();
 
 const foldUnicode = (text) =>
   text
@@ -35,10 +38,10 @@ const spellingsOf = (phrase) =>
 function asWholeWords(phrase) {
   const before = STARTS_IN_A_WORD.test(phrase) ? `(?<!${WORD_CHARACTER})` : '';
   const after = ENDS_IN_A_WORD.test(phrase) ? `(?!${WORD_CHARACTER})` : '';
-  return before + spellingsOf(phrase) + after;
+  return NOT_NEGATED + before + spellingsOf(phrase) + after;
 }
 
-/** A test for folded text that holds, as whole words, one of the keywords. */
+/** A test for folded text that holds, as whole words, one of the keywords, with no negation before it. */
 export function keywordMatcher(keywords) {
   if (keywords.length === 0) return () => false;
   const phrases = keywords.map(({ text }) => fold(text));
@@ -46,4 +49,10 @@ export function keywordMatcher(keywords) {
   const asWords = new RegExp(phrases.map(asWholeWords).join('|'), 'u');
   // Most titles hold no keyword at all, and the plain search is several times faster.
   return (folded) => anywhere.test(folded) && asWords.test(folded);
+}
+
+/** A test for folded text that is one of the keywords, and nothing else. */
+export function wholeTitleMatcher(keywords) {
+  const spellings = keywords.map(({ text }) => new RegExp(`^${spellingsOf(fold(text))}$`));
+  return (folded) => spellings.some((spelling) => spelling.test(folded));
 }

@@ -11,3 +11,7 @@ export const describeWhen = (entry, describe) =>
 
 export const describeKind = ({ kind, leave }) =>
   leave?.daysOff.length === 0 ? strings.calendars.timeOff : strings.calendars.kinds[kind];
+
+/** Where "All with this title" looks, for an entry or a mark. */
+export const describeScope = ({ role, origin }) =>
+  strings.hiding.scope(strings.calendars.roles[role], origin === 'invitation');

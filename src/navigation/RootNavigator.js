@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTheme } from 'react-native-paper';
 import { useBlockerStore, useSetting } from '../hooks/useBlocker';
 import { AccessDenied } from '../screens/AccessDenied';
+import { HiddenEvents } from '../screens/HiddenEvents';
 import { HolidayReview } from '../screens/HolidayReview';
 import { Intro } from '../screens/Intro';
 import { PickApps } from '../screens/PickApps';
@@ -49,6 +50,7 @@ export function RootNavigator() {
           <>
             <Screen name="Tabs" component={Tabs} />
             <Screen name="HolidayReview" component={HolidayReview} />
+            <Screen name="HiddenEvents" component={HiddenEvents} />
             <Screen name="RecentChecks" component={RecentChecks} />
           </>
         ) : (

@@ -29,6 +29,7 @@ const NoAccess = () => (
 function Choices() {
   const navigation = useNavigation();
   const hasHolidays = useSetting('holidayCalendarId') !== null;
+  const hasMarks = useBlocker((state) => state.records.marks.some(({ hidden }) => hidden));
   const review = () => navigation.navigate('HolidayReview');
   return (
     <>
@@ -40,12 +41,19 @@ function Choices() {
         )}
         <CalendarPicker role="work" icon="briefcase-outline" />
         <CalendarPicker role="oncall" icon="bell-ring-outline" />
+        {hasMarks && (
+          <ListRow
+            icon="eye-off"
+            title={strings.hiddenEvents.open}
+            onPress={() => navigation.navigate('HiddenEvents')}
+          />
+        )}
         <Hint>{text.addAccount}</Hint>
         <Hint>{text.pickedUp}</Hint>
       </SectionCard>
+      <MeetingsCard />
       <KeywordCard kind="oncall" />
       <KeywordCard kind="vacation" />
-      <MeetingsCard />
     </>
   );
 }

@@ -5,12 +5,14 @@ import { ActionButton } from '../components/ui/Buttons';
 import { ListPage } from '../components/ui/Page';
 import { ListRow } from '../components/ui/Rows';
 import { Hint } from '../components/ui/Words';
+import { calendarsInUse } from '../constants/calendarRoles';
 import { space } from '../constants/theme';
 import { useBlocker, useBlockerStore } from '../hooks/useBlocker';
 import { useDescriber } from '../hooks/useDescriber';
 import { describeTitle, describeWhen } from '../i18n/describeEntry';
 import { strings } from '../i18n/strings';
-import { currentMinute, entriesSoFar, holidaysToReview, ownMark } from '../store/selectors';
+import { holidaysToReview, ownScope } from '../store/hidingSelectors';
+import { currentMinute, entriesSoFar } from '../store/selectors';
 
 const text = strings.holidayReview;
 
@@ -27,7 +29,7 @@ function HolidayRow({ holiday }) {
       title={describeTitle(holiday)}
       detail={[when, strings.calendars.whys[holiday.why]].filter(Boolean).join(' · ')}
       trailing={null}
-      onPress={() => store.actions.setHidden(ownMark(holiday, store.getState()), !holiday.hidden)}
+      onPress={() => store.actions.setHidden(ownScope(holiday, store.getState()), !holiday.hidden)}
     />
   );
 }
@@ -36,10 +38,13 @@ export function HolidayReview({ navigation }) {
   const entries = useBlocker(entriesSoFar);
   const workDays = useBlocker((state) => state.records.workDays);
   const now = useBlocker(currentMinute);
+  const isInUse = useBlocker(({ records }) =>
+    calendarsInUse(records.settings).some(({ role }) => role === 'holiday'),
+  );
   const holidays = {
     key: 'holidays',
     data: useMemo(() => holidaysToReview(entries, workDays, now), [entries, workDays, now]),
-    empty: <NoEventsCard message={text.none} />,
+    empty: <NoEventsCard message={isInUse ? text.none : text.notInUse} />,
     renderItem: ({ item }) => <HolidayRow holiday={item} />,
   };
   return (

@@ -127,15 +127,15 @@ export function createBlockerStore(outside) {
     removeShift: removeAction('shifts'),
     saveDayOff: editAction(edits.saveDayOff),
     removeDayOff: removeAction('daysOff'),
-    setHidden: (mark, hidden) =>
-      undoableEdit(edits.setHidden(mark, hidden), (before) => edits.undoHidden(mark, before)),
+    setHidden: (scope, hidden) =>
+      undoableEdit(edits.setHidden(scope, hidden), (before) => edits.undoHidden(scope, before)),
 
     readCalendars,
     /** Resolves once `entries` are there. */
     loadEntries: () => withToast(planner.loadEvents()),
     grantCalendar: () => withToast(calendarSync.requestAccess()),
     chooseCalendar: editAction(edits.chooseCalendar, readCalendars),
-    stopUsingCalendars: editAction(edits.stopUsingCalendars, readCalendars),
+    stopUsingCalendars: () => undoableEdit(edits.stopUsingCalendars(), edits.resumeCalendars, readCalendars),
     dismissGoneCalendar: editAction(edits.dismissGoneCalendar),
     changeMeetings: editAction(edits.changeMeetings),
     stepMeetingLead: editAction(edits.stepMeetingLead),

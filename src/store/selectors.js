@@ -1,5 +1,3 @@
-import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
-import { getISODay } from 'date-fns/getISODay';
 import { calendarsInUse, chosenRoles, idSetting, ROLES } from '../constants/calendarRoles';
 import { NO_SELECTION } from '../constants/initialRecords';
 import { byStart, isAhead, localDate, MINUTE, planEnd, startOfDate } from '../engine';
@@ -33,9 +31,9 @@ export const hasCalendar = ({ records }) => chosenRoles(records.settings).length
 export const calendarsPaused = (state) =>
   hasCalendar(state) && state.records.settings.calendarAccess !== 'granted';
 
-/** The roles whose calendar could not be read, and has no earlier events to go by. */
+/** The roles whose calendar has no events to go by, neither read nor stored. */
 export const rolesWithoutEvents = ({ records: { settings, events } }) =>
-  calendarsInUse(settings).flatMap(({ role, id }) => (events?.[id] === null ? role : []));
+  calendarsInUse(settings).flatMap(({ role, id }) => (events && !events[id] ? role : []));
 
 const NO_ENTRIES = [];
 
@@ -77,23 +75,4 @@ export function upcomingDaysOff(daysOff, entries, now) {
 export function previewEntries(entries, now) {
   const horizon = planEnd(now);
   return entries.filter((entry) => entry.start < horizon && isAhead(entry, now));
-}
-
-/** How many entries that are not over share this one's title, itself included. */
-export const countNamesakes = ({ titleMark }, { entries, moment }) =>
-  entries.filter((entry) => entry.titleMark === titleMark && isAhead(entry, moment.at)).length;
-
-/** The mark for this entry alone. A holiday that comes once a year goes by its title, which also covers next year. */
-export const ownMark = (entry, state) =>
-  entry.kind === 'holiday' && countNamesakes(entry, state) <= 1 ? entry.titleMark : entry.mark;
-
-/** The coming holidays that would block work hours. */
-export function holidaysToReview(entries, workDays, now) {
-  const isWorkday = (day) => workDays[getISODay(day) - 1].enabled;
-  const takesAWorkday = ({ startDate, endDate }) =>
-    eachDayOfInterval({ start: startOfDate(startDate), end: startOfDate(endDate) }).some(isWorkday);
-  const blocksWork = ({ daysOff, timeOff }) => timeOff.length > 0 || daysOff.some(takesAWorkday);
-  return entries.filter(
-    (entry) => entry.kind === 'holiday' && isAhead(entry, now) && blocksWork(entry.leave),
-  );
 }

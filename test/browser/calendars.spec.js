@@ -42,11 +42,14 @@ test('the preview says in words why an event does not count, with a timed event�
   for (const [title, rest] of Object.entries({
     'Town hall': 'Wed 3 Mar 11:00 – 12:00IgnoredDeclined',
     'OOO dentist': 'Wed 3 Mar 15:00 – 16:00IgnoredToo short for time off',
-    'Lead OOO': 'Thu 4 MarVacationSomeone else’s leaveHidden',
+    'Lead OOO': 'Thu 4 MarVacationSent as an invitationHidden',
     'OOO afternoon': 'Fri 5 Mar 13:00 – 17:00Time off',
     Retro: 'Fri 5 Mar 14:00 – 15:00IgnoredOn a day off',
   })) {
     await expect(await previewed(app, title)).toHaveText(title + rest);
+    await expect(app.button(new RegExp(`^(Hide|Unhide) ${title}`))).toHaveCount(
+      title === 'Town hall' ? 0 : 1,
+    );
   }
 });
 
@@ -138,4 +141,36 @@ test('without calendar access, Home offers Settings, or to stop using calendars'
   await expect(notice.getByRole('button')).toHaveText(['Open Settings', 'Stop using calendars']);
   await app.tap('Stop using calendars');
   await expect(notice).toHaveCount(0);
+  await app.tap('Undo');
+  await expect(notice).toBeVisible();
+});
+
+test('Meetings comes before the keywords, and while it is off the preview says so', async ({ app, page }) => {
+  await withWorkCalendar(app, [timed('Sync', '03T19:00', '03T20:00')]);
+  await expect(page.getByRole('heading', { name: /^Meetings|keywords$/ })).toHaveText([
+    'Meetings',
+    /On-call/,
+    /Vacation/,
+  ]);
+  await expect(await previewed(app, 'Sync')).toContainText('Opens nothing while meetings are off');
+  await page.getByRole('switch', { name: 'Meetings open work apps' }).click();
+  await expect(await previewed(app, 'Sync')).toHaveText('SyncWed 3 Mar 19:00 – 20:00Meeting');
+});
+
+test('a hidden monthly meeting is found beyond the preview, and brought back', async ({ app }) => {
+  const monthly = (start, end) => timed('Board', start, end, { id: 'series', repeats: true });
+  await withWorkCalendar(app, [monthly('03T19:00', '03T20:00'), monthly('25T19:00', '25T20:00')]);
+  await app.scrollDownTo(app.button(/^Hide Board/));
+  await app.tap(/^Hide Board/);
+  await app.tap('All with this title, 2 so far in your work calendar, and any that are added later');
+  await app.waitUntil(march('05T10:00'));
+  await expect(app.button(/^Unhide Board/)).toHaveCount(0);
+
+  await app.tap('Hidden events');
+  await app.tap('Unhide Board, All with this title');
+  await expect(app.text('You have hidden no event that is still to come')).toBeVisible();
+  await app.tap('Back');
+  await app.waitUntil(march('20T10:00'));
+  await app.scrollDownTo(app.button(/^Hide Board/));
+  await expect(app.button(/^Hide Board, Thu 25 Mar/)).toBeVisible();
 });

@@ -40,10 +40,10 @@ test('each tile is a sentence, and a tap lists its stretches', async ({ app, pag
     '17:00–20:00 Blocked, outside work hours',
     '20:00–24:00 Available, on call',
   ]);
-  await expect(app.button('Hide Pikett')).toBeVisible();
+  await expect(app.button('Hide Pikett, Fri 5 Mar 20:00 – Sun 7 Mar 08:00')).toBeVisible();
   await tiles.nth(2).click();
   await expect(stretches).toHaveText(['All day Blocked, holiday']);
-  await expect(app.button('Hide Lake Day')).toBeVisible();
+  await expect(app.button('Hide Lake Day, Thu 4 Mar')).toBeVisible();
 });
 
 test('a bar places its openings by the length of the day, also on one of 23 hours', async ({ app, page }) => {
@@ -53,12 +53,15 @@ test('a bar places its openings by the length of the day, also on one of 23 hour
   await expect(opening).toHaveAttribute('style', /left: 0%; width: 50%/);
 });
 
-test('someone locked out by a colleague’s leave sees its name, and hides it on the spot', async ({ app }) => {
-  await withEvents(app, march('02T10:00'), [allDay('Designer OOO', '02', { invited: true })]);
-  await expect(app.text('Blocked').locator('..')).toContainText('Day offDesigner OOO');
+test('someone locked out by a colleague’s leave sees its name and dates, and hides it on the spot', async ({
+  app,
+}) => {
+  await withEvents(app, march('02T10:00'), [allDay('Designer OOO', '02', { end: '2027-03-10' })]);
+  await expect(app.text('Blocked').locator('..')).toContainText('Day offDesigner OOOTue 2 Mar – Wed 10 Mar');
   await app.text('Blocked').locator('..').getByRole('button', { name: 'Hide Designer OOO' }).click();
   await expect(app.text('Available')).toBeVisible();
   await expect(app.shield).toHaveText('Picked apps: not shielded');
+  await expect(app.text('Hid “Designer OOO”').locator('..')).toContainText('Tue 2 Mar – Wed 10 Mar');
   await app.tap('Undo');
   await expect(app.text('Blocked')).toBeVisible();
 });

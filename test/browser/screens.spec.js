@@ -186,7 +186,7 @@ const TOURS = {
     await page.getByRole('radio', { name: /^Fri 5 Mar/ }).click();
     await inspect('the plan', '18:00–24:00 Available, on call');
     await page.getByRole('radio', { name: /^Thu 11 Mar/ }).click();
-    await app.tap('Hide Vacation');
+    await app.tap(/^Hide Vacation/);
     await inspect('hide question', 'This one');
     await app.tap(/^This one/);
     await inspect('hidden', 'Hid “Vacation”');

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { timed } from '../march';
 import { iphone } from './iphone';
-import { andWait, button, launch, onboard, openTab, tap } from './user';
+import { andWait, button, comeToForeground, launch, onboard, openTab, tap } from './user';
 
 async function chooseWorkCalendar(events) {
   iphone.calendar.system.calendars = [{ id: 'work', title: 'Calendar', account: 'Exchange', events }];
@@ -80,4 +80,44 @@ test('Hide, straight after launch, knows of a namesake beyond Home’s days, and
   await andWait(() => fireEvent.press(screen.getAllByRole('button', { name: /^Hide Pikett/ })[0]));
   neverIdle.mockRestore();
   expect(button(/^All with this title, 2 so far/)).toBeVisible();
+});
+
+test('a picker says when the listing is slow or has failed, and Try again fills it', async () => {
+  const log = jest.spyOn(console, 'warn').mockImplementation(() => {});
+  const { calendars, system } = iphone.calendar;
+  const { getCalendarsAsync } = calendars;
+  Object.assign(system, { status: 'granted', calendars: [{ id: 'work', title: 'Office', events: [] }] });
+  calendars.getCalendarsAsync = () =>
+    new Promise((_, reject) => setTimeout(reject, 20_000, new Error('injected')));
+  await onboard();
+  await openTab('Calendars');
+  await tap('Work calendar, None');
+  await andWait(() => {}, 3000);
+  expect(screen.getByText(/taking a long time. Some calendars may be missing/)).toBeVisible();
+  await andWait(() => {}, 10_000);
+  expect(screen.getByText(/could not be read. Some calendars may be missing/)).toBeVisible();
+
+  calendars.getCalendarsAsync = getCalendarsAsync;
+  await tap('Try again');
+  expect(screen.getByRole('radio', { name: 'Office' })).toBeVisible();
+  log.mockRestore();
+});
+
+test.each([
+  ['is gone', (system) => system.calendars.pop()],
+  ['may not be read', (system) => (system.status = 'denied')],
+])('the review claims nothing about a calendar that %s', async (_, lose) => {
+  const { system } = iphone.calendar;
+  Object.assign(system, {
+    status: 'granted',
+    calendars: ['Private', 'Feasts'].map((id) => ({ id, title: id, events: [] })),
+  });
+  await onboard();
+  await openTab('Calendars');
+  await tap('Holidays calendar, None');
+  await tap('Feasts', 'radio');
+  expect(screen.getByText(/^No holiday in this calendar/)).toBeVisible();
+  lose(system);
+  await andWait(comeToForeground);
+  expect(screen.getByText(/^Your holidays calendar is gone, or calendar access is off/)).toBeVisible();
 });

@@ -3,6 +3,7 @@ import { shortTitle } from '../../i18n/describe';
 import { strings } from '../../i18n/strings';
 import { calendarsPaused, goneRoles, hasCalendar, rolesWithoutEvents } from '../../store/selectors';
 import { Notice } from '../ui/Notice';
+import { useUndoable } from '../ui/Undo';
 
 const text = strings.calendars;
 
@@ -25,13 +26,14 @@ function readTrouble(state) {
 /** Whatever keeps a chosen calendar from counting. */
 export function CalendarNotices() {
   const { dismissGoneCalendar, readCalendars, stopUsingCalendars } = useActions();
+  const runUndoable = useUndoable();
   const accessButton = useCalendarAccessButton();
   const paused = useBlocker(calendarsPaused);
   const trouble = useBlocker(readTrouble);
   const settings = useBlocker((state) => state.records.settings);
 
   if (paused) {
-    const stop = { label: text.stopUsing, onPress: () => stopUsingCalendars() };
+    const stop = { label: text.stopUsing, onPress: () => runUndoable(stopUsingCalendars, text.stopped) };
     return <Notice tone="warning" message={text.paused} action={accessButton} otherAction={stop} />;
   }
   const retry = { label: strings.common.tryAgain, onPress: readCalendars };

@@ -3,6 +3,7 @@ import { useActions, useBlocker } from '../../hooks/useBlocker';
 import { useSheet } from '../../hooks/useSheet';
 import { shortTitle } from '../../i18n/describe';
 import { strings } from '../../i18n/strings';
+import { Notice } from '../ui/Notice';
 import { ListRow } from '../ui/Rows';
 import { Sheet } from '../ui/Sheet';
 import { Hint } from '../ui/Words';
@@ -28,6 +29,17 @@ const Option = ({ chosen, ...props }) => (
     {...props}
   />
 );
+
+/** Why calendars may be missing from the list. */
+function ListingState() {
+  const { readCalendars } = useActions();
+  const calendarRead = useBlocker((state) => state.calendarRead);
+  const isEmpty = useBlocker((state) => state.calendarListing.length === 0);
+  const trouble = text.troubles[calendarRead];
+  if (!trouble) return isEmpty && <Hint>{text.noEventsYet.reading}</Hint>;
+  const retry = { label: strings.common.tryAgain, onPress: readCalendars };
+  return <Notice tone="warning" message={`${trouble} ${text.listIncomplete}`} action={retry} />;
+}
 
 /** `onChosen` is called when the role has been given a calendar. */
 export function CalendarPicker({ role, icon, onChosen }) {
@@ -70,6 +82,7 @@ export function CalendarPicker({ role, icon, onChosen }) {
       {sheet.item && (
         <Sheet title={text.roles[role]} visible={sheet.visible} onClose={sheet.close}>
           <Hint>{text.hints[role]}</Hint>
+          <ListingState />
           <Option chosen={chosenId === null} title={strings.common.none} onPress={() => choose(null)} />
           {listing.map(optionFor)}
         </Sheet>

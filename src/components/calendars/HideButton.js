@@ -1,9 +1,10 @@
 import { create } from 'zustand';
+import { allWithTitle, isCalledOff, onlyThisOne } from '../../engine';
 import { useActions, useBlockerStore } from '../../hooks/useBlocker';
 import { useDescriber } from '../../hooks/useDescriber';
-import { describeTitle, describeWhen } from '../../i18n/describeEntry';
+import { describeScope, describeTitle, describeWhen } from '../../i18n/describeEntry';
 import { strings } from '../../i18n/strings';
-import { countNamesakes, ownMark } from '../../store/selectors';
+import { countNamesakes, needsQuestion, ownScope } from '../../store/hidingSelectors';
 import { ActionButton } from '../ui/Buttons';
 import { ListRow } from '../ui/Rows';
 import { Sheet } from '../ui/Sheet';
@@ -16,40 +17,48 @@ const verbFor = (entry) => (entry.hidden ? text.unhide : text.hide);
 const useQuestion = create(() => ({ entry: null, count: 0, visible: false }));
 const closeQuestion = () => useQuestion.setState({ visible: false });
 
-/** Gives `toggle(entry, mark)`. An entry that is hidden leaves Home and Schedule, so that comes with Undo. */
+/** Gives `toggle(entry, scope, detail)`. An entry that is hidden leaves Home and Schedule, so that comes with Undo. */
 function useToggleHidden() {
   const { setHidden } = useActions();
   const runUndoable = useUndoable();
-  return (entry, mark) =>
+  return (entry, scope, detail) =>
     entry.hidden
-      ? setHidden(mark, false)
-      : runUndoable(() => setHidden(mark, true), text.hid(describeTitle(entry)));
+      ? setHidden(scope, false)
+      : runUndoable(() => setHidden(scope, true), text.hid(describeTitle(entry)), detail);
 }
 
-/** Hides or unhides a calendar entry, of which `shown` may be only the name. Where its title recurs, it asks first. */
-export function HideButton({ entry: shown, name = describeTitle(shown) }) {
+/** Hides or unhides a calendar entry, and asks first where it has to. `shown` is the entry, or its name on Home. */
+export function HideButton({ entry: shown, title = describeTitle(shown) }) {
   const store = useBlockerStore();
   const toggle = useToggleHidden();
+  const when = describeWhen(shown, useDescriber());
+  if (isCalledOff(shown)) return null;
 
   async function askOrToggle() {
     await store.actions.loadEntries();
-    const entry = store.getState().entries?.find(({ key }) => key === shown.key);
+    const state = store.getState();
+    const entry = state.entries?.find(({ key }) => key === shown.key);
     if (!entry) return;
-    const count = countNamesakes(entry, store.getState());
-    if (count > 1) useQuestion.setState({ entry, count, visible: true });
-    else toggle(entry, ownMark(entry, store.getState()));
+    if (needsQuestion(entry, state))
+      useQuestion.setState({ entry, count: countNamesakes(entry, state), visible: true });
+    else toggle(entry, ownScope(entry, state), when);
   }
 
   const verb = verbFor(shown);
   return (
-    <ActionButton tone="outlined" label={verb} aria-label={text.named(verb, name)} onPress={askOrToggle} />
+    <ActionButton
+      tone="outlined"
+      label={verb}
+      aria-label={text.named(verb, title, when)}
+      onPress={askOrToggle}
+    />
   );
 }
 
 function QuestionSheet({ entry, count, visible }) {
   const toggle = useToggleHidden();
-  const describe = useDescriber();
-  const answer = async (mark) => (await toggle(entry, mark)).ok && closeQuestion();
+  const when = describeWhen(entry, useDescriber());
+  const answer = async (scope, detail) => (await toggle(entry, scope, detail)).ok && closeQuestion();
   return (
     <Sheet
       title={text.question(verbFor(entry), describeTitle(entry))}
@@ -59,14 +68,14 @@ function QuestionSheet({ entry, count, visible }) {
       <ListRow
         icon="calendar-outline"
         title={text.thisOne}
-        detail={describeWhen(entry, describe)}
-        onPress={() => answer(entry.mark)}
+        detail={when}
+        onPress={() => answer(onlyThisOne(entry), when)}
       />
       <ListRow
         icon="repeat"
         title={text.all}
-        detail={text.allDetail(count)}
-        onPress={() => answer(entry.titleMark)}
+        detail={text.allDetail(count, describeScope(entry))}
+        onPress={() => answer(allWithTitle(entry), text.all)}
       />
     </Sheet>
   );

@@ -1,3 +1,4 @@
+import { useSetting } from '../../hooks/useBlocker';
 import { useDescriber } from '../../hooks/useDescriber';
 import { describeKind, describeTitle, describeWhen } from '../../i18n/describeEntry';
 import { strings } from '../../i18n/strings';
@@ -16,7 +17,8 @@ const KIND_TONES = {
 export function PreviewRow({ entry }) {
   const { kind, why, hidden } = entry;
   const [title, when] = [describeTitle(entry), describeWhen(entry, useDescriber())];
-  const cause = strings.calendars.whys[why];
+  const opensNothing = !useSetting('meetingsOpen') && kind === 'meeting';
+  const cause = strings.calendars.whys[opensNothing ? 'meetingsOff' : why];
   const badges = [
     { label: describeKind(entry), tone: KIND_TONES[kind] },
     cause && { label: cause, tone: 'grey' },
@@ -24,7 +26,7 @@ export function PreviewRow({ entry }) {
   ];
   return (
     <EntryCard title={title} when={when} badges={badges} muted={hidden || kind === 'ignored'}>
-      <HideButton entry={entry} name={`${title}, ${when}`} />
+      <HideButton entry={entry} />
     </EntryCard>
   );
 }

@@ -19,15 +19,17 @@ export function ScheduleRow({ row, fallbackTitle, onEdit, onRemove }) {
   const title = row.title || fallbackTitle;
   const when = describeWhen(row, describe);
   const name = `${title}, ${when}`;
+  const cause = strings.calendars.whys[row.why];
   const badges = [
     { label: text.sources[source], tone: SOURCE_TONES[source] },
+    cause && { label: cause, tone: 'grey' },
     hidden && { label: text.hidden, tone: 'grey' },
   ];
 
   if (!manual) {
     return (
       <EntryCard title={title} when={when} badges={badges} muted={hidden}>
-        <HideButton entry={row} name={name} />
+        <HideButton entry={row} title={title} />
       </EntryCard>
     );
   }

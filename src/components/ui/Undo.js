@@ -8,14 +8,14 @@ import { Words } from './Words';
 
 const OfferContext = createContext(null);
 
-/** Gives `run(action, message)`, which runs an action whose result has `undo`, says the message, and offers Undo. */
+/** Gives `run(action, message, detail)`, which runs an action whose result has `undo`, says the message, and offers Undo. */
 export function useUndoable() {
   const setOffer = use(OfferContext);
-  return async (action, message) => {
+  return async (action, message, detail) => {
     const result = await action();
     if (result.ok) {
-      setOffer((old) => ({ key: (old?.key ?? 0) + 1, message, undo: result.undo }));
-      AccessibilityInfo.announceForAccessibility(message);
+      setOffer((old) => ({ key: (old?.key ?? 0) + 1, message, detail, undo: result.undo }));
+      AccessibilityInfo.announceForAccessibility([message, detail].filter(Boolean).join(', '));
     }
     return result;
   };
@@ -51,9 +51,16 @@ export function UndoHost({ bottom, children }) {
           contentStyle={styles.content}
         >
           <View style={styles.line}>
-            <Words color="inverseOnSurface" numberOfLines={3} style={styles.message}>
-              {offer.message}
-            </Words>
+            <View style={styles.message}>
+              <Words color="inverseOnSurface" numberOfLines={3}>
+                {offer.message}
+              </Words>
+              {offer.detail && (
+                <Words kind="caption" color="inverseOnSurface">
+                  {offer.detail}
+                </Words>
+              )}
+            </View>
             <ActionButton tone="plain" color="inversePrimary" label={strings.common.undo} onPress={undo} />
           </View>
         </Snackbar>

@@ -7,9 +7,10 @@ export const calendars = {
     'Calendar access is off, so calendar features are disabled. Shifts and days off that you add yourself still work. To turn it on, allow full access in Settings.',
   roles: { holiday: 'Holidays calendar', work: 'Work calendar', oncall: 'On-call calendar' },
   hints: {
-    holiday: 'Each of its events is a day off. Next, you untick those on which you work.',
+    holiday: 'Each of its events is a day off. Next, you tick those that you have off.',
     work: 'Keywords find shifts and vacations in it. Its other events are meetings.',
-    oncall: 'Each of its events is a shift. Use your personal feed: a team feed lists everyone’s shifts.',
+    oncall:
+      'Each of its events is a shift, apart from days of leave. Use your personal feed: a team feed lists everyone’s shifts.',
   },
   addAccount: 'An Outlook or Google account, or a feed, must first be added to iOS Calendar.',
   unnamed: 'Chosen',
@@ -44,14 +45,20 @@ export const calendars = {
   whys: {
     cancelled: 'Cancelled',
     declined: 'Declined',
-    someoneElses: 'Someone else’s leave',
+    followed: 'Only followed',
+    invitation: 'Sent as an invitation',
+    regional: 'Regional holiday',
+    partDay: 'Only part of a day',
     observance: 'Not a public holiday',
     tooShort: 'Too short for time off',
     onLeave: 'On a day off',
     dayLong: 'Lasts all day',
+    meetingsOff: 'Opens nothing while meetings are off',
   },
   paused: 'Calendar access is off. Shifts, days off and meetings from your calendars do not count.',
   stopUsing: 'Stop using calendars',
+  stopped: 'Stopped using calendars',
+  listIncomplete: 'Some calendars may be missing from this list.',
   troubles: {
     slow: 'Reading your calendars is taking a long time.',
     failed: 'A calendar could not be read.',
@@ -66,18 +73,28 @@ export const calendars = {
 export const hiding = {
   hide: 'Hide',
   unhide: 'Unhide',
-  named: (verb, name) => `${verb} ${name}`,
+  named: (verb, title, when) => `${verb} ${title}, ${when}`,
   question: (verb, title) => `${verb} “${title}”?`,
   hid: (title) => `Hid “${title}”`,
   thisOne: 'This one',
   all: 'All with this title',
-  allDetail: (count) => `${count} so far, and any that are added later`,
+  allDetail: (count, scope) => `${count} so far ${scope}, and any that are added later`,
+  scope: (role, isInvitation) =>
+    `${isInvitation ? 'among the invitations in' : 'in'} your ${role.toLowerCase()}`,
+};
+
+export const hiddenEvents = {
+  title: 'Hidden Events',
+  open: 'Hidden events',
+  all: { own: 'All with this title', invitation: 'All invitations with this title' },
+  none: 'You have hidden no event that is still to come',
 };
 
 export const holidayReview = {
   open: 'Review holidays',
   title: 'Your Holidays',
   explanation:
-    'These fall on your workdays in the coming year. Work apps stay blocked on the ticked ones, so untick those on which you work.',
+    'These fall on your workdays in the coming year. Work apps stay blocked on the ticked ones. Untick those on which you work, and tick those that you have off, such as your region’s.',
+  notInUse: 'Your holidays calendar is gone, or calendar access is off, so no holiday counts',
   none: 'No holiday in this calendar falls on one of your workdays in the coming year',
 };

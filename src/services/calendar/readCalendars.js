@@ -38,9 +38,7 @@ export async function readEvents({ calendars, calendarExtras, clock }, { id, rol
   return (
     natives
       .filter((native) => native.calendarId === id && counts(native) && makesSense(native))
-      .map((native) =>
-        toEvent(native, replyTo.get(`${native.id} ${originalStartOf(native)}`), { role, readOnly }),
-      )
+      .map((native) => toEvent(native, replyTo.get(`${native.id} ${originalStartOf(native)}`), readOnly))
       // EventKit promises no order, and another order must not look like a change.
       .sort((first, second) => first.start - second.start || (first.key < second.key ? -1 : 1))
   );

@@ -1,19 +1,10 @@
 import { LIMITS } from '../../constants/limits';
-import { datesOf, localDate, tidy } from '../../engine';
+import { datesOf, doubtsInNotes, localDate, tidy } from '../../engine';
 
 // Room for a keyword late in a long title, without storing a pasted essay.
 const TITLE_LENGTH = 5 * LIMITS.noteLength;
 
-const NOT_PUBLIC_IN_TITLE = /\[not a public holiday\]$/i;
-// "Observance" alone or with a region, or as the type before a dash: "State Observance - …".
-const OBSERVANCE_IN_NOTES = /^\s*(observance\b|([a-z]+ ){1,2}observance *([-–:\r\n]|$))/i;
-// Google translates its notes. In every language, only an observance has a second line, on hiding such days.
-const GOOGLE_HINT_IN_NOTES = /^\s*.{1,80}\r?\n.*\bGoogle(?! Meet|\.)/;
-
-const isObservance = (title, notes) =>
-  NOT_PUBLIC_IN_TITLE.test(title) || OBSERVANCE_IN_NOTES.test(notes) || GOOGLE_HINT_IN_NOTES.test(notes);
-
-export const titleOf = (native) => tidy(native.title).slice(0, TITLE_LENGTH);
+export const titleOf = (native) => tidy(tidy(native.title).slice(0, TITLE_LENGTH));
 
 export const originalStartOf = (native) =>
   Date.parse(native.originalStartDate) || Date.parse(native.startDate);
@@ -24,8 +15,8 @@ export function makesSense({ startDate, endDate }) {
 }
 
 /** What is kept of an event from expo-calendar. Of its notes and people, that is only the flags that follow from them. */
-export function toEvent(native, reply, { role, readOnly }) {
-  const { id, allDay, status, organizer } = native;
+export function toEvent(native, reply, readOnly) {
+  const { id, allDay, status, organizer, notes } = native;
   const title = titleOf(native);
   const span = { start: Date.parse(native.startDate), end: Date.parse(native.endDate) };
   // Occurrences of a series share an id. An all-day start moves with the zone, but its date does not.
@@ -37,10 +28,12 @@ export function toEvent(native, reply, { role, readOnly }) {
   // iOS says "cancelled"; the library's own constant is "canceled".
   if (status === 'cancelled' || status === 'canceled') event.cancelled = true;
   if (native.recurrenceRule || native.isDetached) event.repeats = true;
-  if (role === 'holiday' && isObservance(title, native.notes ?? '')) event.observance = true;
-  if (reply) event.reply = reply;
+  if (native.availability === 'free') event.free = true;
+  if (notes && doubtsInNotes(notes).length > 0) event.doubts = doubtsInNotes(notes);
+  if (organizer) event.hasInvitees = true;
   if (organizer && !organizer.isCurrentUser) event.invited = true;
   // In a read-only calendar, the organiser is the leave tool.
-  if (event.invited && native.availability === 'free' && !readOnly) event.someoneElses = true;
+  if (event.invited && !readOnly) event.sentByPerson = true;
+  if (reply) event.reply = reply;
   return event;
 }

@@ -8,22 +8,15 @@ import { rethrowAs } from '../problem';
 import { changeSettings } from './edits';
 
 /** The user may have chosen another calendar, or reset the app, during the read. */
-const storeEvents =
-  (calendarId, list) =>
-  ({ settings, events }) =>
-    calendarsInUse(settings).some(({ id }) => id === calendarId) && {
-      events: { ...events, [calendarId]: list },
-    };
+const storeEvents = (calendarId, list) => (records) => {
+  const isInUse = calendarsInUse(records.settings).some(({ id }) => id === calendarId);
+  return isInUse ? { events: { ...records.events, [calendarId]: list } } : {};
+};
 
 /** Null says that a calendar has no events to go by, so that the plan stops waiting for them. */
 const stopWaiting = ({ settings, events }) => ({
   events: { ...Object.fromEntries(calendarsInUse(settings).map(({ id }) => [id, null])), ...events },
 });
-
-const ifNews = (change) => (records) => {
-  const parts = change(records);
-  return isEqual({ ...records, ...parts }, records) ? null : parts;
-};
 
 /**
  * Keeps the stored events in step with the phone's calendars, outside the planner's turns, so that no edit waits.
@@ -37,7 +30,9 @@ export function createCalendarSync(device, planner, { publish, inBackground }) {
 
   async function record(change) {
     await planner.loadEvents();
-    if (planner.snapshot()) await planner.changeEvenIfUnsaved(ifNews(change));
+    const records = planner.snapshot()?.records;
+    const isNews = records && !isEqual({ ...records, ...change(records) }, records);
+    if (isNews) await planner.changeEvenIfUnsaved(change);
   }
 
   /** Rejects at the end if any calendar could not be read. */
@@ -64,9 +59,9 @@ export function createCalendarSync(device, planner, { publish, inBackground }) {
     if (failures.length > 0) throw failures[0];
   }
 
-  async function report(calendarRead) {
-    await record(stopWaiting);
+  function report(calendarRead) {
     publish({ calendarRead });
+    return record(stopWaiting);
   }
 
   async function readUnlessOvertaken() {

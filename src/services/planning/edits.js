@@ -54,11 +54,11 @@ export const putBack = (list, id, before) => (records) => {
   return { [list]: [...items.slice(0, index), item, ...items.slice(index)] };
 };
 
-/** `mark` is an entry's `mark` for that occurrence, or its `titleMark` for all with its title. */
-export const setHidden = (mark, hidden) => (records) => ({ marks: withMark(records.marks, mark, hidden) });
+/** `scope` comes from the engine's `onlyThisOne` or `allWithTitle`, or is a mark. */
+export const setHidden = (scope, hidden) => (records) => ({ marks: withMark(records.marks, scope, hidden) });
 
-export const undoHidden = (mark, before) => (records) => ({
-  marks: withMarkUndone(records.marks, mark, before.marks),
+export const undoHidden = (scope, before) => (records) => ({
+  marks: withMarkUndone(records.marks, scope, before.marks),
 });
 
 /** `calendar` is one from the listing, or null for none. */
@@ -67,6 +67,9 @@ export const chooseCalendar = (role, calendar) => (records) => ({
 });
 
 export const stopUsingCalendars = () => changeSettings(NO_CALENDARS);
+
+export const resumeCalendars = ({ settings: before }) =>
+  changeSettings(Object.fromEntries(Object.keys(NO_CALENDARS).map((name) => [name, before[name]])));
 
 export const dismissGoneCalendar = (role) => (records) => {
   const { calendarNames } = records.settings;

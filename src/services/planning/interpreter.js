@@ -17,10 +17,7 @@ import {
 export function createInterpreter({ clock }, cache) {
   // Each step remembers its last result, so that Allow, Hide or a new rota does not classify every event again.
   const classifiers = Object.fromEntries(ROLES.map((role) => [role, memoizeOne(classifyEvents, isEqual)]));
-  const adjusted = memoizeOne(
-    (lists, marks, daysOff) => adjustEntries(lists.flat(), { marks, daysOff }),
-    isEqual,
-  );
+  const adjusted = memoizeOne(adjustEntries, isEqual);
   const scheduled = memoizeOne(scheduleWith, isEqual);
   const named = memoizeOne(namesOnHome);
 
@@ -38,7 +35,7 @@ export function createInterpreter({ clock }, cache) {
     interpret(records) {
       const basis = basisOf(records);
       const lists = basis.calendars.map(({ role, id }) => classify(role, records.events[id] ?? [], basis));
-      const entries = adjusted(lists, basis.marks, basis.daysOff);
+      const entries = adjusted(lists, { marks: basis.marks, daysOff: basis.daysOff });
       const schedule = scheduled(entries, basis);
       return { entries, schedule, namesOnHome: named(entries, startOfDayAt(clock.now())) };
     },

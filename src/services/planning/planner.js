@@ -25,7 +25,7 @@ const awaitsEvents = ({ settings, events }) =>
  * The one path of every change: interpret the records, save them, show them, then enforce the plan.
  * Changes take turns. Enforcing runs beside them, so a hung Screen Time call holds none up.
  *
- * A change is `(records, { now, schedule, newId }) => the parts of the records that it replaces`, or null for none.
+ * A change is `(records, { now, schedule, newId }) => the parts of the records that it replaces`.
  * `publish` receives what the screens show, and `inBackground` the work that nobody waits for.
  */
 export function createPlanner(device, { publish, inBackground }) {
@@ -51,6 +51,7 @@ export function createPlanner(device, { publish, inBackground }) {
   }
 
   async function loadEvents() {
+    if (!current) return;
     const records = await interpreter.withEvents(current.records);
     if (isEqual(records.events, current.records.events)) return;
     const meaning = interpreter.interpret(records);
@@ -62,11 +63,8 @@ export function createPlanner(device, { publish, inBackground }) {
 
   /** Until the events are loaded, the digest gives the meaning of the records, and the entries are absent. */
   function snapshotOf(records, digest) {
-    const {
-      entries = null,
-      schedule,
-      namesOnHome,
-    } = records.events ? interpreter.interpret(records) : digest;
+    const meaning = records.events ? interpreter.interpret(records) : digest;
+    const { entries = null, schedule, namesOnHome } = meaning;
     const now = clock.now();
     const override = reviseOverride(records.override, awaitsEvents(records) ? null : schedule, now);
     const moment = describeMoment(schedule, override, now);
@@ -136,8 +134,10 @@ export function createPlanner(device, { publish, inBackground }) {
     if (await inTurn(() => enforcing !== awaited)) await whenEnforced();
   }
 
-  const changesBy = (change) =>
-    change(current.records, { now: clock.now(), schedule: current.schedule, newId });
+  function changesBy(change) {
+    if (!current) throw new Problem('notLoaded');
+    return change(current.records, { now: clock.now(), schedule: current.schedule, newId });
+  }
 
   return {
     snapshot: () => current,
@@ -145,13 +145,11 @@ export function createPlanner(device, { publish, inBackground }) {
     whenEnforced,
     withdrawClaim: enforcer.withdraw,
     unblock: enforcer.unblock,
-
-    loadEvents: () => inTurn(() => current && loadEvents()),
+    loadEvents: () => inTurn(loadEvents),
 
     /** For what the user enters. If it cannot be saved it rejects, and nothing has changed. */
     changeOrRefuse: (change) =>
       inTurn(async () => {
-        if (!current) throw new Problem('notLoaded');
         await loadEvents();
         const changes = changesBy(change);
         await storage.save(changes).catch(rethrowAs('saveFailed'));
@@ -159,12 +157,7 @@ export function createPlanner(device, { publish, inBackground }) {
       }),
 
     /** For overrides, access and calendar reads. It waits for no event. */
-    changeEvenIfUnsaved: (change) =>
-      inTurn(async () => {
-        if (!current) throw new Problem('notLoaded');
-        const changes = changesBy(change);
-        if (changes) await rebuild({ ...current.records, ...changes });
-      }),
+    changeEvenIfUnsaved: (change) => inTurn(() => rebuild({ ...current?.records, ...changesBy(change) })),
 
     reset: () =>
       inTurn(async () => {

@@ -22,7 +22,13 @@ async function readVersion2Events(sqlite) {
   const { events, answers } = JSON.parse(row.json);
   const replyTo = (key) => ({ declined: 'declined', pending: 'unanswered' })[answers[key]?.answer];
   return Object.entries(events).flatMap(([calendarId, list]) =>
-    list.map((event) => ({ ...event, calendarId, reply: event.hasAttendees && replyTo(event.key) })),
+    list.map(({ hasAttendees, someoneElses, observance, ...event }) => ({
+      ...event,
+      calendarId,
+      reply: hasAttendees && replyTo(event.key),
+      sentByPerson: someoneElses,
+      doubts: observance && ['observance'],
+    })),
   );
 }
 

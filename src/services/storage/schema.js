@@ -1,4 +1,3 @@
-import { fold, occurrenceMarkOf, titleMarkOf } from '../../engine';
 import { readVersion1Events } from './oldEvents';
 import { readTables, replaceRows } from './tables';
 
@@ -9,7 +8,7 @@ export const TABLES = {
   daysOff: ['id', 'startDate', 'endDate', 'label'],
   keywords: ['id', 'kind', 'text'],
   overrides: ['kind', 'start', 'until'],
-  marks: ['mark', 'hidden'],
+  marks: ['role', 'origin', 'title', 'times', 'occurrence', 'eventKey', 'hidden'],
 };
 
 const createVersion1 = (db) =>
@@ -26,24 +25,46 @@ const createVersion1 = (db) =>
      cancelled INTEGER NOT NULL, declined INTEGER);
    CREATE TABLE transitions (at INTEGER PRIMARY KEY, blocked INTEGER NOT NULL, reason TEXT NOT NULL);`);
 
-/** Events and the plan leave for the cache, and a mark names a title and start in place of an event's key. */
+/** A mark names a title and start in place of an event's key, unless that would also hide an event that counted. */
 async function upgradeToVersion2(db) {
   const events = await readVersion1Events(db).catch(() => []);
-  const { hiddenMarks } = await readTables(db, { hiddenMarks: ['mark'] });
-  const eventsByKey = new Map(events.map((event) => [event.key, event]));
-  const marks = hiddenMarks.map(({ mark }) => {
-    const event = eventsByKey.get(mark);
-    return event ? occurrenceMarkOf(titleMarkOf('work', fold(event.title)), event.occurrence) : mark;
+  const keys = (await readTables(db, { hiddenMarks: ['mark'] })).hiddenMarks.map(({ mark }) => mark);
+  // Letters and digits alone, so that any titles which a mark takes for one are alike here too.
+  const likenessOf = ({ title, occurrence }) =>
+    occurrence +
+    title
+      .normalize('NFKC')
+      .toUpperCase()
+      .replace(/[^\p{L}\p{N}]/gu, '');
+  const counted = new Set(events.filter(({ key }) => !keys.includes(key)).map(likenessOf));
+  const marks = keys.map((key) => {
+    const event = events.find((stored) => stored.key === key);
+    const isOnlyOne = event && !counted.has(likenessOf(event));
+    return { mark: isOnlyOne ? `event ${event.title}\n${event.occurrence}` : key, hidden: true };
   });
-
   await db.execAsync(`DROP TABLE hiddenMarks; DROP TABLE IF EXISTS events; DROP TABLE IF EXISTS transitions;
-    CREATE TABLE marks (mark TEXT PRIMARY KEY, hidden INTEGER NOT NULL);`);
-  const rows = [...new Set(marks)].map((mark) => ({ mark, hidden: true }));
-  await replaceRows(db, 'marks', ['mark', 'hidden'], rows);
+    CREATE TABLE marks (mark TEXT, hidden INTEGER NOT NULL);`);
+  await replaceRows(db, 'marks', ['mark', 'hidden'], marks);
 }
 
-/** The cache leaves the folder that backups include, which changes no table. */
-async function upgradeToVersion3() {}
+/** A mark's text becomes columns, and the order of rows says which wins: an occurrence's comes after its title's. */
+async function upgradeToVersion3(db) {
+  const { marks } = await readTables(db, { marks: ['mark', 'hidden'] });
+  const rows = marks.flatMap(({ mark, hidden }) => {
+    const [, family, title, occurrence] = mark.match(/^(event|holiday) (.*)(?:\n(.*))?$/) ?? [];
+    if (!family) return { title: '', eventKey: mark, hidden };
+    return (family === 'event' ? ['work', 'oncall'] : ['holiday']).map((role) => ({
+      role,
+      title,
+      occurrence,
+      hidden,
+    }));
+  });
+  rows.sort((first, second) => Boolean(first.occurrence) - Boolean(second.occurrence));
+  await db.execAsync(`DROP TABLE marks; CREATE TABLE marks (role TEXT, origin TEXT, title TEXT NOT NULL,
+    times TEXT, occurrence TEXT, eventKey TEXT, hidden INTEGER NOT NULL);`);
+  await replaceRows(db, 'marks', ['role', 'title', 'occurrence', 'eventKey', 'hidden'], rows);
+}
 
-/** Entry n takes the database from version n to n + 1. A released entry never changes. */
+/** Entry n takes the database from version n to n + 1. None may use the engine, which changes under it. */
 export const MIGRATIONS = [createVersion1, upgradeToVersion2, upgradeToVersion3];

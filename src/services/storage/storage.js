@@ -31,31 +31,23 @@ export function createStorage(device) {
     return loadSettings();
   }
 
-  /** Those of the given parts of the records that differ from what is stored. */
-  const unsavedIn = (parts, names) =>
-    Object.fromEntries(
-      Object.entries(parts).filter(([name, part]) => names.includes(name) && part !== stored[name]),
-    );
-
   return {
     cache,
 
     async load() {
       let settings = await loadSettingsAfterAnyReset();
-      // Noted first, or after a restart the default hours would pass for the user's own.
-      async function noteLostHours() {
-        if (!settings.onboarded) return;
-        settings = { ...settings, onboarded: false, hoursLost: true };
-        await settingsStore.save(settings);
-      }
       let events;
-      async function keepOldEvents(version, db) {
-        events = await readOldEvents(version, db, device.sqlite);
-        await cache.save({ settings, events });
+      async function beforeMigrating(version, db) {
+        if (version > 0) {
+          // Events can be read again, so no trouble with them stops an upgrade.
+          events = await readOldEvents(version, db, device.sqlite).catch(device.logError);
+          if (events) await cache.save({ settings, events }).catch(device.logError);
+        } else if (settings.onboarded) {
+          // Noted first, or after a restart the default hours would pass for the user's own.
+          settings = { ...settings, onboarded: false, hoursLost: true };
+          await settingsStore.save(settings);
+        }
       }
-      // Events can be read again, so no trouble with them stops an upgrade.
-      const beforeMigrating = (version, db) =>
-        version === 0 ? noteLostHours() : keepOldEvents(version, db).catch(device.logError);
       const entered = await database.load(beforeMigrating).catch(rethrowAs('databaseUnreadable'));
       stored = { ...entered, settings };
       return { ...stored, events };
@@ -63,13 +55,12 @@ export function createStorage(device) {
 
     /** Writes those of the given parts of the records that have changed. */
     async save(parts) {
-      const entered = unsavedIn(parts, DATABASE_PARTS);
-      if (Object.keys(entered).length > 0) await database.save(entered);
+      const isNew = (name) => name in parts && parts[name] !== stored[name];
+      const entered = Object.fromEntries(DATABASE_PARTS.filter(isNew).map((name) => [name, parts[name]]));
+      if (DATABASE_PARTS.some(isNew)) await database.save(entered);
       stored = { ...stored, ...entered };
-
-      const { settings } = unsavedIn(parts, ['settings']);
-      if (settings) await settingsStore.save(settings);
-      stored = { ...stored, ...(settings && { settings }) };
+      if (isNew('settings')) await settingsStore.save(parts.settings);
+      stored.settings = parts.settings ?? stored.settings;
       if (parts.events) await cache.save(parts);
     },
 

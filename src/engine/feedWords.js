@@ -1,0 +1,54 @@
+// What calendars and feeds say only in words. Titles come folded, and so in capitals.
+
+/** A keyword straight after one of these does not count. */
+export const NEGATIONS = ['NO', 'NOT'];
+
+const asPrefix = (words) => new RegExp(`^((${words}) ?:|\\[ ?(${words}) ?\\])`);
+
+// A published Exchange feed leaves the status as it was.
+const CALLED_OFF = [
+  { why: 'cancelled', inTitle: asPrefix('CANCELED|CANCELLED|ABGESAGT|ANNULÉ') },
+  { why: 'declined', inTitle: asPrefix('DECLINED|ABGELEHNT|REFUSÉ') },
+  { why: 'followed', inTitle: /^FOLLOWING ?:/, onlyIfFree: true },
+];
+
+// Reasons to doubt that a holiday or vacation is a day off for the user.
+const DOUBTS = [
+  {
+    why: 'observance',
+    inTitle: /\[NOT A PUBLIC HOLIDAY\]$/,
+    inType: /\bobservance\b/i,
+    // Google translates its notes. In every language, only an observance has a second line, on hiding such days.
+    inNotes: /^([Oo]bservance\b|.{1,80}\r?\n.*\bGoogle(?! Meet|\.))/,
+  },
+  {
+    why: 'regional',
+    inTitle: /\(REGIONAL HOLIDAY\)$/,
+    inType: /\b(state|local|provincial|autonomous|regional)\b/i,
+    inNotes: /^public holiday in\b/i,
+  },
+  {
+    why: 'partDay',
+    // Folding spells ½ as 1⁄2.
+    inTitle: /\b(HALF|PART)[ -]?DAYS?\b|(?<!\d[.,]?)(1⁄2|0[.,]50?)(?!\d)/,
+    inType: /\b(half|part)[ -]?day\b/i,
+  },
+];
+
+// Notes can begin with a type of a few words: "State Holiday - …", or "State Holiday" alone.
+const TYPE = /^([a-z/][a-z/-]* ){0,4}([a-z][a-z/-]*(?= [-–](\s|$))|(holiday|observance)(?= *([–:\r\n]|$)))/i;
+
+/** 'cancelled', 'declined', 'followed' or undefined. */
+export const calledOffByTitle = (title, isFree) =>
+  CALLED_OFF.find(({ inTitle, onlyIfFree }) => inTitle.test(title) && (isFree || !onlyIfFree))?.why;
+
+export const doubtsInTitle = (title) =>
+  DOUBTS.filter(({ inTitle }) => inTitle.test(title)).map(({ why }) => why);
+
+export function doubtsInNotes(notes) {
+  const text = notes.trim();
+  const [type = ''] = text.match(TYPE) ?? [];
+  return DOUBTS.filter(({ inType, inNotes }) => inType.test(type) || inNotes?.test(text)).map(
+    ({ why }) => why,
+  );
+}

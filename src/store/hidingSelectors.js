@@ -1,0 +1,42 @@
+import { addDays } from 'date-fns/addDays';
+import { getISODay } from 'date-fns/getISODay';
+import { chosenRoles } from '../constants/calendarRoles';
+import { allWithTitle, isAhead, isCalledOff, isOnTitle, onlyThisOne, startOfDate } from '../engine';
+
+/** How many entries that are not over "All with this title" would take, this one included. */
+export const countNamesakes = ({ role, origin, foldedTitle }, { entries, moment }) =>
+  entries.filter(
+    (other) =>
+      other.foldedTitle === foldedTitle &&
+      other.role === role &&
+      other.origin === origin &&
+      !isCalledOff(other) &&
+      isAhead(other, moment.at),
+  ).length;
+
+/** Whether "This one" and "All with this title" would differ, now or for entries that are added later. */
+export const needsQuestion = (entry, state) =>
+  countNamesakes(entry, state) > 1 || (entry.mark !== null && isOnTitle(entry.mark));
+
+/** The scope for this entry alone. A holiday that comes once a year goes by its title, which also covers next year. */
+export const ownScope = (entry, state) =>
+  entry.kind === 'holiday' && countNamesakes(entry, state) <= 1 ? allWithTitle(entry) : onlyThisOne(entry);
+
+/** All that the user hid and that is not over: the marks on `titles`, and the `single` entries. */
+export const hiddenByUser = ({ marks, settings }, entries, now) => ({
+  titles: marks.filter((mark) => mark.hidden && isOnTitle(mark) && chosenRoles(settings).includes(mark.role)),
+  single: entries.filter((entry) => entry.mark?.hidden && !isOnTitle(entry.mark) && isAhead(entry, now)),
+});
+
+/** The coming holidays that would block work hours. */
+export function holidaysToReview(entries, workDays, now) {
+  // The first week of a longer holiday has every weekday.
+  const takesAWorkday = ({ startDate, endDate }) =>
+    workDays
+      .map((_, index) => addDays(startOfDate(startDate), index))
+      .some((day) => workDays[getISODay(day) - 1].enabled && day <= startOfDate(endDate));
+  const blocksWork = ({ daysOff, timeOff }) => timeOff.length > 0 || daysOff.some(takesAWorkday);
+  return entries.filter(
+    (entry) => entry.kind === 'holiday' && isAhead(entry, now) && blocksWork(entry.leave),
+  );
+}

@@ -1,0 +1,95 @@
+import { allDay, timed } from './march';
+import { addRota, onboarded } from './onboardedApp';
+
+function classOf({ app }) {
+  const [{ kind, why, hidden }] = app.state().entries;
+  return `${kind} ${why}${hidden ? ', hidden' : ''}`;
+}
+const evening = (title, more) => timed(title, '03T18:00', '03T19:00', more);
+
+test.each([
+  [evening('Abgesagt: Pikett'), 'ignored cancelled'],
+  [evening('ANNULE\u0301\u00A0: Point'), 'ignored cancelled'],
+  [evening('[canceled] Sync'), 'ignored cancelled'],
+  [evening('Refusé: Sync'), 'ignored declined'],
+  [evening('[Abgelehnt] Sync'), 'ignored declined'],
+  [evening('Following: Town hall', { free: true }), 'ignored followed'],
+  [evening('Following: up'), 'meeting single'],
+  [evening('Declined payments: review'), 'meeting single'],
+  [evening('Sync [cancelled orders]'), 'meeting single'],
+
+  [allDay('Launch week: no PTO', '03'), 'ignored dayLong'],
+  [allDay('NOT\u2011on\u2011call', '03'), 'ignored dayLong'],
+  [allDay('no_oncall', '03'), 'ignored dayLong'],
+  [allDay('Vacation, not on call', '03'), 'vacation keyword'],
+  [allDay('Not on call Monday, on call Tuesday', '03'), 'oncall keyword'],
+  [allDay('Cannot on call', '03'), 'oncall keyword'],
+  [allDay('Ops NO - On call', '03'), 'oncall keyword'],
+
+  [evening('Holiday release go/no-go', { invited: true }), 'meeting single'],
+  [evening('Holiday planning', { organised: true, repeats: true }), 'meeting routine'],
+  [evening('Lead OOO', { invited: true, free: true }), 'ignored tooShort'],
+  [
+    timed('Holiday campaign workshop', '03T09:00', '03T17:00', { invited: true }),
+    'vacation invitation, hidden',
+  ],
+  [allDay('OOO', '03', { unanswered: true }), 'vacation invitation, hidden'],
+
+  [allDay('PTO ½', '03'), 'vacation partDay, hidden'],
+  [allDay('Urlaub (0,5 Tage)', '03'), 'vacation partDay, hidden'],
+  [allDay('Half-day PTO', '03'), 'vacation partDay, hidden'],
+  [allDay('PTO', '03', { notes: 'Part Day - Morning' }), 'vacation partDay, hidden'],
+  [allDay('PTO (half day)', '03', { end: '2027-03-04' }), 'vacation keyword'],
+  [timed('PTO (half day)', '03T13:00', '03T17:00'), 'vacation keyword'],
+  [allDay('Vacation, 10.5 days left', '03'), 'vacation keyword'],
+  [allDay('Vacation', '03', { notes: 'Local Holiday - Fair' }), 'vacation keyword'],
+])('the work event %j is %s', async (event, expected) => {
+  expect(classOf(await onboarded([event]))).toBe(expected);
+});
+
+test.each([
+  [allDay('Annual leave', '03'), 'vacation keyword'],
+  [timed('time-off', '03T00:00', '04T00:00'), 'vacation keyword'],
+  [allDay('PTO', '03', { invited: true }), 'vacation keyword'],
+  [allDay('Annual leave cover', '03'), 'oncall calendar'],
+  [timed('Holiday', '03T08:00', '03T20:00'), 'oncall calendar'],
+  [allDay('Canceled: Primary', '03'), 'ignored cancelled'],
+])('the roster’s event %j is %s', async (event, expected) => {
+  const phone = await onboarded();
+  await addRota(phone.app, [event]);
+  expect(classOf(phone)).toBe(expected);
+});
+
+test.each([
+  ['Observance\nTo hide these, see Google Calendar Settings', 'observance'],
+  ['Gedenktag\nZum Ausblenden: Google Kalender-Einstellungen', 'observance'],
+  ['祭日\r\n非表示にするにはGoogle カレンダーの設定へ', 'observance'],
+  ['Observance', 'observance'],
+  ['Observance in Ontario', 'observance'],
+  ['State Observance - A day for kites.', 'observance'],
+  ['Public holiday in Bavaria, Saxony', 'regional'],
+  ['Common local holiday - A fair.', 'regional'],
+  ['Provincial Public Sector Holiday - A fair.', 'regional'],
+  [' Autonomous Community Holiday\n', 'regional'],
+  ['Statutory Half Day - From noon.', 'partDay'],
+  ['Public holiday', null],
+  ['Gesetzlicher Feiertag', null],
+  ['Federal Holiday - An observance of peace.', null],
+  ['National/Legal Holiday - The state - and all of it - rests.', null],
+  ['Closed in observance of Lake Day', null],
+  ['Closed by state law', null],
+  ['Office closed\nJoin with Google Meet: https://meet.google.example', null],
+  [undefined, null],
+])('a holiday with the notes %j starts hidden as %s', async (notes, why) => {
+  const phone = await onboarded([], [allDay('Lake Day', '03', { notes })]);
+  expect(classOf(phone)).toBe(why ? `holiday ${why}, hidden` : 'holiday calendar');
+});
+
+test.each([
+  ['Kite Day [Not a Public Holiday]', 'holiday observance, hidden'],
+  ['Feast (regional holiday)', 'holiday regional, hidden'],
+  ['Eve (half-day)', 'holiday partDay, hidden'],
+  ['State Day', 'holiday calendar'],
+])('a holiday titled %j is %s', async (title, expected) => {
+  expect(classOf(await onboarded([], [allDay(title, '03')]))).toBe(expected);
+});
