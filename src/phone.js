@@ -8,7 +8,7 @@ import * as sqlite from 'expo-sqlite';
 import { Fragment } from 'react';
 import { calendarExtras } from '../modules/calendar-extras';
 import { screenTime } from '../modules/screen-time';
-import { systemTimers } from './services/systemTimers';
+import { systemTimers } from './systemTimers';
 
 const systemZone = () => getCalendars()[0].timeZone;
 const launchZone = systemZone();

@@ -1,6 +1,6 @@
 import * as sqlite from 'expo-sqlite';
 import memoizeOne from 'memoize-one';
-import { systemTimers } from '../../src/services/systemTimers';
+import { systemTimers } from '../../src/systemTimers';
 
 const TRIES = 100;
 

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import memoizeOne from 'memoize-one';
 import { createStore } from 'zustand/vanilla';
 import { createScreenTimeStandIn } from '../../modules/screen-time/standIn';
-import { systemTimers } from '../../src/services/systemTimers';
+import { systemTimers } from '../../src/systemTimers';
 import { createCalendarStandIn } from '../phone/calendarStandIn';
 import { browserSqlite } from './browserSqlite';
 import { sampleCalendars } from './sampleData';
