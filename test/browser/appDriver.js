@@ -9,6 +9,17 @@ function findStore(root) {
   return fiber.memoizedProps.value.store;
 }
 
+/**
+ * Runs in the page. Playwright takes two equal frames for rest, but on a busy machine a sliding sheet can stall for
+ * longer, and move on under the click. While a sheet cannot be hit, Playwright waits and aims again.
+ */
+function refuseTapsOnSlidingSheets() {
+  const sliding = '[style*="translateY"]:not([style*="translateY(0px)"]) [role="dialog"]';
+  const styles = new CSSStyleSheet();
+  styles.replaceSync(`${sliding}, ${sliding} * { pointer-events: none !important }`);
+  document.adoptedStyleSheets.push(styles);
+}
+
 /** What a user can do to the app in a Playwright page. */
 export function driveApp(page) {
   const button = (name) => page.getByRole('button', { name, exact: true }).last();
@@ -20,10 +31,11 @@ export function driveApp(page) {
     await sheet.getByRole('button', { name: 'Done' }).click();
   }
 
-  /** Types into the open sheet's fields, given by their labels. */
+  /** Types into the open sheet's fields, given by their labels. A switch that is given `true` is tapped. */
   async function fill(fields) {
-    for (const [label, text] of Object.entries(fields)) {
-      await sheet.getByLabel(label, { exact: true }).fill(text);
+    for (const [label, value] of Object.entries(fields)) {
+      const field = sheet.getByLabel(label, { exact: true });
+      await (value === true ? field.click() : field.fill(value));
     }
   }
 
@@ -37,6 +49,7 @@ export function driveApp(page) {
   /** `system` seeds the simulated phone: `{ clockShift, calendarStatus, calendars }`. */
   async function open({ calendars, ...system } = {}) {
     const seeds = { 'simulated-phone': system, ...(calendars && { 'simulated-calendars': calendars }) };
+    await page.addInitScript(refuseTapsOnSlidingSheets);
     // Any file of the app's origin reaches its storage.
     await page.goto('/metadata.json');
     await page.evaluate((values) => {

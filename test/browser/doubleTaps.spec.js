@@ -33,7 +33,8 @@ async function outcome(app, page) {
   const { settings, workDays, shifts, daysOff, keywords, marks, override } = await app.records();
   const withoutIds = (list) => list.map(({ id, ...rest }) => rest);
   return {
-    screen: await page.locator('.phone').ariaSnapshot(),
+    // How many of the preview's rows are drawn below the screen depends on the machine's speed.
+    screen: (await page.locator('.phone').ariaSnapshot()).replace(/Next 14 days[^]*?(?=- tablist)/, ''),
     focusedField: await page.locator('input:focus').count(),
     shield: await app.shield.textContent(),
     stored: {

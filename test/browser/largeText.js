@@ -12,6 +12,6 @@ export async function enlargeText(page, scale) {
   await page.addInitScript((zoom) => {
     const sheet = new CSSStyleSheet();
     sheet.replaceSync(`.phone [dir="auto"]:not([style*="icons"], [role="tab"] *) { zoom: ${zoom} }`);
-    document.adoptedStyleSheets = [sheet];
+    document.adoptedStyleSheets.push(sheet);
   }, scale);
 }
