@@ -98,6 +98,15 @@ test.each([
   );
 });
 
+test('an empty pick lifts the shield also while the hours are lost', async () => {
+  const { app, prompts, isShielded } = await lived();
+  app.databases.delete(DATABASE);
+  await relaunch(app);
+  prompts.pick = () => [];
+  await app.act('pickApps');
+  expect(isShielded()).toBe(false);
+});
+
 test('while the records cannot be read, an action is refused with the cause', async () => {
   const { app } = await lived();
   damageSettings('{')(app);

@@ -1,9 +1,12 @@
+import { previewOverrides } from '../src/engine';
 import { march, span, timed } from './march';
 import { onboarded } from './onboardedApp';
 
 const ALL_OFF = [1, 2, 3, 4, 5, 6, 7].map((weekday) => ({ weekday, enabled: false }));
 const ALWAYS_ON = ALL_OFF.map((day) => ({ ...day, enabled: true, startMin: 0, endMin: 0 }));
 const overrideOf = (app) => app.state().records.override;
+const previewOf = (app, now = app.state().moment.at) =>
+  previewOverrides(app.state().schedule, overrideOf(app), now);
 
 // It is Tuesday 2 March, 16:00.
 test.each([
@@ -27,7 +30,7 @@ test.each([
   const { app } = await onboarded(events);
   await app.act('changeWorkDays', days);
   for (const shift of shifts) await app.act('saveShift', shift);
-  expect(app.state().moment.blockWouldEnd).toBe(march(end));
+  expect(previewOf(app).block.until).toBe(march(end));
   await app.act('blockNow');
   expect([overrideOf(app).until, app.state().moment.blocked]).toEqual([march(end), true]);
 });
@@ -82,5 +85,16 @@ test('the next change is looked for a year ahead, and no further', async () => {
 
 test('a calendar shift of no length does not end a block', async () => {
   const { app } = await onboarded([timed('Pikett', '02T20:00', '02T20:00')]);
-  expect(app.state().moment.blockWouldEnd).toBe(march('03T09:00'));
+  expect(previewOf(app).block.until).toBe(march('03T09:00'));
+});
+
+test.each([
+  ['02T16:29', null],
+  ['02T16:30', '02T17:30'],
+  ['02T16:59:59', '02T17:59'],
+  ['02T17:00', null],
+  ['02T19:10', '02T20:10'],
+])('at %s, work apps can be kept open until %s', async (time, until) => {
+  const { app } = await onboarded([timed('Sync', '02T19:00', '02T19:30')]);
+  expect(previewOf(app, march(time)).keepOpenUntil).toBe(until && march(until));
 });

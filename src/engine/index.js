@@ -1,13 +1,24 @@
 export { adjustEntries } from './adjust';
 export { classifyEvents, isCalledOff } from './classify';
-export { daysAhead } from './days';
+export { daysAhead, stretchesFrom } from './days';
 export { isAhead, namesBehind, namesOnHome, scheduleWith } from './entries';
 export { doubtsInNotes } from './feedWords';
 export { bareFlips, buildOutlook } from './handover';
 export { fold, keywordMatcher, tidy } from './keywords';
 export { allWithTitle, isOnTitle, onlyThisOne, withMark, withMarkUndone } from './marks';
-export { newOverride, reviseOverride } from './overrides';
+export { newOverride, previewOverrides, reviseOverride } from './overrides';
 export { buildPlan, describeMoment, planEnd } from './plan';
-export { ALWAYS_AVAILABLE, compileSchedule } from './schedule';
+export { ALWAYS_AVAILABLE, compileSchedule, touchesShift } from './schedule';
+export { endAfterMove, proposeShift } from './shiftTimes';
 export { byStart } from './spans';
-export { DAY, datesOf, HOUR, localDate, MINUTE, MINUTES_PER_DAY, startOfDate, startOfDayAt } from './time';
+export {
+  DAY,
+  datesOf,
+  HOUR,
+  localDate,
+  MINUTE,
+  MINUTES_PER_DAY,
+  startOfDate,
+  startOfDayAt,
+  startOfMinute,
+} from './time';

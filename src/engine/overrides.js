@@ -1,8 +1,10 @@
 import { nextFlipTo } from './flatten';
-import { withoutShiftsAndMeetings } from './schedule';
-import { HOUR, MINUTE, nextMidnight } from './time';
+import { describeMoment } from './plan';
+import { touchesShift, withoutShiftsAndMeetings } from './schedule';
+import { HOUR, MINUTE, nextMidnight, startOfMinute } from './time';
 
 const YEAR = 366 * 24 * HOUR;
+const NEAR_BLOCK = 30 * MINUTE;
 
 function endOfBlock(schedule, start) {
   // A block swallows neither a shift that follows work hours without a gap, nor the rest of an on-call week.
@@ -16,7 +18,7 @@ function endOfBlock(schedule, start) {
 
 /** `kind` is 'allow' or 'block'. */
 export function newOverride(kind, schedule, now) {
-  const start = now - (now % MINUTE);
+  const start = startOfMinute(now);
   return { kind, start, until: kind === 'allow' ? start + HOUR : endOfBlock(schedule, start) };
 }
 
@@ -28,4 +30,20 @@ export function reviseOverride(override, schedule, now) {
     kind === 'block' && schedule ? Math.min(override.until, endOfBlock(schedule, start)) : override.until;
   if (now < start || now >= until) return null;
   return until === override.until ? override : { kind, start, until };
+}
+
+/**
+ * What each of Home's buttons would do at `now`. `allow` and `cancel` are the moments that would follow.
+ * `keepOpenUntil` is the end of the hour if a block is near, and else null.
+ */
+export function previewOverrides(schedule, override, now) {
+  const [allow, block] = ['allow', 'block'].map((kind) => newOverride(kind, schedule, now));
+  const { blocked, nextChange } = describeMoment(schedule, override, now);
+  const isBlockNear = !blocked && nextChange !== null && nextChange - now <= NEAR_BLOCK;
+  return {
+    allow: describeMoment(schedule, allow, now),
+    keepOpenUntil: isBlockNear ? allow.until : null,
+    block: { until: block.until, takesShift: touchesShift(schedule, { start: now, end: block.until }) },
+    cancel: describeMoment(schedule, null, now),
+  };
 }

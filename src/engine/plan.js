@@ -1,6 +1,5 @@
 import { addDays } from 'date-fns/addDays';
 import { flatten, nextFlipTo } from './flatten';
-import { newOverride } from './overrides';
 import { withOverride } from './schedule';
 import { nextMidnight } from './time';
 
@@ -17,14 +16,6 @@ export function describeMoment(schedule, override, now) {
   const overridden = withOverride(schedule, override);
   const midnight = nextMidnight(now);
   const [{ blocked, reason }, following] = flatten(overridden, now, midnight);
-  const blockWouldEnd = blocked ? null : newOverride('block', schedule, now).until;
-  const boundaries = [midnight, following?.at, blockWouldEnd].filter((instant) => instant > now);
-  return {
-    at: now,
-    blocked,
-    reason,
-    nextChange: nextFlipTo(!blocked, overridden, now),
-    blockWouldEnd,
-    validUntil: Math.min(...boundaries),
-  };
+  const nextChange = nextFlipTo(!blocked, overridden, now);
+  return { at: now, blocked, reason, nextChange, validUntil: following?.at ?? midnight };
 }

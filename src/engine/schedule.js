@@ -1,4 +1,4 @@
-import { layerOf, overlay, runsOf, spanAt } from './spans';
+import { clip, layerOf, overlay, runsOf, spanAt } from './spans';
 import { dayNumber, dayNumberAt, MINUTES_PER_DAY } from './time';
 
 const WORK_HOURS = { code: 'workHours' };
@@ -61,10 +61,16 @@ export const ALWAYS_AVAILABLE = { fixed: [], dates: [], week: wholeDays.map(open
 /** Rules 4 to 6 alone. */
 export const withoutShiftsAndMeetings = (schedule) => ({ ...schedule, fixed: schedule.timeOff });
 
+export const touchesShift = ({ fixed }, { start, end }) =>
+  clip(fixed, start, end).some(({ reason }) => reason.code === 'shift');
+
+export const spanOfOverride = ({ kind, start, until }) => ({
+  start,
+  end: until,
+  blocked: kind === 'block',
+  reason: { code: kind },
+});
+
 /** Lays rule 1 over the others. */
-export function withOverride(schedule, override) {
-  if (!override) return schedule;
-  const { kind, start, until } = override;
-  const span = { start, end: until, blocked: kind === 'block', reason: { code: kind } };
-  return { ...schedule, fixed: overlay([span], schedule.fixed) };
-}
+export const withOverride = (schedule, override) =>
+  override ? { ...schedule, fixed: overlay([spanOfOverride(override)], schedule.fixed) } : schedule;

@@ -18,6 +18,8 @@ export const localDate = (instant) => new Date(instant + offsetAt(instant)).toIS
 /** The first instant of a date on the phone's clock, which is 01:00 where midnight is skipped. */
 export const startOfDate = (date) => new Date(`${date}T00:00`).getTime();
 
+export const startOfMinute = (instant) => instant - (instant % MINUTE);
+
 export const startOfDayAt = (instant) => startOfDate(localDate(instant));
 
 /** The dates from a span's start to its last instant. */

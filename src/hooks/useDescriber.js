@@ -4,13 +4,13 @@ import { createDescriber } from '../i18n/describe';
 import { localDate, startOfDate } from '../engine';
 import { useBlocker } from './useBlocker';
 
-/** Words for times. Without `now` they are as seen from today, so that lists do not redraw at every rebuild. */
-export function useDescriber(now) {
+/** Words for times, as seen from today, so that lists do not redraw at every rebuild. */
+export function useDescriber() {
   const today = useBlocker((state) => localDate(state.moment.at));
   const uses24Hours = useCalendars()[0].uses24hourClock ?? true;
   const region = useLocales()[0].regionCode;
   return useMemo(
-    () => createDescriber({ now: now ?? startOfDate(today), uses24Hours, region }),
-    [now, today, uses24Hours, region],
+    () => createDescriber({ now: startOfDate(today), uses24Hours, region }),
+    [today, uses24Hours, region],
   );
 }

@@ -15,6 +15,8 @@ export function useForm(initial, save, onSaved) {
   async function submit() {
     if (submitted.current) return;
     submitted.current = true;
+    // So that the same refusal arrives anew, and is brought into view again.
+    setRefusal(null);
     const result = await save(values);
     submitted.current = result.ok;
     if (result.ok) onSaved(values);

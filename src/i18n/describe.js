@@ -1,15 +1,26 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isSameDay } from 'date-fns/isSameDay';
 import { LIMITS } from '../constants/limits';
-import { MINUTES_PER_DAY, startOfDate } from '../engine';
+import { DAY, HOUR, MINUTE, MINUTES_PER_DAY, startOfDate } from '../engine';
 import { strings } from './strings';
+
+/** Each count above zero with its noun, of which `nouns` has the singular and the plural. */
+const counted = (counts, nouns) =>
+  Object.entries(nouns)
+    .filter(([name]) => counts[name] > 0)
+    .map(([name, [one, many]]) => `${counts[name]} ${counts[name] === 1 ? one : many}`);
 
 /** "3 apps, 1 category, 2 websites". */
 export const describeSelection = (counts) =>
-  Object.entries(strings.pickApps.kinds)
-    .filter(([kind]) => counts[kind] > 0)
-    .map(([kind, [one, many]]) => `${counts[kind]} ${counts[kind] === 1 ? one : many}`)
-    .join(', ') || strings.pickApps.nothing;
+  counted(counts, strings.pickApps.kinds).join(', ') || strings.pickApps.nothing;
+
+/** "2 days 15 hours". Empty for a length that is not positive. */
+export function describeLength(length) {
+  const [days, hours, minutes] = [length / DAY, (length % DAY) / HOUR, (length % HOUR) / MINUTE].map(
+    Math.floor,
+  );
+  return counted({ days, hours, minutes }, strings.units).join(' ');
+}
 
 /** A calendar title cut to the length of a note. */
 export function shortTitle(title) {

@@ -11,17 +11,22 @@ const edgesOf = ({ start, end }, day, describe) => [
   end === day.end ? describe.endOfDay : describe.time(end),
 ];
 
-export const describeDate = (day, isToday, describe) =>
+const describeDate = (day, isToday, describe) =>
   isToday ? text.today(describe.date(day.start)) : describe.date(day.start);
 
+export const describeHeading = (day, isToday, describe) =>
+  text.dayHeading(describeDate(day, isToday, describe), text.kinds[day.kind]);
+
 /** `{ times: '09:00–17:00', meaning: 'Available, work hours' }`. */
-export const describeStretch = (stretch, day, describe) => ({
-  times: isWholeDay(stretch, day) ? text.allDay : edgesOf(stretch, day, describe).join('–'),
-  meaning: text.stretch(
-    strings.home.status[stretch.blocked ? 'blocked' : 'available'],
-    text.reasons[stretch.reason.code],
-  ),
-});
+export function describeStretch(stretch, { day, isUnderWay }, describe) {
+  const { blocked, reason } = stretch;
+  const [start, end] = edgesOf(stretch, day, describe);
+  const state = strings.home.status[blocked ? 'blocked' : 'available'];
+  return {
+    times: isWholeDay(stretch, day) ? text.allDay : `${isUnderWay ? text.now : start}–${end}`,
+    meaning: reason.code === 'block' ? text.blockedEarly : text.stretch(state, text.reasons[reason.code]),
+  };
+}
 
 function describeOpenings(day, describe) {
   const { openings } = day;

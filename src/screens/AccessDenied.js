@@ -47,7 +47,7 @@ export function AccessDenied({ navigation, route }) {
         <Emblem
           icon="alert"
           color="error"
-          title={strings.accessDenied.heading}
+          title={authorized ? strings.accessDenied.stillOn : strings.accessDenied.heading}
           message={route.params.message}
         />
       </SectionCard>

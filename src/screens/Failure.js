@@ -7,9 +7,10 @@ import { Page } from '../components/ui/Page';
 import { ListRow } from '../components/ui/Rows';
 import { Sheet } from '../components/ui/Sheet';
 import { Hint, LiveWords, Words } from '../components/ui/Words';
-import { useActions } from '../hooks/useBlocker';
+import { useActions, useBlocker } from '../hooks/useBlocker';
 import { useSheet } from '../hooks/useSheet';
 import { strings } from '../i18n/strings';
+import { statusOf } from '../store/selectors';
 
 const text = strings.failure;
 
@@ -39,11 +40,20 @@ function DiscardRow({ title, detail, warning }) {
  */
 export function Failure({ problem, resetErrorBoundary }) {
   const { allowForAnHour, refresh, unblock } = useActions();
-  const [isOpened, setOpened] = useState(false);
+  const [hasAsked, setAsked] = useState(false);
+  const isAvailable = useBlocker((state) => !problem && statusOf(state) === 'available');
   // Behind a crashed screen the plan still runs, and would block again at its next rebuild.
   const wayOut = problem
-    ? { action: unblock, label: text.unblock, done: text.unblocked }
-    : { action: allowForAnHour, label: strings.home.allow, done: text.allowed };
+    ? {
+        action: unblock,
+        label: text.unblock,
+        done: problem === 'resetFailed' ? text.unblockedBeforeReset : text.unblocked,
+      }
+    : {
+        action: allowForAnHour,
+        label: strings.home.allow,
+        done: isAvailable ? text.allowed : text.notConfirmed,
+      };
 
   return (
     <Page pushed>
@@ -51,21 +61,21 @@ export function Failure({ problem, resetErrorBoundary }) {
         <Emblem
           icon="alert"
           color="error"
-          title={text.title}
+          title={problem ? text.title : text.crashTitle}
           message={strings.problems[problem ?? 'unexpected']}
         />
-        {problem !== 'resetFailed' && !isOpened && <Hint centered>{text.shieldKept}</Hint>}
+        {!hasAsked && <Hint centered>{text.mayBeBlocked}</Hint>}
         <ActionButton label={strings.common.tryAgain} onPress={() => refresh().then(resetErrorBoundary)} />
         <ActionButton
           tone="outlined"
           label={wayOut.label}
-          onPress={async () => setOpened((await wayOut.action()).ok)}
+          onPress={async () => setAsked((await wayOut.action()).ok)}
         />
-        <LiveWords centered>{isOpened ? wayOut.done : ''}</LiveWords>
+        <LiveWords centered>{hasAsked ? wayOut.done : ''}</LiveWords>
       </SectionCard>
       <SectionCard>
         {problem in text.discard && <DiscardRow {...text.discard[problem]} />}
-        <ResetRow />
+        <ResetRow onReset={resetErrorBoundary} />
       </SectionCard>
     </Page>
   );

@@ -4,14 +4,15 @@ import { ActionButton } from '../components/ui/Buttons';
 import { SectionCard } from '../components/ui/Cards';
 import { DecidingEntry } from '../components/home/DecidingEntry';
 import { HomeBanners } from '../components/home/HomeBanners';
+import { OverrideButtons } from '../components/home/OverrideButtons';
 import { PlanStrip } from '../components/home/PlanStrip';
 import { Page } from '../components/ui/Page';
-import { RoundButton } from '../components/ui/RoundButton';
 import { Hint, LiveWords, Words } from '../components/ui/Words';
 import { space } from '../constants/theme';
-import { namesBehind } from '../engine';
-import { useActions, useBlocker, useSetting } from '../hooks/useBlocker';
+import { namesBehind, stretchesFrom } from '../engine';
+import { useBlocker, useSetting } from '../hooks/useBlocker';
 import { useDescriber } from '../hooks/useDescriber';
+import { useMinute } from '../hooks/useMinute';
 import { strings } from '../i18n/strings';
 import { followsPlan, statusOf } from '../store/selectors';
 
@@ -44,15 +45,19 @@ function StatusCard({ status, children }) {
 }
 
 function PlanInForce({ status }) {
-  const { at, blocked, reason, nextChange, blockWouldEnd } = useBlocker((state) => state.moment);
+  const { blocked, reason, nextChange } = useBlocker((state) => state.moment);
   const names = useBlocker((state) => state.namesOnHome);
-  const hasOverride = useBlocker((state) => state.records.override !== null);
-  const { allowForAnHour, blockNow, cancelOverride } = useActions();
-  const describe = useDescriber(at);
-  const behind = namesBehind({ start: at, end: at + 1, reason }, names, useSetting('meetingLeadMin'));
+  const today = useBlocker((state) => state.days[0]);
+  const now = useMinute();
+  const describe = useDescriber();
+  // Beneath a block may lie a vacation, which would outlast Cancel override.
+  const deciding = (reason.code === 'block' && stretchesFrom(today, now)[0]?.reason) || reason;
+  const behind = namesBehind(
+    { start: now, end: now + 1, reason: deciding },
+    names,
+    useSetting('meetingLeadMin'),
+  );
   const why = describe.reason(reason);
-  // Without Screen Time's word, work apps may be blocked whatever the plan says.
-  const mayBeBlocked = blocked || status === 'unconfirmed';
 
   return (
     <>
@@ -69,42 +74,23 @@ function PlanInForce({ status }) {
           </Words>
         </View>
       </StatusCard>
-      <View style={styles.overrides}>
-        {mayBeBlocked ? (
-          <RoundButton
-            label={text.allow}
-            icon="lock-open-variant"
-            color="allowButton"
-            onPress={() => allowForAnHour()}
-          />
-        ) : (
-          <>
-            <RoundButton label={text.block} icon="lock" color="blockButton" onPress={() => blockNow()} />
-            <Hint centered>{text.blocksUntil(describe.until(blockWouldEnd))}</Hint>
-          </>
-        )}
-        {hasOverride && (
-          <ActionButton
-            tone="outlined"
-            icon="undo"
-            label={text.cancelOverride}
-            onPress={() => cancelOverride()}
-          />
-        )}
-      </View>
+      <OverrideButtons now={now} isUnconfirmed={status === 'unconfirmed'} />
     </>
   );
 }
 
 export function Home({ navigation }) {
   const status = useBlocker(statusOf);
+  const enforcement = useBlocker((state) => state.enforcement.state);
   return (
     <Page>
       {followsPlan(status) ? (
         <PlanInForce status={status} />
       ) : (
         <StatusCard status={status}>
-          <Hint kind="value">{text[status]}</Hint>
+          <Hint kind="value">
+            {status === 'noSelection' ? text.noSelection[enforcement] : text.notActive}
+          </Hint>
           {status === 'noSelection' && (
             <ActionButton label={text.pick} onPress={() => navigation.navigate('PickApps')} />
           )}
@@ -119,5 +105,4 @@ export function Home({ navigation }) {
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.md },
   divider: { marginVertical: space.xs },
-  overrides: { alignItems: 'center', gap: space.sm, marginVertical: space.xs },
 });

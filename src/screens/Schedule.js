@@ -1,9 +1,11 @@
 import { useCallback, useMemo } from 'react';
-import { DayOffSheet, newDayOff, newShift, ShiftSheet } from '../components/schedule/ScheduleSheets';
+import { DayOffSheet, newDayOff } from '../components/schedule/DayOffSheet';
+import { ShiftSheet } from '../components/schedule/ShiftSheet';
 import { ListPage } from '../components/ui/Page';
 import { useScheduleList } from '../components/schedule/useScheduleList';
 import { WorkHoursCard } from '../components/schedule/WorkHoursCard';
-import { useActions, useBlocker, usePhone } from '../hooks/useBlocker';
+import { proposeShift } from '../engine';
+import { useActions, useBlocker, useBlockerStore, usePhone } from '../hooks/useBlocker';
 import { strings } from '../i18n/strings';
 import { currentMinute, entriesSoFar, upcomingDaysOff, upcomingShifts } from '../store/selectors';
 
@@ -18,11 +20,15 @@ export function Schedule() {
   const { removeShift, removeDayOff } = useActions();
   // The store's time moves only when the status does, which is too seldom for a new entry.
   const { clock } = usePhone();
+  const store = useBlockerStore();
 
   const shiftList = useScheduleList({
     words: text.shifts,
     rows: useMemo(() => upcomingShifts(shifts, entries, now), [shifts, entries, now]),
-    newEntry: useCallback(() => newShift(clock.now()), [clock]),
+    newEntry: useCallback(
+      () => ({ ...proposeShift(store.getState().schedule, clock.now()), note: '' }),
+      [clock, store],
+    ),
     onRemove: removeShift,
   });
   const dayOffList = useScheduleList({

@@ -17,11 +17,10 @@ const text = strings.settings;
 function LastCheckRow({ onPress }) {
   const record = useWakeRecord();
   const describe = useDescriber();
-  const { lastChecked, never, summary } = strings.wakes;
+  const { lastChecked, never } = strings.wakes;
   const last = record?.wakes?.[0];
-  const detail = record?.ok
-    ? summary(last ? describe.dateAndTime(last.at) : never, record.activities)
-    : record?.message;
+  const when = last ? describe.dateAndTime(last.at) : never;
+  const detail = record?.ok ? when : record?.message;
   return <ListRow icon="history" title={lastChecked} detail={detail} onPress={onPress} />;
 }
 

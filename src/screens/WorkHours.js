@@ -12,7 +12,7 @@ function HoursLostNotice() {
   const { unblock } = useActions();
   const [unblocked, setUnblocked] = useState(false);
   const action = { label: text.unblock, onPress: async () => setUnblocked((await unblock()).ok) };
-  const message = `${text.lost} ${unblocked ? text.unblocked : text.stillInForce}`;
+  const message = `${text.lost} ${unblocked ? text.unblocked : text.mayBeBlocked}`;
   return <Notice tone="warning" message={message} action={!unblocked && action} />;
 }
 

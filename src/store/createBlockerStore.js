@@ -30,7 +30,7 @@ const messageOf = (error) => strings.problems[error instanceof Problem ? error.c
 
 /**
  * What the screens read, and the actions that they call. An action never rejects: it resolves to
- * `{ ok: true }` once it holds, or to `{ ok: false, message, field }` with nothing changed.
+ * `{ ok: true }` once it holds, or to `{ ok: false, code, message, field }` with nothing changed.
  *
  * `outside` is the phone: clock, newId, notify, log, sqlite, cacheFolder, keyValueStore, calendars, calendarExtras
  * and screenTime.
@@ -46,7 +46,7 @@ export function createBlockerStore(outside) {
       return { ok: true, ...(await work) };
     } catch (error) {
       if (!(error instanceof Problem) || error.cause) device.logError(error);
-      return { ok: false, message: messageOf(error), field: error.field };
+      return { ok: false, code: error.code, message: messageOf(error), field: error.field };
     }
   }
 

@@ -1,6 +1,6 @@
 import { calendarsInUse, chosenRoles, idSetting, ROLES } from '../constants/calendarRoles';
 import { NO_SELECTION } from '../constants/initialRecords';
-import { byStart, isAhead, localDate, MINUTE, planEnd, startOfDate } from '../engine';
+import { byStart, isAhead, localDate, planEnd, startOfDate, startOfMinute } from '../engine';
 
 /** Home's headline. It is 'blocked' or 'available' only while Screen Time is known to agree. */
 export function statusOf({ records: { settings }, enforcement, moment }) {
@@ -48,7 +48,7 @@ export const goneRoles = (settings) =>
   });
 
 /** Coarser than the time of the last rebuild, so that lists do not redraw at each one. */
-export const currentMinute = ({ moment }) => moment.at - (moment.at % MINUTE);
+export const currentMinute = ({ moment }) => startOfMinute(moment.at);
 
 // Rows of the Schedule lists have `key`, `title` and `source`. One that the user entered has `manual`; any other is an entry.
 const manualRow = (manual, title) => ({ ...manual, key: manual.id, title, source: 'manual', manual });

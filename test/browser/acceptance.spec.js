@@ -34,7 +34,11 @@ test('3. Overnight on-call', async ({ app }) => {
 test('4. Vacation', async ({ app }) => {
   await app.launchOnboarded(march('02T10:00'));
   await app.tab('Schedule');
-  await app.submit('Add day off', { 'First day': '2027-03-03', 'Last day': '2027-03-04' });
+  await app.submit('Add day off', {
+    'Several days': true,
+    'First day': '2027-03-03',
+    'Last day': '2027-03-04',
+  });
   await app.tab('Home');
   for (const time of ['03T10:00', '03T16:30', '04T10:00']) {
     await app.waitUntil(march(time));

@@ -1,6 +1,7 @@
 import { busyUser } from '../../simulator/lives/busyUser';
 import { march } from '../march';
 import { expect, test } from './fixtures';
+import { enlargeText } from './largeText';
 
 test('a swipe deletes a shift and a day off, for good', async ({ app, page }) => {
   await app.launchOnboarded(march('02T10:00'));
@@ -18,15 +19,15 @@ test('a swipe deletes a shift and a day off, for good', async ({ app, page }) =>
   await expect(app.text('No days off yet')).toBeVisible();
 });
 
-test('an edit changes the shift in place, and a start moved past its end takes the end along', async ({
+test('an edit changes the shift in place, and a start moved to another date takes the end along', async ({
   app,
 }) => {
   await app.launchOnboarded(march('02T10:00'));
   await app.tab('Schedule');
   await app.submit('Add shift', {});
   await app.submit(/^Edit On-call shift/, { Start: '2027-03-04T20:00' });
-  await expect(app.text('Thu 4 Mar 20:00 – Fri 5 Mar 10:00')).toBeVisible();
-  await expect(app.text('Tue 2 Mar 18:00 – Wed 3 Mar 08:00')).toHaveCount(0);
+  await expect(app.text('Thu 4 Mar 20:00 – Fri 5 Mar 09:00')).toBeVisible();
+  await expect(app.text('Tue 2 Mar 17:00 – Wed 3 Mar 09:00')).toHaveCount(0);
 });
 
 test('new hours and a day switched off reach Home', async ({ app, page }) => {
@@ -51,6 +52,7 @@ test('a holiday can be hidden, folded away and unhidden, but not edited', async 
   await expect(app.text('Hidden')).toBeVisible();
   await expect(app.shield).toHaveText('Picked apps: not shielded');
   await app.tap(/^Unhide Halloween/);
+  await app.tap(/^All with this title/);
   await expect(app.shield).toHaveText('Picked apps: shielded');
   await expect(app.button(/^Edit Halloween/)).toHaveCount(0);
 });
@@ -77,6 +79,7 @@ const BAD_INPUT = [
   ['Schedule', 'Add shift', 'End', '2027-03-02T17:00', 'The end must be after the start.'],
   ['Schedule', 'Add shift', 'Note (optional)', 'n'.repeat(81), 'A note can have at most 80 characters.'],
   ['Schedule', 'Add day off', 'Last day', '2027-03-01', 'The last day cannot be before the first.'],
+  ['Schedule', 'Add day off', 'Date', '2027-03-01', 'Those days are already over.'],
   ['Schedule', /^Monday hours/, 'End', '06:00', 'For work across midnight, add an on-call shift'],
   ['Calendars', 'Add on-call keyword', 'Word or phrase', '  ', 'Enter a word or phrase.'],
   [
@@ -103,7 +106,7 @@ for (const [tab, opener, field, typed, message] of BAD_INPUT) {
     await app.launchOnboarded(march('02T10:00'), { calendarStatus: 'granted' });
     await app.tab(tab);
     await app.tap(opener);
-    await app.fill({ [field]: typed });
+    await app.fill({ ...(field === 'Last day' && { 'Several days': true }), [field]: typed });
     await app.tap(/^(Save|Add)$/);
     await expect(app.sheet.getByRole('alert')).toContainText(message);
     await expect(app.sheet.getByLabel(field, { exact: true })).toHaveValue(typed);
@@ -112,6 +115,20 @@ for (const [tab, opener, field, typed, message] of BAD_INPUT) {
     await expect(page.getByText(message)).toHaveCount(0);
   });
 }
+
+test('in large text, a sheet scrolls to its refusal, each time', async ({ app, page }) => {
+  await enlargeText(page, 2);
+  await app.launchOnboarded(march('02T10:00'));
+  await app.tab('Schedule');
+  await app.tap('Add day off');
+  await app.fill({ 'Several days': true, 'Label (optional)': 'n'.repeat(81) });
+  for (let tries = 0; tries < 2; tries += 1) {
+    await app.sheet.getByLabel('First day').evaluate((field) => field.scrollIntoView({ block: 'end' }));
+    await expect(app.sheet.getByLabel('Label (optional)')).not.toBeInViewport({ ratio: 0.99 });
+    await app.tap('Save');
+    await expect(app.sheet.getByRole('alert')).toBeInViewport({ ratio: 0.99 });
+  }
+});
 
 test('200 shifts and 5,000 events are drawn only near the screen', async ({ app, page }) => {
   const { shifts, calendars } = busyUser({ now: march('02T10:00'), shiftCount: 200, eventCount: 5000 });

@@ -32,8 +32,13 @@ test('each tile is a sentence, and a tap lists its stretches', async ({ app, pag
   }
 
   const stretches = page.getByTestId('stretch');
-  await expect(stretches.nth(1)).toHaveText('09:00–17:00 Available, work hours');
+  await expect(stretches).toHaveText([
+    'Now–17:00 Available, work hours',
+    '17:00–24:00 Blocked, outside work hours',
+  ]);
   await tiles.nth(3).click();
+  await expect(app.text('Fri 5 Mar · on call')).toBeVisible();
+  await expect(stretches.last()).toBeInViewport({ ratio: 0.99 });
   await expect(stretches).toHaveText([
     '00:00–09:00 Blocked, outside work hours',
     '09:00–17:00 Available, work hours',
@@ -51,6 +56,10 @@ test('a bar places its openings by the length of the day, also on one of 23 hour
   await app.addShifts([span('28T00:00', '28T11:30')]);
   const opening = tilesOf(page).nth(1).getByTestId('opening');
   await expect(opening).toHaveAttribute('style', /left: 0%; width: 50%/);
+  await expect(tilesOf(page).nth(2).getByTestId('opening')).toHaveAttribute(
+    'style',
+    /left: 37.5%; width: 33.3/,
+  );
 });
 
 test('someone locked out by a colleague’s leave sees its name and dates, and hides it on the spot', async ({
@@ -115,7 +124,7 @@ test('the failure screen unblocks without erasing, and setting up again keeps th
   await expect(app.text('Your saved settings could not be read.')).toBeVisible();
   await expect(app.shield).toHaveText('Picked apps: shielded');
   await app.tap('Unblock work apps');
-  await expect(app.text(/^Work apps are unblocked, and nothing was erased/)).toBeVisible();
+  await expect(app.text(/^Work apps are unblocked. That erased nothing/)).toBeVisible();
   await expect(app.shield).toHaveText('Picked apps: not shielded');
 
   await app.tap(/^Set up again/);
@@ -134,11 +143,12 @@ test('Settings shows the last check with the app closed, and the recent ones beh
   ];
   await app.launchOnboarded(march('02T20:00'));
   await app.tab('Settings');
-  await expect(app.button('Last checked with the app closed, Not yet · 19 activities')).toBeVisible();
+  await expect(app.button('Last checked with the app closed, Not yet')).toBeVisible();
 
   await app.setWakes(wakes);
   await page.reload();
   await app.tab('Settings');
-  await app.tap('Last checked with the app closed, Tue 2 Mar 17:01 · 19 activities');
-  await expect(app.text('Left as it was, with the error cannotRead')).toBeVisible();
+  await app.tap('Last checked with the app closed, Tue 2 Mar 17:01');
+  await expect(app.text('19 activities registered')).toBeVisible();
+  await expect(app.text('Left as it was. The plan could not be read (cannotRead)')).toBeVisible();
 });

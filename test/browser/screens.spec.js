@@ -108,7 +108,11 @@ const TOURS = {
     await app.onboard();
     await app.tab('Schedule');
     await app.submit('Add shift', { 'Note (optional)': ONE_WORD });
-    await app.submit('Add day off', { 'Last day': '2028-01-02', 'Label (optional)': SENTENCE });
+    await app.submit('Add day off', {
+      'Several days': true,
+      'Last day': '2028-01-02',
+      'Label (optional)': SENTENCE,
+    });
     for (const [name, opener, title] of [
       ['hours', /^Wednesday hours/, 'Wednesday hours'],
       ['shift', /^Edit Wm/, 'Edit shift'],
@@ -172,6 +176,37 @@ const TOURS = {
     await inspect('pick apps, lost', /earlier choice/);
   },
 
+  async 'overrides and forms'(app, page, inspect, isLargeText) {
+    async function inspectHome(name, sign, lastWords) {
+      await inspect(name, sign);
+      if (!isLargeText) await expect(app.text(lastWords)).toBeInViewport({ ratio: 0.99 });
+    }
+    await app.onboard();
+    await app.grantCalendars();
+    await app.chooseCalendar('Work', 'Quarterly');
+    await page.getByRole('switch', { name: 'Meetings open work apps' }).click();
+    await app.tab('Home');
+    await app.waitUntil(march('03T19:20'));
+    await inspectHome('home, meeting ends', 'Available', 'Would allow 1 hour from now');
+    await app.tap(/^Keep open/);
+    await app.waitUntil(march('03T20:00'));
+    await inspectHome('home, hour ends', 'Available', /^Would block work apps until Thu/);
+    await app.waitUntil(march('06T08:00'));
+    await inspectHome('home, on call', 'Available', /even while you are on call$/);
+    await app.tab('Schedule');
+    await app.tap('Add day off');
+    await inspect('day off in a shift', /An on-call shift falls/);
+    await app.tap('Cancel');
+    await app.tap('Add shift');
+    await inspect('new shift', 'Lasts 1 hour.');
+    await app.tap('Cancel');
+    await app.tab('Home');
+    await app.waitUntil(march('09T16:00'));
+    await app.tap('Block now');
+    await app.waitUntil(march('10T10:00'));
+    await inspectHome('home, block over a vacation', 'Blocked', /^Work apps would stay blocked/);
+  },
+
   async 'the plan, hiding and trouble'(app, page, inspect) {
     await app.onboard();
     await app.grantCalendars();
@@ -190,6 +225,11 @@ const TOURS = {
     await inspect('hide question', 'This one');
     await app.tap(/^This one/);
     await inspect('hidden', 'Hid “Vacation”');
+    await app.tab('Calendars');
+    await app.tap('Hidden events');
+    await inspect('hidden events', 'Hidden Events');
+    await app.tap('Back');
+    await app.tab('Home');
     await app.tap('Remove the calendar account');
     await app.tap('Revoke Screen Time');
     await app.tap('Turn Screen Time on');
@@ -213,12 +253,22 @@ const TOURS = {
   },
 };
 
-// Layout depends on the sizes and contrast on the scheme, so three phones cover both.
-const PHONES = [
-  { viewport: { width: 375, height: 667 }, colorScheme: 'light', textScale: 1 },
-  { viewport: { width: 430, height: 932 }, colorScheme: 'dark', textScale: 1 },
-  { viewport: { width: 375, height: 667 }, colorScheme: 'dark', textScale: 1.65 },
+const [SMALL, LARGE] = [
+  { width: 375, height: 667 },
+  { width: 430, height: 932 },
 ];
+// Layout depends on the sizes and contrast on the scheme, so three phones cover both. ALL_PHONES adds the others.
+const PHONES = process.env.ALL_PHONES
+  ? [SMALL, LARGE].flatMap((viewport) =>
+      ['light', 'dark'].flatMap((colorScheme) =>
+        [1, 1.65].map((textScale) => ({ viewport, colorScheme, textScale })),
+      ),
+    )
+  : [
+      { viewport: SMALL, colorScheme: 'light', textScale: 1 },
+      { viewport: LARGE, colorScheme: 'dark', textScale: 1 },
+      { viewport: SMALL, colorScheme: 'dark', textScale: 1.65 },
+    ];
 
 for (const { textScale, ...phone } of PHONES) {
   test.describe(`${phone.viewport.width} wide, ${phone.colorScheme}, text ${textScale}`, () => {
@@ -227,7 +277,7 @@ for (const { textScale, ...phone } of PHONES) {
       test(name, async ({ app, page }, info) => {
         if (textScale !== 1) await enlargeText(page, textScale);
         await app.launch(march('02T10:00'), { calendars });
-        await tour(app, page, inspector(app, page, info));
+        await tour(app, page, inspector(app, page, info), textScale > 1);
       });
     }
   });

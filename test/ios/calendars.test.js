@@ -1,16 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { timed } from '../march';
 import { iphone } from './iphone';
-import { andWait, button, comeToForeground, launch, onboard, openTab, tap } from './user';
-
-async function chooseWorkCalendar(events) {
-  iphone.calendar.system.calendars = [{ id: 'work', title: 'Calendar', account: 'Exchange', events }];
-  await onboard();
-  await openTab('Calendars');
-  await tap('Grant calendar access');
-  await tap('Work calendar, None');
-  await tap('Calendar, Exchange', 'radio');
-}
+import { andWait, button, chooseWorkCalendar, comeToForeground, launch, onboard, openTab, tap } from './user';
 
 test('a work calendar gives shifts and days off, and a change to it is read at once', async () => {
   const events = [timed('Pikett weekend', '05T18:00', '08T08:00')];

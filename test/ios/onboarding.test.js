@@ -1,14 +1,18 @@
 import { screen } from '@testing-library/react-native';
 import { iphone } from './iphone';
-import { andWait, button, comeToForeground, launch, onboard, openTab, tap } from './user';
+import {
+  andWait,
+  button,
+  comeToForeground,
+  launch,
+  onboard,
+  openTab,
+  relaunch,
+  tap,
+  turnWheel,
+} from './user';
 
 const heading = (name) => screen.queryByRole('heading', { name });
-
-async function relaunch(whileClosed = () => {}) {
-  screen.unmount();
-  whileClosed();
-  await launch();
-}
 
 async function turnAccessOnInSettings() {
   iphone.screenTime.approve();
@@ -72,7 +76,7 @@ test('after the database is lost, Work Hours says so and can lift the shield', a
   await onboard();
   await relaunch(() => iphone.databases.clear());
   expect(
-    screen.getByText(/keywords were lost\. Unless you unblock, your last schedule stays in force/),
+    screen.getByText(/keywords were lost\. Confirm the hours below. If work apps are blocked/),
   ).toBeVisible();
   expect(iphone.screenTime.system.shieldedIds).toHaveLength(3);
   await tap('Unblock work apps');
@@ -95,4 +99,26 @@ test('a slow reset shows that it is working, and offers no Cancel', async () => 
   await andWait(() => {}, 2000);
   await andWait(() => {});
   expect(button('Grant Screen Time')).toBeVisible();
+});
+
+test('the intro says that a booking counts once the app has been opened', async () => {
+  await launch();
+  expect(screen.getByText(/Open this app once after each booking/)).toBeVisible();
+});
+
+test('hours across midnight are refused with a way on that can be reached', async () => {
+  async function tryANight() {
+    await tap('Monday hours, 09:00 – 17:00');
+    await tap('End, 17:00');
+    await turnWheel('06:00');
+    await tap('Save');
+  }
+  await launch();
+  for (const name of ['Grant Screen Time', 'Choose work apps', 'Continue']) await tap(name);
+  await tryANight();
+  expect(screen.getByText(/at midnight for now. After Start blocking, add your nights/)).toBeVisible();
+  for (const name of ['Cancel', 'Start blocking']) await tap(name);
+  await openTab('Schedule');
+  await tryANight();
+  expect(screen.getByText(/add an on-call shift or choose an on-call calendar/)).toBeVisible();
 });

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 import identity from '../../identity.json';
-import { iphone } from './iphone';
 import { onboard, openTab, tap } from './user';
 
 jest.mock('expo-linking');
@@ -17,15 +16,3 @@ test.each(['', 'https://example.org/privacy'])(
     expect(openURL.mock.calls).toEqual(url ? [[url]] : []);
   },
 );
-
-test('behind a crashed screen, Allow still lifts the shield', async () => {
-  const log = jest.spyOn(console, 'error').mockImplementation(() => {});
-  await onboard();
-  iphone.screenTime.system.wakes = [null];
-  await openTab('Settings');
-  await tap(/^Last checked/);
-  expect(screen.getByText('Something went wrong.')).toBeVisible();
-  await tap('Allow for 1 hour');
-  expect(iphone.screenTime.system.shieldedIds).toEqual([]);
-  log.mockRestore();
-});

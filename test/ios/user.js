@@ -1,8 +1,9 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { App } from '../../App';
+import Glyph from '../../src/components/ui/Glyph';
 import { march } from '../march';
-import { eraseIphone } from './iphone';
+import { eraseIphone, iphone } from './iphone';
 import { sqliteEngine } from './nativeSqlite';
 
 const SAFE_AREA = {
@@ -41,6 +42,9 @@ export async function launch() {
 
 export const button = (name) => screen.getByRole('button', { name });
 
+/** The names of the icons that are drawn in an element. */
+export const iconsIn = (element) => element.findAllByType(Glyph).map(({ props }) => props.name);
+
 export const tap = (name, role = 'button') =>
   andWait(() => fireEvent.press(screen.getByRole(role, { name })));
 
@@ -49,6 +53,21 @@ export const openTab = (name) => tap(new RegExp(`^${name}, tab`));
 export async function onboard() {
   await launch();
   for (const name of ['Grant Screen Time', 'Choose work apps', 'Continue', 'Start blocking']) await tap(name);
+}
+
+export async function chooseWorkCalendar(events) {
+  iphone.calendar.system.calendars = [{ id: 'work', title: 'Calendar', account: 'Exchange', events }];
+  await onboard();
+  await openTab('Calendars');
+  await tap('Grant calendar access');
+  await tap('Work calendar, None');
+  await tap('Calendar, Exchange', 'radio');
+}
+
+export async function relaunch(whileClosed = () => {}) {
+  screen.unmount();
+  whileClosed();
+  await launch();
 }
 
 export const comeToForeground = () =>

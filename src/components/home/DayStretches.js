@@ -3,9 +3,10 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider, Icon, useTheme } from 'react-native-paper';
 import { space } from '../../constants/theme';
-import { namesBehind } from '../../engine';
+import { namesBehind, stretchesFrom } from '../../engine';
 import { useSetting } from '../../hooks/useBlocker';
-import { describeDate, describeStretch } from '../../i18n/describePlan';
+import { useMinute } from '../../hooks/useMinute';
+import { describeHeading, describeStretch } from '../../i18n/describePlan';
 import { DecidingEntry } from './DecidingEntry';
 import { SectionCard } from '../ui/Cards';
 import { Words } from '../ui/Words';
@@ -17,7 +18,7 @@ const Stretch = memo(function Stretch({ blocked, times, meaning, behind }) {
   return (
     <>
       <Divider />
-      <View style={styles.stretch}>
+      <View testID="stretch-row" style={styles.stretch}>
         <Icon source={icon} size={20} color={colors[color]} />
         <View style={styles.words}>
           <Words testID="stretch">
@@ -30,17 +31,18 @@ const Stretch = memo(function Stretch({ blocked, times, meaning, behind }) {
   );
 }, isEqual);
 
-/** One day of the plan, stretch by stretch. */
+/** One day of the plan, stretch by stretch. Today begins at the present. */
 export const DayStretches = memo(function DayStretches({ day, isToday, names, describe }) {
   const leadMin = useSetting('meetingLeadMin');
+  const stretches = stretchesFrom(day, useMinute());
   return (
-    <SectionCard title={describeDate(day, isToday, describe)}>
-      {day.stretches.map((stretch) => (
+    <SectionCard title={describeHeading(day, isToday, describe)}>
+      {stretches.map((stretch, index) => (
         <Stretch
-          key={stretch.start}
+          key={stretch.end}
           blocked={stretch.blocked}
           behind={namesBehind(stretch, names, leadMin)}
-          {...describeStretch(stretch, day, describe)}
+          {...describeStretch(stretch, { day, isUnderWay: isToday && index === 0 }, describe)}
         />
       ))}
     </SectionCard>

@@ -16,10 +16,7 @@ export function DecidingEntry({ entries: [entry, ...others], isNamedAbove }) {
     <View style={styles.line}>
       <View style={styles.words}>
         {!(isNamedAbove && others.length === 0) && <Words numberOfLines={2}>{describeTitle(entry)}</Words>}
-        <Hint kind="caption">{describeWhen(entry, describe)}</Hint>
-        <Hint kind="caption">
-          {others.length > 0 ? text.fromCalendarWith(others.length) : text.fromCalendar}
-        </Hint>
+        <Hint kind="caption">{text.fromCalendar(describeWhen(entry, describe), others.length)}</Hint>
       </View>
       <HideButton entry={entry} />
     </View>

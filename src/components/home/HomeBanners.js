@@ -27,7 +27,7 @@ function ScreenTimeBanner() {
   if (state === 'failed') {
     return <Notice tone="error" message={text.failed[problem] ?? text.failed.other} action={retry} />;
   }
-  return problem && <Notice tone="warning" message={text.unscheduled(problem)} action={retry} />;
+  return problem && <Notice tone="warning" message={text.unscheduled} action={retry} />;
 }
 
 const whatIsUnsaved = ({ unsaved, records }) =>

@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, useState } from 'react';
+import { memo, useCallback, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
 import { useBlocker } from '../../hooks/useBlocker';
@@ -7,6 +7,7 @@ import { strings } from '../../i18n/strings';
 import { DayStretches } from './DayStretches';
 import { DayTile } from './DayTile';
 import { SectionCard } from '../ui/Cards';
+import { Revealed } from '../ui/Reveal';
 import { Words } from '../ui/Words';
 
 const DAYS_IN_A_ROW = 7;
@@ -16,10 +17,13 @@ export const PlanStrip = memo(function PlanStrip() {
   const days = useBlocker((state) => state.days);
   const names = useBlocker((state) => state.namesOnHome);
   const describe = useDescriber();
-  const [chosenDate, choose] = useState(null);
-  const chosen = days.find(({ date }) => date === chosenDate) ?? days[0];
+  // A new object at each tap, since a second tap on a tile also brings its list into view.
+  const [choice, setChoice] = useState(null);
+  const choose = useCallback((date) => setChoice({ date }), []);
+  const chosen = days.find(({ date }) => date === choice?.date) ?? days[0];
   // A day full of meetings is a long list, which the status above must not wait for.
   const listed = useDeferredValue(chosen, null);
+  const listedChoice = useDeferredValue(choice);
   const listedNames = useDeferredValue(names);
 
   return (
@@ -46,12 +50,14 @@ export const PlanStrip = memo(function PlanStrip() {
         </View>
       </SectionCard>
       {listed && (
-        <DayStretches
-          day={listed}
-          isToday={listed.date === days[0].date}
-          names={listedNames}
-          describe={describe}
-        />
+        <Revealed cue={listedChoice}>
+          <DayStretches
+            day={listed}
+            isToday={listed.date === days[0].date}
+            names={listedNames}
+            describe={describe}
+          />
+        </Revealed>
       )}
     </>
   );

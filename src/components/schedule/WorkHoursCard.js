@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
-import { useActions, useBlocker } from '../../hooks/useBlocker';
+import { useActions, useBlocker, useSetting } from '../../hooks/useBlocker';
 import { useDescriber } from '../../hooks/useDescriber';
 import { useForm } from '../../hooks/useForm';
 import { useSheet } from '../../hooks/useSheet';
@@ -19,13 +19,16 @@ const nameOf = (day) => text.weekdays[day.weekday - 1];
 // Both times are saved together, so that moving a day later never passes through a refused state.
 function HoursSheet({ item: day, workDays, visible, close }) {
   const { changeWorkDays } = useActions();
+  const onboarded = useSetting('onboarded');
 
-  function save({ start, end, allWorkdays }) {
+  async function save({ start, end, allWorkdays }) {
     const hours = { enabled: true, startMin: minuteOfDay(start), endMin: minuteOfDay(end) };
     const days = workDays.filter(
       ({ weekday, enabled }) => weekday === day.weekday || (allWorkdays && enabled),
     );
-    return changeWorkDays(days.map(({ weekday }) => ({ weekday, ...hours })));
+    const result = await changeWorkDays(days.map(({ weekday }) => ({ weekday, ...hours })));
+    // The usual message points to shifts and calendars, which onboarding cannot reach.
+    return result.code === 'hoursOrder' && !onboarded ? { ...result, message: text.acrossMidnight } : result;
   }
 
   const initial = { start: timeOfDay(day.startMin), end: timeOfDay(day.endMin), allWorkdays: false };

@@ -8,7 +8,7 @@ import { Words } from '../ui/Words';
 
 const text = strings.settings;
 
-export function ResetRow() {
+export function ResetRow({ onReset }) {
   const { reset } = useActions();
   const sheet = useSheet();
   const [busy, setBusy] = useState(false);
@@ -18,6 +18,7 @@ export function ResetRow() {
     await reset();
     setBusy(false);
     sheet.close();
+    onReset?.();
   }
 
   const label = busy ? strings.common.resetting : text.resetConfirm;

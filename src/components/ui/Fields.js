@@ -2,15 +2,18 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, TextInput, useTheme } from 'react-native-paper';
 import { radius, space } from '../../constants/theme';
+import { Revealed } from './Reveal';
 import { Hint, Words } from './Words';
 
 const WithError = ({ error, children }) => (
   <View style={styles.field}>
     {children}
     {error && (
-      <Words kind="caption" color="error" role="alert">
-        {error}
-      </Words>
+      <Revealed cue={error}>
+        <Words kind="caption" color="error" role="alert">
+          {error}
+        </Words>
+      </Revealed>
     )}
   </View>
 );

@@ -1,9 +1,10 @@
-import { ScrollView, SectionList, StyleSheet, View } from 'react-native';
+import { SectionList, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { space, TOUCH_TARGET } from '../../constants/theme';
 import { strings } from '../../i18n/strings';
 import { IconAction } from './Buttons';
+import { RevealingScrollView } from './Reveal';
 import { Words } from './Words';
 
 /** A screen's header and ground. The tab bar clears the home bar itself, so only other screens pass `pushed`. */
@@ -36,7 +37,7 @@ function Frame({ title, onBack, pushed, footer, children }) {
 /** One scrolling column of cards. */
 export const Page = ({ children, ...frame }) => (
   <Frame {...frame}>
-    <ScrollView contentContainerStyle={styles.column}>{children}</ScrollView>
+    <RevealingScrollView contentContainerStyle={styles.column}>{children}</RevealingScrollView>
   </Frame>
 );
 

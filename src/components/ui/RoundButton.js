@@ -7,7 +7,7 @@ import { Words } from './Words';
 const DIAMETER = 120;
 
 /** Paper has no round button with a label under its icon. */
-export function RoundButton({ label, icon, color, onPress }) {
+export function RoundButton({ label, hint, icon, color, onPress }) {
   const { colors } = useTheme();
   // It grows with large text, so that the label stays inside.
   const size = DIAMETER * Math.min(Math.max(useWindowDimensions().fontScale, 1), 2);
@@ -16,6 +16,7 @@ export function RoundButton({ label, icon, color, onPress }) {
     <Pressable
       role="button"
       aria-label={label}
+      accessibilityHint={hint}
       onPress={guardTap(onPress)}
       style={({ pressed }) => [styles.button, look, pressed && styles.pressed]}
     >

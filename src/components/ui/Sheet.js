@@ -1,11 +1,13 @@
-import { AccessibilityInfo, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { Portal, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space } from '../../constants/theme';
 import { strings } from '../../i18n/strings';
 import { ButtonRow } from './Buttons';
+import { RevealingScrollView } from './Reveal';
 import { useToastsAbove } from './Toasts';
+import { announce } from './voiceOver';
 import { Words } from './Words';
 
 /**
@@ -31,7 +33,7 @@ export function Sheet({ title, visible, onClose, confirm, children }) {
         isVisible={visible}
         coverScreen={false}
         backdropOpacity={0.5}
-        onModalShow={() => AccessibilityInfo.announceForAccessibility(title)}
+        onModalShow={() => announce(title)}
         style={styles.modal}
         customBackdrop={<View style={styles.backdrop} />}
       >
@@ -47,9 +49,9 @@ export function Sheet({ title, visible, onClose, confirm, children }) {
             <Words kind="sheetTitle" role="heading" centered>
               {title}
             </Words>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fields}>
+            <RevealingScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fields}>
               {children}
-            </ScrollView>
+            </RevealingScrollView>
             <ButtonRow buttons={buttons} />
           </View>
         </KeyboardAvoidingView>

@@ -1,22 +1,23 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, Keyboard, StyleSheet, Text, View } from 'react-native';
+import { Keyboard, StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ToastManager, { Toast } from 'toastify-react-native';
 import { radius, shadows, space, textStyles, TOUCH_TARGET } from '../../constants/theme';
 import { onEachTap } from './tapGuard';
+import { announce } from './voiceOver';
 
 // Room for a screen's header, and for its tab bar or last button.
 const BAR_ROOM = TOUCH_TARGET + 2 * space.md;
 
-let openSheets = 0;
+let thingsAtFoot = 0;
 
-/** A sheet takes the foot of the screen, so toasts then go under the header. */
-export function useToastsAbove(sheetIsOpen) {
+/** A sheet or an offer of Undo takes the foot of the screen, so toasts then go under the header. */
+export function useToastsAbove(isAtFoot) {
   useEffect(() => {
-    if (!sheetIsOpen) return;
-    openSheets += 1;
-    return () => void (openSheets -= 1);
-  }, [sheetIsOpen]);
+    if (!isAtFoot) return;
+    thingsAtFoot += 1;
+    return () => void (thingsAtFoot -= 1);
+  }, [isAtFoot]);
 }
 
 export function showToast(message) {
@@ -25,11 +26,11 @@ export function showToast(message) {
   Toast.show({
     type: 'info',
     text1: message,
-    position: openSheets > 0 ? 'top' : 'bottom',
+    position: thingsAtFoot > 0 ? 'top' : 'bottom',
     // In proportion, since some messages run to three sentences.
     visibilityTime: 3000 + 40 * message.length,
   });
-  AccessibilityInfo.announceForAccessibility(message);
+  announce(message);
 }
 
 /** Render it after PaperProvider, so that it lies above a sheet's backdrop. */

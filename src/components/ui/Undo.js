@@ -1,9 +1,11 @@
 import { createContext, use, useState } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { radius, space } from '../../constants/theme';
 import { strings } from '../../i18n/strings';
-import { ActionButton } from './Buttons';
+import { ActionButton, IconAction } from './Buttons';
+import { useToastsAbove } from './Toasts';
+import { announce, useIsScreenReaderOn } from './voiceOver';
 import { Words } from './Words';
 
 const OfferContext = createContext(null);
@@ -15,7 +17,7 @@ export function useUndoable() {
     const result = await action();
     if (result.ok) {
       setOffer((old) => ({ key: (old?.key ?? 0) + 1, message, detail, undo: result.undo }));
-      AccessibilityInfo.announceForAccessibility([message, detail].filter(Boolean).join(', '));
+      announce([message, detail, strings.common.undoOffered].filter(Boolean).join('. '));
     }
     return result;
   };
@@ -31,10 +33,15 @@ export function useRemoveWithUndo() {
 export function UndoHost({ bottom, children }) {
   const [offer, setOffer] = useState(null);
   const withdraw = () => setOffer(null);
+  // Reaching the bar with a screen reader takes longer than any timeout.
+  const stays = useIsScreenReaderOn();
+  useToastsAbove(offer !== null);
 
-  function undo() {
-    withdraw();
-    offer.undo();
+  /** After a failure the offer begins anew, unless a later one has replaced it. */
+  async function undo() {
+    const { ok } = await offer.undo();
+    const next = ok ? null : { ...offer, key: offer.key + 1 };
+    setOffer((latest) => (latest === null || latest === offer ? next : latest));
   }
 
   return (
@@ -43,8 +50,8 @@ export function UndoHost({ bottom, children }) {
       {offer && (
         <Snackbar
           visible
-          key={offer.key}
-          duration={Snackbar.DURATION_LONG}
+          key={`${offer.key} ${stays}`}
+          duration={stays ? Infinity : Snackbar.DURATION_LONG}
           onDismiss={withdraw}
           wrapperStyle={{ bottom }}
           style={styles.bar}
@@ -62,6 +69,14 @@ export function UndoHost({ bottom, children }) {
               )}
             </View>
             <ActionButton tone="plain" color="inversePrimary" label={strings.common.undo} onPress={undo} />
+            {stays && (
+              <IconAction
+                icon="close"
+                color="inverseOnSurface"
+                label={strings.common.dismiss}
+                onPress={withdraw}
+              />
+            )}
           </View>
         </Snackbar>
       )}

@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 import { textStyles } from '../../constants/theme';
+import { announce } from './voiceOver';
 
 /** Text in one of the theme's styles and colour roles. */
 export function Words({ kind = 'body', color = 'onSurface', centered, style, ...props }) {
@@ -20,7 +20,7 @@ export const Hint = (props) => <Words color="onSurfaceVariant" {...props} />;
 export function LiveWords({ children: text, ...props }) {
   const announced = useRef(text);
   useEffect(() => {
-    if (announced.current !== text) AccessibilityInfo.announceForAccessibility(text);
+    if (announced.current !== text) announce(text);
     announced.current = text;
   }, [text]);
   return (

@@ -19,6 +19,7 @@ export const common = {
   today: 'Today',
   tryAgain: 'Try again',
   undo: 'Undo',
+  undoOffered: 'Undo is above the tabs',
   untitled: 'No title',
 };
 
@@ -31,3 +32,5 @@ export const dates = {
   am: 'AM',
   pm: 'PM',
 };
+
+export const units = { days: ['day', 'days'], hours: ['hour', 'hours'], minutes: ['minute', 'minutes'] };

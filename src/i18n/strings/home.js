@@ -1,3 +1,5 @@
+const until = (time) => (time ? ` until ${time}` : '');
+
 export const home = {
   heading: 'Work apps',
   status: {
@@ -9,14 +11,24 @@ export const home = {
     available: 'Available',
   },
   notActive: 'Nothing is blocked.',
-  noSelection: 'Nothing is blocked until you choose apps, categories or websites.',
+  // By what Screen Time has said of lifting the last block.
+  noSelection: {
+    confirmed: 'Nothing is blocked until you choose apps, categories or websites.',
+    pending: 'Checking that nothing is blocked…',
+    failed: 'Apps that you chose earlier may still be blocked.',
+  },
   intended: (blocked, reason) => `Should be ${blocked ? 'blocked' : 'available'}: ${reason}`,
   pick: 'Pick apps',
   nextChange: 'Next change',
   noChange: 'No change scheduled',
   allow: 'Allow for 1 hour',
   block: 'Block now',
-  blocksUntil: (time) => `Blocks until ${time}`,
+  keepOpen: (time) => `Keep open until ${time}`,
+  wouldOpen: (time) => `Would open work apps${until(time)}`,
+  wouldBlock: (time, takesShift) =>
+    `Would block work apps${until(time)}${takesShift ? ', even while you are on call' : ''}`,
+  wouldStay: (blocked, time) => `Work apps would stay ${blocked ? 'blocked' : 'open'}${until(time)}`,
+  wouldRenew: 'Would allow 1 hour from now',
   cancelOverride: 'Cancel override',
 };
 
@@ -42,10 +54,12 @@ export const plan = {
   openAllDay: 'available all day',
   blockedAllDay: 'blocked all day',
   allDay: 'All day',
+  now: 'Now',
+  dayHeading: (date, kind) => `${date} · ${kind}`,
+  blockedEarly: 'Blocked early',
   stretch: (state, reason) => `${state}, ${reason}`,
   reasons: {
     allow: 'allowed for 1 hour',
-    block: 'blocked early',
     shift: 'on call',
     meeting: 'meeting',
     holiday: 'holiday',
@@ -54,8 +68,7 @@ export const plan = {
     workHours: 'work hours',
     outsideHours: 'outside work hours',
   },
-  fromCalendar: 'In your calendar',
-  fromCalendarWith: (others) => `In your calendar, with ${others} more`,
+  fromCalendar: (when, others) => `${when} · in your calendar${others > 0 ? `, with ${others} more` : ''}`,
 };
 
 export const banners = {
@@ -70,7 +83,8 @@ export const banners = {
     clockDiffers: 'iOS reads the local time differently from this app, and Screen Time follows iOS.',
     other: 'Screen Time did not confirm the last change.',
   },
-  unscheduled: (code) => `Screen Time refused part of the plan (${code}), so a change may come late.`,
+  unscheduled:
+    'Screen Time refused part of the plan, so a change may come late. The recent checks in Settings say why.',
   unsaved: {
     allow: 'The hour could not be saved, so it may end early. Check that your iPhone has free storage.',
     override:

@@ -4,7 +4,10 @@ export const intro = {
     title: 'Set your hours once',
     detail: 'Evenings, weekends and days off are blocked, even with this app closed.',
   },
-  shifts: { title: 'Ready for on-call', detail: 'Shifts and late meetings open your work apps on time.' },
+  shifts: {
+    title: 'Ready for on-call',
+    detail: 'Shifts and late meetings open your work apps. Open this app once after each booking.',
+  },
   privacy: {
     title: 'Private',
     detail: 'No account and no network. The app cannot see which apps you choose.',
@@ -13,7 +16,11 @@ export const intro = {
   grant: 'Grant Screen Time',
 };
 
-export const accessDenied = { title: 'Screen Time access', heading: 'Nothing can be blocked yet' };
+export const accessDenied = {
+  title: 'Screen Time access',
+  heading: 'Nothing can be blocked yet',
+  stillOn: 'The request failed, but access is still on',
+};
 
 export const pickApps = {
   title: 'Pick Apps',

@@ -4,12 +4,14 @@ export const workHours = {
   explanation: 'Work apps are available during these hours and blocked at all other times.',
   confirm: 'Start blocking',
   lost: 'Your saved hours, shifts, days off and keywords were lost.',
-  stillInForce: 'Unless you unblock, your last schedule stays in force until you confirm the hours below.',
+  mayBeBlocked: 'Confirm the hours below. If work apps are blocked meanwhile, you can unblock them.',
   unblock: 'Unblock work apps',
   unblocked: 'Work apps are unblocked. Confirm the hours below to start blocking again.',
   weekdays: ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'],
   off: 'Off',
   hoursOf: (day) => `${day} hours`,
+  acrossMidnight:
+    'The end must be after the start. For work across midnight, end this day at midnight for now. After Start blocking, add your nights in Schedule.',
   allWorkdays: 'Use for all workdays',
 };
 
@@ -30,6 +32,10 @@ export const schedule = {
   },
   note: 'Note (optional)',
   label: 'Label (optional)',
+  length: (length) => `Lasts ${length}.`,
+  overruled: ' An on-call shift falls in this time, and keeps work apps open while it lasts.',
+  date: 'Date',
+  severalDays: 'Several days',
   firstDay: 'First day',
   lastDay: 'Last day',
   sources: { manual: 'Manual', calendar: 'Calendar', holiday: 'Holiday' },

@@ -24,21 +24,41 @@ export const settings = {
 export const wakes = {
   lastChecked: 'Last checked with the app closed',
   never: 'Not yet',
-  summary: (time, activities) => `${time} · ${activities} ${activities === 1 ? 'activity' : 'activities'}`,
+  activities: (count) => `${count} ${count === 1 ? 'activity' : 'activities'} registered`,
+  activitiesDetail: 'An ordinary week has 19. With none, nothing switches.',
+  lastChange: 'The last change',
   title: 'Recent Checks',
   explanation:
     'Work Blocker registers activities with Screen Time. When one begins or ends, iOS wakes it at your next use of the iPhone, and it blocks or opens your work apps.',
   none: 'No check yet. The first comes within six hours of use.',
   states: { true: 'Blocked', false: 'Available', null: 'Left as it was' },
-  withError: (state, code) => `${state}, with the error ${code}`,
+  error: (words, code) => `${words} (${code})`,
+  errors: {
+    unauthorized: 'Screen Time access was off',
+    voidToken: 'iOS no longer knew your work apps',
+    noAppGroup: 'This build of the app has no App Group',
+    cannotRead: 'The plan could not be read',
+    cannotWrite: 'Storage could not be written',
+    tooManyActivities: 'iOS had no room for another activity',
+    intervalTooLong: 'iOS found an activity too long',
+    intervalTooShort: 'iOS found an activity too short',
+    invalidInterval: 'iOS refused an activity’s dates',
+    intervalRefused: 'iOS refused an activity',
+    noAnswer: 'Screen Time did not answer',
+    clockDiffers: 'iOS read the local time differently',
+    failed: 'Screen Time gave no reason',
+  },
 };
 
 export const failure = {
   title: 'Work Blocker cannot start',
-  shieldKept: 'Unless you unblock, your last schedule stays in force.',
+  crashTitle: 'This screen cannot be shown',
+  mayBeBlocked: 'If work apps are blocked, you can open them here.',
   unblock: 'Unblock work apps',
-  unblocked: 'Work apps are unblocked, and nothing was erased. Blocking resumes once the app starts again.',
+  unblocked: 'Work apps are unblocked. That erased nothing, and blocking resumes once the app starts again.',
+  unblockedBeforeReset: 'Work apps are unblocked. The reset will still erase all your data.',
   allowed: 'Work apps are allowed for 1 hour.',
+  notConfirmed: 'Screen Time has not confirmed the hour.',
   discard: {
     settingsUnreadable: {
       title: 'Set up again',

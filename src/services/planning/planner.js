@@ -108,9 +108,10 @@ export function createPlanner(device, { publish, inBackground }) {
   }
 
   function enforce(snapshot, { hasNewToken }) {
-    const { records } = snapshot;
+    const { settings, override } = snapshot.records;
     // The last good plan stays with Screen Time until lost hours are confirmed, or a missing calendar is read.
-    if (records.settings.hoursLost || (awaitsEvents(records) && !records.override && !hasNewToken)) return;
+    const isIncomplete = settings.hoursLost || (awaitsEvents(snapshot.records) && !override);
+    if (isIncomplete && !hasNewToken && settings.selectionToken !== null) return;
     // Activities that are gone are the only sign of a void token, so they stay gone until the doubt is stored.
     const fromNothing = hasNewToken || storage.stored().settings.selectionTrouble === 'doubted';
     enforcing = enforcer.enforce(snapshot, { fromNothing, learn });
