@@ -1,5 +1,5 @@
 import { strings } from '../src/i18n/strings';
-import { lived } from './livedApp';
+import { DATABASE, lived } from './livedApp';
 import { march, span, timed } from './march';
 import { failing, onboarded, relaunch } from './onboardedApp';
 
@@ -82,4 +82,27 @@ test('an override outlasts another edit and a restart', async () => {
   await app.act('saveDayOff', { startDate: '2027-03-09' });
   await relaunch(app);
   expect(screen().reason).toBe('Allowed for 1 hour');
+});
+
+test('a new shift writes one row, and any edit leaves the list whole and in order', async () => {
+  const { app } = await onboarded();
+  const add = (note) => app.act('saveShift', { ...span('03T18:00', '03T19:00'), note });
+  const changedRows = () => app.databases.get(DATABASE).exec('SELECT total_changes()')[0].values[0][0];
+  for (const note of 'abcd') await add(note);
+  const before = changedRows();
+  await add('e');
+  expect(changedRows() - before).toBe(1);
+
+  const [a, b, , , e] = app.state().records.shifts;
+  const { undo } = await app.act('removeShift', a.id);
+  await app.act('saveShift', { ...b, note: 'B' });
+  await app.act('removeShift', e.id);
+  await undo();
+  await relaunch(app);
+  expect(
+    app
+      .state()
+      .records.shifts.map(({ note }) => note)
+      .join(''),
+  ).toBe('aBcd');
 });

@@ -7,9 +7,10 @@ import { readTables, replaceRows } from './tables';
 /** The parts of the records that the database holds. */
 export const DATABASE_PARTS = ['workDays', 'shifts', 'daysOff', 'keywords', 'marks', 'override'];
 
-async function writeParts(db, { override, ...lists }) {
+async function writeParts(db, { override, ...lists }, before = {}) {
   const tables = override === undefined ? lists : { ...lists, overrides: override ? [override] : [] };
-  for (const [table, rows] of Object.entries(tables)) await replaceRows(db, table, TABLES[table], rows);
+  for (const [table, rows] of Object.entries(tables))
+    await replaceRows(db, table, TABLES[table], rows, before[table]);
 }
 
 /** What the user entered, apart from settings. Calls must not overlap: a connection has one transaction. */
@@ -41,10 +42,10 @@ export function createDatabase({ sqlite, newId, logError }) {
       return { ...lists, override: overrides[0] ?? null };
     },
 
-    /** Writes the given parts in one transaction. */
-    async save(parts) {
+    /** Writes the given parts in one transaction. `before` are the parts as they are stored. */
+    async save(parts, before) {
       const db = await file.open();
-      await db.withTransactionAsync(() => writeParts(db, parts));
+      await db.withTransactionAsync(() => writeParts(db, parts, before));
     },
 
     erase: file.erase,

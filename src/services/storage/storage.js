@@ -57,7 +57,7 @@ export function createStorage(device) {
     async save(parts) {
       const isNew = (name) => name in parts && parts[name] !== stored[name];
       const entered = Object.fromEntries(DATABASE_PARTS.filter(isNew).map((name) => [name, parts[name]]));
-      if (DATABASE_PARTS.some(isNew)) await database.save(entered);
+      if (DATABASE_PARTS.some(isNew)) await database.save(entered, stored);
       stored = { ...stored, ...entered };
       if (isNew('settings')) await settingsStore.save(parts.settings);
       stored.settings = parts.settings ?? stored.settings;

@@ -2,13 +2,17 @@
 
 const BOOLEAN_COLUMNS = ['enabled', 'hidden', 'allDay', 'cancelled', 'declined'];
 
-export async function replaceRows(db, table, columns, rows) {
+/** The leading rows that `before` also has stay where they are, so adding one to hundreds writes one. */
+export async function replaceRows(db, table, columns, rows, before = []) {
   const names = columns.map((column) => `"${column}"`);
   const values = columns.map((_, index) => `value ->> ${index}`);
-  await db.execAsync(`DELETE FROM ${table}`);
+  const kept = [...rows, null].findIndex((row, index) => row !== before[index]);
+  await db.execAsync(
+    `DELETE FROM ${table} WHERE rowid IN (SELECT rowid FROM ${table} ORDER BY rowid LIMIT -1 OFFSET ${kept})`,
+  );
   await db.runAsync(
     `INSERT INTO ${table} (${names}) SELECT ${values} FROM json_each(?)`,
-    JSON.stringify(rows.map((row) => columns.map((column) => row[column]))),
+    JSON.stringify(rows.slice(kept).map((row) => columns.map((column) => row[column]))),
   );
 }
 
