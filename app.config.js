@@ -48,7 +48,7 @@ module.exports = {
       'expo-calendar',
       {
         calendarPermission:
-          'Work Blocker looks for on-call shifts, vacations, holidays and meetings. It sends them nowhere. Backups hold only the names of calendars that you choose, and events that you hide or unhide.',
+          'Work Blocker looks for on-call shifts, vacations, holidays and meetings. It sends them nowhere. Your iPhone’s backup keeps the calendars’ names, the times that they open or block, and the titles of events that you hide or unhide.',
         remindersPermission: false,
       },
     ],

@@ -1,8 +1,7 @@
 // Cuts the icon font down to the names in assets/fonts/icons.json, and draws the app icon and splash image.
-import { execFileSync } from 'node:child_process';
 import { readFileSync, writeFileSync } from 'node:fs';
-import { chromium } from '@playwright/test';
 import subsetFont from 'subset-font';
+import { launchChromium } from './chromium';
 
 const VENDOR = 'node_modules/@expo/vector-icons/build/vendor/react-native-vector-icons';
 const readJson = (path) => JSON.parse(readFileSync(path, 'utf8'));
@@ -20,8 +19,7 @@ writeFileSync(
   await subsetFont(wholeFont, String.fromCodePoint(...Object.values(codePoints))),
 );
 
-const executablePath = execFileSync('scripts/find-chromium', { encoding: 'utf8' }).trim();
-const browser = await chromium.launch({ executablePath });
+const browser = await launchChromium();
 for (const [name, size, background] of [
   ['icon', 1024, '#1565C0'],
   ['splash', 480, 'transparent'],

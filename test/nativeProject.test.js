@@ -76,6 +76,18 @@ test('the app embeds the extension, which compiles the shared Swift', () => {
   expect(read(root, 'targets/monitor/Info.plist')).toContain('com.apple.deviceactivity.monitor-extension');
 });
 
+test('both of our modules are linked into the app', () => {
+  const found = execFileSync('node_modules/.bin/expo-modules-autolinking', [
+    'resolve',
+    '-p',
+    'apple',
+    '--json',
+  ]);
+  expect(JSON.parse(found).modules.flatMap(({ modules }) => modules.map((module) => module.class))).toEqual(
+    expect.arrayContaining(['ScreenTimeModule', 'CalendarExtrasModule']),
+  );
+});
+
 test('the extension compiles nothing that only the app runs', () => {
   const appOnly = /AuthorizationCenter|\.activities\b|DispatchQueue|NotificationCenter|Answer</;
   const compiled = filesOf(monitor.getSourcesBuildPhase());
@@ -135,7 +147,7 @@ test('the app asks for calendars only, has no background mode, and keeps the loc
     'NSLocalNetworkUsageDescription',
   ]);
   expect(valueOf(info, 'NSCalendarsFullAccessUsageDescription')).toContain('on-call shifts');
-  expect(valueOf(info, 'NSCalendarsUsageDescription')).toContain('on-call shifts');
+  expect(valueOf(info, 'NSCalendarsUsageDescription')).toMatch(/on-call shifts.*backup keeps/);
   expect(app.props.buildPhases.map(({ props }) => props.name)).toContain(
     '[Expo Dev Launcher] Strip Local Network Keys for Release',
   );

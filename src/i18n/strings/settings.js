@@ -17,7 +17,7 @@ export const settings = {
     'Work Blocker is free, with no purchases, ads or account.',
     'Everything happens on this iPhone. There is no analytics, tracking, server or network request.',
     'iOS does not tell the app which apps you chose. Calendars are only read, and only on this iPhone.',
-    'Your iPhone’s backup includes what you set here, with the names of your chosen calendars and the titles and times of events that you hid or unhid. It includes no other events.',
+    'Your iPhone’s backup keeps what you set here, the names of your chosen calendars, and the times at which work apps open or are blocked. Of events, it keeps only the titles of those that you hid or unhid.',
   ],
 };
 

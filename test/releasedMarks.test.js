@@ -1,0 +1,101 @@
+import { allWithTitle, onlyThisOne } from '../src/engine';
+import { goneRoles } from '../src/store/selectors';
+import { allDay, march, timed } from './march';
+import { failing, hiddenOf, relaunch } from './onboardedApp';
+import { withReleasedData } from './releasedApp';
+
+function offerCalendars(app, workEvents, idSuffix = '') {
+  const work = { id: `work${idSuffix}`, idSuffix, title: 'Work', events: workEvents };
+  Object.assign(app.calendar.system, { status: 'granted', calendars: [work] });
+  app.beforeCall = null;
+}
+
+const MARK_THE_SHIFT = "INSERT INTO hiddenMarks VALUES ('work-event-0 1804100400000');";
+const shifts = () => [timed('Astreinte', '03T20:00', '03T23:00'), timed('Astreinte', '04T20:00', '04T23:00')];
+
+test('a version 1 hide mark still hides its event, and now outlives new ids', async () => {
+  const { app } = await withReleasedData(1, MARK_THE_SHIFT);
+  for (const idSuffix of ['', '+']) {
+    offerCalendars(app, shifts(), idSuffix);
+    await app.open();
+    expect(hiddenOf(app)).toEqual([true, false]);
+  }
+  // The holidays calendar was deleted before its name was ever stored.
+  const { settings } = app.state().records;
+  expect([goneRoles(settings), settings.calendarNames.holiday.title]).toEqual([['holiday'], '']);
+});
+
+test.each(['DELETE FROM events;', 'DROP TABLE events; DROP TABLE transitions;'])(
+  'a version 1 hide mark holds, and can be undone, after: %s',
+  async (sql) => {
+    const { app } = await withReleasedData(1, MARK_THE_SHIFT + sql);
+    offerCalendars(app, shifts());
+    await app.open();
+    expect(hiddenOf(app)).toEqual([true, false]);
+    await app.act('setHidden', onlyThisOne(app.state().entries[0]), false);
+    expect(hiddenOf(app)).toEqual([false, false]);
+  },
+);
+
+test('an event that counted in version 1 does not go with its hidden namesake', async () => {
+  const twin = `INSERT INTO events SELECT 'twin 1804100400000', 'twin', calendarId, title, start, "end", 0, NULL, NULL, 0, NULL
+    FROM events WHERE title = 'Astreinte';`;
+  const { app } = await withReleasedData(1, MARK_THE_SHIFT + twin);
+  offerCalendars(app, [shifts()[0], { ...shifts()[0], id: 'twin' }]);
+  await app.open();
+  expect(app.state().entries).toMatchObject([{ title: 'Astreinte', hidden: false }]);
+});
+
+test('every kind of version 2 mark does what it did, until a newer word', async () => {
+  const marks = [
+    [`event ON CALL\n${march('05T18:00')}`, 0],
+    ['event ON CALL', 1],
+    ['event LEAD OOO\n2027-03-09', 0],
+    ['event ', 1],
+    ['holiday FEAST', 1],
+    [`by-key ${march('11T18:00')}`, 1],
+  ];
+  const { app } = await withReleasedData(
+    2,
+    marks.map(([mark, hidden]) => `INSERT INTO marks VALUES ('${mark}', ${hidden});`).join(''),
+  );
+  offerCalendars(app, [
+    timed('On call', '04T18:00', '04T19:00', { invited: true }),
+    timed('on  call', '06T18:00', '06T19:00', { originalStart: march('05T18:00') }),
+    allDay('Lead OOO', '09', { invited: true, free: true }),
+    timed(undefined, '10T18:00', '10T19:00'),
+    timed('Sync', '11T18:00', '11T19:00', { id: 'by-key' }),
+    allDay('Feast', '12'),
+  ]);
+  app.calendar.system.calendars.push(
+    { id: 'rota', title: 'Rota', events: [allDay('On Call', '13')] },
+    { id: 'feasts', title: 'Feasts', account: 'Feeds', events: [allDay('Feast', '15')] },
+  );
+  await app.open();
+  expect(hiddenOf(app)).toEqual([true, false, false, true, true, false, true, true]);
+
+  await app.act('setHidden', allWithTitle(app.state().entries[6]), false);
+  await relaunch(app);
+  expect(hiddenOf(app)).toEqual([true, false, false, true, true, false, false, true]);
+});
+
+test('to unhide a title that version 2 hid does not let colleagues’ leave count', async () => {
+  const { app } = await withReleasedData(2, "INSERT INTO marks VALUES ('event OOO', 1);");
+  offerCalendars(app, [allDay('OOO', '04'), allDay('OOO', '05', { invited: true })]);
+  await app.open();
+  await app.act('setHidden', app.state().entries[0].mark, false);
+  expect(hiddenOf(app)).toEqual([false, true]);
+});
+
+test('a kill before any call of the upgrade loses nothing', async () => {
+  for (let step = 0, calls = Infinity; step < calls; step += 1) {
+    const { app } = await withReleasedData(1, MARK_THE_SHIFT);
+    calls = 0;
+    app.beforeCall = (name) => (calls++ === step ? app.kill() : failing(/^getCalendar/)(name));
+    await app.open();
+    calls += calls > step ? 1 : 0;
+    app.beforeCall = failing(/^getCalendar/);
+    await relaunch(app);
+    expect([step, hiddenOf(app), app.state().records.shifts.length]).toEqual([step, [true, false, true], 1]);
+  }
+});
