@@ -1,7 +1,7 @@
 import { flatten, flipsOf } from './flatten';
 import { withOverride } from './schedule';
 import { byStart, isOpen } from './spans';
-import { DAY, dayNumberAt } from './time';
+import { DAY, dayNumberAt, YEAR } from './time';
 
 // The outlook keeps this much of the past, in case the clock is set back while the app is closed.
 const HINDSIGHT = 30 * DAY;
@@ -10,8 +10,6 @@ const HINDSIGHT = 30 * DAY;
 const MOST = { transitions: 100, fixed: 600, dates: 200 };
 // When the future overflows a layer, this many of its spans stand in for all that did not fit.
 const ROUGH_SPANS = 50;
-// Calendars are read this far ahead.
-const YEAR = 366 * DAY;
 
 const bare = ({ start, end, blocked }) => ({ start, end, blocked });
 

@@ -1,9 +1,8 @@
 import { nextFlipTo } from './flatten';
 import { describeMoment } from './plan';
 import { touchesShift, withoutShiftsAndMeetings } from './schedule';
-import { HOUR, MINUTE, nextMidnight, startOfMinute } from './time';
+import { HOUR, MINUTE, nextMidnight, startOfMinute, YEAR } from './time';
 
-const YEAR = 366 * 24 * HOUR;
 const NEAR_BLOCK = 30 * MINUTE;
 
 function endOfBlock(schedule, start) {

@@ -1,6 +1,7 @@
 export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
+export const YEAR = 366 * DAY;
 export const MINUTES_PER_DAY = 24 * 60;
 
 // No zone changes its clocks and changes them back within this time.
