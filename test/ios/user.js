@@ -86,8 +86,7 @@ export function wheelReading() {
 /** Turns the open wheel to 'HH:mm' or 'YYYY-MM-DD HH:mm'. */
 export function turnWheel(to) {
   const [wheel] = wheels();
-  const shown = wheelReading();
-  const wanted = shown.slice(0, -to.length) + to;
-  const timestamp = wheel.props.date + Date.parse(`${wanted}Z`) - Date.parse(`${shown}Z`);
+  const wanted = wheelReading().slice(0, -to.length) + to;
+  const timestamp = Date.parse(wheel.props.timeZoneName === 'UTC' ? `${wanted}Z` : wanted);
   return andWait(() => fireEvent(wheel, 'change', { nativeEvent: { timestamp } }));
 }
