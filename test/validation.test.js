@@ -25,8 +25,8 @@ test.each([
 ])('%s(%j) is refused as %s beside its field, and changes nothing', async (action, input, problem) => {
   const { app } = await onboarded();
   const { records } = app.state();
-  const message = strings.problems[problem];
-  expect(await app.act(action, input)).toEqual({ ok: false, message, field: expect.any(String) });
+  const refusal = { ok: false, code: problem, message: strings.problems[problem], field: expect.any(String) };
+  expect(await app.act(action, input)).toEqual(refusal);
   expect(app.toasts).toEqual([]);
   expect(app.state().records).toBe(records);
 });
