@@ -34,7 +34,7 @@ module.exports = [
   forbid(['src/engine/**'], ...PLATFORM, '**/store/*', '**/services/*'),
   forbid(['src/services/**'], ...PLATFORM, '**/store/*'),
   // Planning ties the other services together.
-  forbid(['src/services/{calendar,screenTime,storage}/**'], ...PLATFORM, '**/store/*', '**/planning/*'),
+  forbid(['src/services/*.js', 'src/services/!(planning)/**'], ...PLATFORM, '**/store/*', '**/planning/*'),
   forbid(['src/store/**'], ...PLATFORM),
   forbid(['src/{screens,components,navigation}/**'], '**/services/*'),
   forbid(['src/hooks/**'], '**/services/*', '**/components/*'),
