@@ -20,7 +20,7 @@ export const phone = {
   calendars,
   calendarExtras,
   sqlite,
-  // Backups leave it out.
+  // Where database 3 kept its events, which an upgrade reads and deletes.
   cacheFolder: Paths.cache.uri,
   keyValueStore: AsyncStorage,
   openSettings,

@@ -1,6 +1,6 @@
 import { judgeAccess } from '../src/services/screenTime/access';
-import { march, span } from './march';
-import { failing, holdUp, onboarded, relaunch, until } from './onboardedApp';
+import { march, span, timed } from './march';
+import { addRota, failing, holdUp, onboarded, relaunch, until } from './onboardedApp';
 
 const KEPT = { screenTimeAuthorized: true };
 const DOUBTED = { screenTimeAuthorized: true, selectionTrouble: 'doubted' };
@@ -115,6 +115,39 @@ test('an older plan that found the activities gone does not undo a new pick', as
   slow.release();
   await opened;
   expect(status()).toBe('Blocked');
+});
+
+test('nor does it if its answer comes while the pick is being saved', async () => {
+  const { app, standIn, status } = await blocked();
+  standIn.revoke();
+  standIn.approve();
+  const answer = holdUp(app, /registerIntervals/, 'afterCall');
+  const opened = app.open();
+  await answer.arrived;
+  const saving = holdUp(app, /setItem/);
+  const picked = app.store.actions.pickApps();
+  await saving.arrived;
+  answer.release();
+  await new Promise(setImmediate);
+  saving.release();
+  await Promise.all([picked, opened]);
+  expect(status()).toBe('Blocked');
+});
+
+test('a late answer that the activities are gone does not undo the choice of a calendar', async () => {
+  const { app, standIn, isShielded } = await blocked();
+  standIn.system.hasActivities = false;
+  const answer = holdUp(app, /registerIntervals/, 'afterCall');
+  await app.store.actions.saveDayOff({ startDate: '2027-03-09' });
+  await answer.arrived;
+  const read = holdUp(app, /getEventsAsync rota/);
+  const chosen = addRota(app, [timed('Primary', '02T19:00', '03T08:00')]);
+  await read.arrived;
+  answer.release();
+  await until(() => app.state().records.settings.selectionTrouble === 'doubted');
+  read.release();
+  await chosen;
+  expect([app.state().records.settings.oncallCalendarId, isShielded()]).toEqual(['rota', false]);
 });
 
 test('a slow status does not confirm a plan that has since been replaced and failed', async () => {

@@ -6,6 +6,7 @@ import { addRota, failing, holdUp, onboarded, relaunch, titlesOf } from './onboa
 
 const settingsOf = (app) => app.state().records.settings;
 const withBoth = () => onboarded([timed('Pikett', '03T18:00', '03T19:00')], [allDay('Feast', '04')]);
+const codesOf = (app) => app.state().findings.map(({ code }) => code);
 const resynced = (calendar, suffix = '+') => ({ ...calendar, id: calendar.id + suffix, idSuffix: suffix });
 
 test('a deleted calendar is named in a notice that outlasts a restart, and counts again on its return', async () => {
@@ -91,14 +92,14 @@ test('twins that are the work and the on-call calendar never swap', async () => 
   expect(settingsOf(app)).toMatchObject({ workCalendarId: 'work', oncallCalendarId: 'rota' });
 });
 
-test('a renamed calendar is found again by its new name, and keeps its events until it can be read', async () => {
+test('a renamed calendar is found again by its new name, and keeps its findings until it can be read', async () => {
   const { app, work, feasts } = await withBoth();
   work.title = 'Office';
   await app.open();
   app.calendar.system.calendars = [resynced(work), feasts];
   app.beforeCall = failing(/getEvents/);
   await app.open();
-  expect([settingsOf(app).workCalendarId, titlesOf(app)]).toEqual(['work+', ['Pikett', 'Feast']]);
+  expect([settingsOf(app).workCalendarId, codesOf(app)]).toEqual(['work+', ['holiday', 'shift']]);
 });
 
 test("a calendar deleted just after the listing does not take the others' events for holidays", async () => {
@@ -120,7 +121,7 @@ test.each([
   const { app } = await withBoth();
   trouble(app);
   await relaunch(app);
-  expect([titlesOf(app), app.state().calendarRead]).toEqual([['Pikett', 'Feast'], 'failed']);
+  expect([codesOf(app), app.state().calendarRead]).toEqual([['holiday', 'shift'], 'failed']);
   expect(settingsOf(app)).toMatchObject({
     workCalendarId: 'work',
     calendarNames: { work: { title: 'Work' } },
@@ -145,9 +146,9 @@ test('one calendar that cannot be read keeps its events, and the other is read',
 test.each([
   ['another is chosen', ['chooseCalendar', 'work', null]],
   ['the app is reset', ['reset']],
-])('a calendar’s events are not stored if %s during its read', async (_, [action, ...input]) => {
+])('a calendar’s events do not count if %s during its read', async (_, [action, ...input]) => {
   const { app, work } = await withBoth();
-  work.events.push(timed('Telltale', '05T18:00', '05T19:00'));
+  work.events.push(timed('On call', '05T18:00', '05T19:00'));
   const slow = holdUp(app, /getEventsAsync work/, 'afterCall');
   const opened = app.open();
   await slow.arrived;
@@ -157,7 +158,7 @@ test.each([
   slow.release();
   await opened;
   expect(titlesOf(app)).not.toContain('Pikett');
-  expect(JSON.stringify(app.state().records)).not.toContain('Telltale');
+  expect(codesOf(app)).not.toContain('shift');
 });
 
 test('without access entries stop counting, and with it they return, still hidden', async () => {
@@ -192,8 +193,6 @@ test('a launch with unchanged calendars, in any order, hands over one plan and w
   app.beforeCall = (name) => void calls.push(name);
   await relaunch(app);
   expect(calls.filter((name) => /INSERT|DELETE|registerIntervals/.test(name))).toEqual(['registerIntervals']);
-  await app.act('allowForAnHour');
-  expect(calls.filter((name) => /cache.db INSERT/.test(name))).toEqual([]);
 });
 
 test('the pickers list the phone’s calendars, and keep that list through an empty one', async () => {
@@ -224,6 +223,13 @@ test('a request for calendar access that fails says so', async () => {
   app.beforeCall = failing(/requestCalendar/);
   await app.act('grantCalendar');
   expect(app.toasts).toEqual([strings.problems.calendarAccessFailed]);
+});
+
+test('if iOS still says undetermined after the user allowed access, the app says to reopen it', async () => {
+  const { app } = await withBoth();
+  app.calendar.calendars.getCalendarPermissionsAsync = async () => ({ status: 'undetermined' });
+  await app.act('grantCalendar');
+  expect(app.toasts).toEqual([expect.stringMatching(/close Work Blocker .* open it again/)]);
 });
 
 test('to stop using calendars can be undone', async () => {

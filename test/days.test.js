@@ -1,11 +1,12 @@
-import { namesBehind, onlyThisOne } from '../src/engine';
+import { entriesBehind, onlyThisOne } from '../src/engine';
+import { calendarCauses } from '../src/store/selectors';
 import { allDay, march, span, timed } from './march';
 import { onboarded } from './onboardedApp';
 
 /** A day of Home's plan as 'start code titles'. */
-function listed({ days, namesOnHome }, index) {
-  return days[index].stretches.map((stretch) => {
-    const titles = namesBehind(stretch, namesOnHome, 5).map(({ title }) => title);
+function listed(state, index) {
+  return state.days[index].stretches.map((stretch) => {
+    const titles = (entriesBehind(stretch, calendarCauses(state)) ?? []).map(({ title }) => title);
     return [new Date(stretch.start).toTimeString().slice(0, 5), stretch.reason.code, ...titles].join(' ');
   });
 }

@@ -56,26 +56,31 @@ test('the nearest spans stay exact, and no shift beyond them is blocked', () => 
   expect(fixed.filter((span) => !span.blocked && !isOpen(span))).toEqual([]);
 });
 
-test('meetings within work hours give way, farthest first, to a year of shifts', () => {
-  const at = (day, hour, minute = 0) => new Date(2027, 2, 2 + day, hour, minute).getTime();
-  const count = (length) => Array.from({ length }, (_, index) => index);
-  const meetings = count(90)
-    .filter((day) => day % 7 !== 4 && day % 7 !== 5)
-    .flatMap((day) =>
-      count(11).map((slot) => ({ start: at(day, 9, 40 * slot), end: at(day, 9, 40 * slot + 30) })),
-    );
-  const shifts = count(120).map((turn) => ({ start: at(3 * turn, 20), end: at(3 * turn + 1, 6) }));
-  const schedule = compileSchedule({
-    workDays: INITIAL_WORK_DAYS,
-    shifts,
-    meetings,
-    holidays: [],
-    daysOff: [],
-  });
+test.each([20, 16])(
+  'meetings within work hours give way, farthest first, to a year of shifts from %i:30',
+  (hour) => {
+    const at = (day, hour, minute = 0) => new Date(2027, 2, 2 + day, hour, minute).getTime();
+    const count = (length) => Array.from({ length }, (_, index) => index);
+    const meetings = count(90)
+      .filter((day) => day % 7 !== 4 && day % 7 !== 5)
+      .flatMap((day) =>
+        count(11).map((slot) => ({ start: at(day, 9, 40 * slot), end: at(day, 9, 40 * slot + 30) })),
+      );
+    const shifts = count(120).map((turn) => ({ start: at(3 * turn, hour, 30), end: at(3 * turn + 1, 6) }));
+    const schedule = compileSchedule({
+      workDays: INITIAL_WORK_DAYS,
+      shifts,
+      meetings,
+      holidays: [],
+      daysOff: [],
+    });
 
-  const kept = [...shifts, ...meetings.slice(0, 480)].sort((first, second) => first.start - second.start);
-  expect(buildOutlook(schedule, null, NOW).fixed).toEqual(kept.map((span) => ({ ...span, blocked: false })));
-});
+    const kept = [...shifts, ...meetings.slice(0, 480)].sort((first, second) => first.start - second.start);
+    expect(buildOutlook(schedule, null, NOW).fixed).toEqual(
+      kept.map((span) => ({ ...span, blocked: false })),
+    );
+  },
+);
 
 test('one far shift does not open the months before it', () => {
   const far = { start: NOW + 300 * DAY, end: NOW + 301 * DAY, blocked: false };

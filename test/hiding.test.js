@@ -195,3 +195,13 @@ test('the review looks at no more than a week of a holiday that runs to the year
   expect(looks).toBeLessThanOrEqual(7);
   expect(holidaysToReview(app.state().entries, app.state().records.workDays, clock.now)).toHaveLength(1);
 });
+
+test('namesakes are counted within one role, and a role without a calendar lists no hidden title', async () => {
+  const { app, clock } = await onboarded([allDay('Pikett', '04')]);
+  await addRota(app, [allDay('Pikett', '06')]);
+  const inRota = app.state().entries[1];
+  expect(countNamesakes(inRota, app.state())).toBe(1);
+  await app.act('setHidden', allWithTitle(inRota), true);
+  await app.act('chooseCalendar', 'oncall', null);
+  expect(hiddenByUser(app.state().records, app.state().entries, clock.now).titles).toEqual([]);
+});

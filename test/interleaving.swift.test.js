@@ -17,7 +17,7 @@ const FAILING_CALLS = [
   /getItem/,
   /COMMIT/,
   /setItem|INSERT/,
-  /cache\.db/,
+  /findings/,
   /blocker\.db/,
   /registerIntervals/,
 ];

@@ -1,11 +1,7 @@
 import { march, span, timed } from './march';
 import { onboarded } from './onboardedApp';
 
-export const [DATABASE, CACHE, SETTINGS] = [
-  'work-blocker.db',
-  'Caches/calendar-cache.db',
-  'work-blocker.settings',
-];
+export const [DATABASE, SETTINGS] = ['work-blocker.db', 'work-blocker.settings'];
 
 /** In the evening, blocked, with own hours, a shift of the user's own and one from a calendar. */
 export async function lived() {
@@ -23,3 +19,8 @@ export const hasOwnEntries = ({ records }) =>
 export const damageSettings = (text) => (app) => app.values.set(SETTINGS, text);
 
 export const damageDatabase = (sql) => (app) => app.databases.get(DATABASE).run(sql);
+
+/** Every byte that the app has stored, free pages included. */
+export const storedText = (app) =>
+  [...app.databases.values()].map((file) => new TextDecoder().decode(file.export())) +
+  [...app.values.values()];

@@ -98,3 +98,12 @@ test.each([
   const { app } = await onboarded([timed('Sync', '02T19:00', '02T19:30')]);
   expect(previewOf(app, march(time)).keepOpenUntil).toBe(until && march(until));
 });
+
+test.each([
+  ['ends as the block begins', span('02T08:00', '02T16:00'), false],
+  ['begins as the block ends', span('02T17:00', '02T22:00'), false],
+  ['has a minute left', span('02T08:00', '02T16:01'), true],
+])('for a shift that %s, %j, the on-call warning of Block now is %s', async (_, shift, takesShift) => {
+  const { app } = await onboarded([{ title: 'Pikett', ...shift }]);
+  expect(previewOf(app).block.takesShift).toBe(takesShift);
+});

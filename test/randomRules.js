@@ -1,6 +1,6 @@
 import { seededRandom } from '../simulator/lives/seededRandom';
 import { setZone } from '../simulator/phone/zone';
-import { adjustEntries, classifyEvents, DAY, HOUR, localDate, MINUTE, scheduleWith } from '../src/engine';
+import { classifyEvents, DAY, findingsOf, HOUR, localDate, MINUTE, scheduleWith } from '../src/engine';
 
 function clockChanges() {
   const days = Array.from({ length: 365 }, (_, day) => Date.UTC(2027, 0, day + 1));
@@ -65,9 +65,9 @@ export function scheduleOf({ rules, calendar }) {
     ],
   };
   const keywords = [{ kind: 'vacation', text: 'OOO' }];
-  const classified = Object.entries(eventsByRole).map(([role, events]) =>
+  const entries = Object.entries(eventsByRole).flatMap(([role, events]) =>
     classifyEvents({ ...rules, role, events, keywords }),
   );
-  const entries = adjustEntries(classified, { ...rules, marks: [] });
-  return scheduleWith(entries, { ...rules, meetingsOpen: true, meetingLeadMin: 0 });
+  const findings = findingsOf({ entries, meetingsOpen: true });
+  return scheduleWith({ ...rules, findings, meetingsOpen: true, meetingLeadMin: 0 });
 }

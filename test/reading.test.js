@@ -48,25 +48,6 @@ test('time spent suspended is no timeout, for a read or for Screen Time', async 
   expect([screen().status, app.state().calendarRead]).toEqual(['Checking…', 'reading']);
 });
 
-test('the app stays awake from before a read until Screen Time has its result, which is saved first', async () => {
-  const { app, rota } = await inTheEvening();
-  rota.events.push(tonight());
-  const steps = [];
-  app.beforeCall = (name, ...args) =>
-    void steps.push(args.at(-1) === false ? `${name} false` : name.replace(/.*cache.db /, ''));
-  await app.open();
-  const expected = [
-    'stayAwake',
-    'whenIdle',
-    'getEventsAsync',
-    'COMMIT',
-    'applyShield false',
-    'stayAwake false',
-  ];
-  const seen = steps.slice(steps.indexOf('stayAwake')).filter((step) => expected.includes(step));
-  expect([...new Set(seen)]).toEqual(expected);
-});
-
 test('a shift that reached Screen Time is known to the next launch, also after a kill at that moment', async () => {
   const { app, rota, screen } = await inTheEvening();
   rota.events.push(tonight());

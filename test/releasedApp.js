@@ -1,12 +1,12 @@
 import { readFileSync } from 'node:fs';
 import initSqlJs from 'sql.js';
-import { CACHE, DATABASE, SETTINGS } from './livedApp';
+import { DATABASE, SETTINGS } from './livedApp';
 import { failing, installed } from './onboardedApp';
 
 const fixture = (name) => readFileSync(`test/released/${name}`, 'utf8');
 // By the version of the database.
 const SETTINGS_FIXTURES = { 1: 'settings-1.json', 2: 'settings-2.json', 3: 'settings-2-of-1.2.0.json' };
-const CACHES = { 2: 'work-blocker-cache.db', 3: CACHE };
+export const CACHES = { 2: 'work-blocker-cache.db', 3: 'Caches/calendar-cache.db' };
 
 /** A phone with what a release stored, changed by `sql`. Its calendars fail, so only what was stored can answer. */
 export async function withReleasedData(version, sql = '') {

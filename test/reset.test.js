@@ -1,4 +1,5 @@
-import { damageSettings, lived } from './livedApp';
+import { damageSettings, lived, storedText } from './livedApp';
+import { march } from './march';
 import { failing, relaunch } from './onboardedApp';
 
 function expectErased(app, standIn) {
@@ -10,9 +11,7 @@ function expectErased(app, standIn) {
   });
   expect(app.state().records.workDays[2].startMin).toBe(9 * 60);
   expect(standIn.system).toMatchObject({ shieldedIds: [], hasActivities: false });
-  expect(
-    [...app.databases.values()].map((file) => new TextDecoder().decode(file.export())).join(),
-  ).not.toContain('"title":"Pikett"');
+  expect(storedText(app)).not.toContain(String(march('02T22:00')));
 }
 
 test.each([/^clear$/, /cache.db delete/, /blocker.db delete/, /clearStorage/])(

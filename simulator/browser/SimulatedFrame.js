@@ -60,6 +60,9 @@ function Panel() {
       <button onClick={() => controls.setAccount(!controls.hasAccount())}>
         {controls.hasAccount() ? 'Remove' : 'Restore'} the calendar account
       </button>
+      <button onClick={() => controls.setListing(!controls.hasListing())}>
+        {controls.hasListing() ? 'List no calendars' : 'List the calendars again'}
+      </button>
     </aside>
   );
 }

@@ -21,6 +21,7 @@ const ZONE = Intl.DateTimeFormat().resolvedOptions().timeZone;
 export const phoneState = createStore(() => ({
   clockShift: saved.clockShift ?? 0,
   accountRemoved: saved.accountRemoved ?? false,
+  listsNothing: saved.listsNothing ?? false,
   syncs: saved.syncs ?? 0,
   dialog: null,
 }));
@@ -53,6 +54,9 @@ const allCalendars = memoizeOne(() => JSON.parse(localStorage[CALENDARS_KEY]));
 const calendar = createCalendarStandIn(
   {
     status: saved.calendarStatus ?? 'undetermined',
+    get listsNothing() {
+      return phoneState.getState().listsNothing;
+    },
     get calendars() {
       const { accountRemoved, syncs } = phoneState.getState();
       const idSuffix = '+'.repeat(syncs);
@@ -92,6 +96,8 @@ export const controls = {
     (on) => phoneState.setState(({ syncs }) => ({ accountRemoved: !on, syncs: syncs + Number(on) })),
     calendar.announceChange,
   ),
+  hasListing: () => !phoneState.getState().listsNothing,
+  setListing: thenAnnounce((on) => phoneState.setState({ listsNothing: !on }), calendar.announceChange),
   setCalendarAccess: thenAnnounce((on) => (calendar.system.status = on ? 'granted' : 'denied')),
 };
 

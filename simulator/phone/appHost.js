@@ -48,7 +48,7 @@ export function createAppHost({ screenTime, now, onLaunch }) {
     clock: {
       now,
       zone: currentZone,
-      sleep: async () => {},
+      sleep: async (delay) => void (await host.beforeCall?.('sleep', delay)),
       whenIdle: async () => void (await host.beforeCall?.('whenIdle')),
       after(delay, fire) {
         const timer = { at: now() + delay, fire };

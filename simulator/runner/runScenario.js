@@ -3,7 +3,7 @@ import path from 'node:path';
 import { format } from 'date-fns/format';
 import { createDescriber, describeSelection } from '../../src/i18n/describe';
 import { strings } from '../../src/i18n/strings';
-import { followsPlan, statusOf, usableCounts } from '../../src/store/selectors';
+import { calendarCauses, followsPlan, namedReason, statusOf, usableCounts } from '../../src/store/selectors';
 import { bootPhone } from '../phone/modelPhone';
 import { setZone } from '../phone/zone';
 import { parseScenario } from './format';
@@ -15,10 +15,11 @@ const localTime = (instant) => format(instant, "yyyy-MM-dd'T'HH:mm");
 export function screenOf(state) {
   const { moment } = state;
   const status = statusOf(state);
+  const reason = namedReason(moment, calendarCauses(state));
   const planned = followsPlan(status);
   return {
     status: strings.home.status[status],
-    reason: planned ? createDescriber({ now: moment.at, uses24Hours: true }).reason(moment.reason) : null,
+    reason: planned ? createDescriber({ now: moment.at, uses24Hours: true }).reason(reason) : null,
     next: planned && moment.nextChange !== null ? localTime(moment.nextChange) : null,
     selection: describeSelection(usableCounts(state)),
   };

@@ -2,7 +2,7 @@ import { calledOffByTitle, doubtsInTitle } from './feedWords';
 import { fold, keywordMatcher, wholeTitleMatcher } from './keywords';
 import { judgeLeave } from './leave';
 import { weekOf } from './schedule';
-import { DAY, HOUR, nextMidnight, startOfDate } from './time';
+import { DAY, HOUR, nextMidnight, spanOfDates } from './time';
 
 const CALLED_OFF = ['cancelled', 'declined', 'followed'];
 
@@ -18,10 +18,7 @@ const isDayLong = ({ allDay, start, end }) =>
   allDay || end - start >= DAY || (end - start >= 20 * HOUR && isMidnight(start) && isMidnight(end));
 
 // All-day events float with the phone's zone, so their instants follow from their dates.
-const instantsOf = (event) =>
-  event.allDay
-    ? { start: startOfDate(event.startDate), end: nextMidnight(startOfDate(event.endDate)) }
-    : event;
+const instantsOf = (event) => (event.allDay ? spanOfDates(event) : event);
 
 /** Why a holiday or vacation starts hidden, if it does. */
 function doubtAbout(event, title, kind) {

@@ -1,65 +1,42 @@
-import { planEnd } from './plan';
-import { compileSchedule } from './schedule';
-import { overlaps } from './spans';
-import { datesOf, localDate, MINUTE } from './time';
+import { isCalledOff } from './classify';
+import { leaveMatcher } from './findings';
+import { markFinder } from './marks';
+import { byStart } from './spans';
+import { localDate } from './time';
 
-// What classified entries mean for the schedule.
+/** Of entries with one key, the one with the lowest rank does all that the others would. */
+const rankOf = ({ hidden, kind, why }) =>
+  (hidden ? 4 : 0) + (kind === 'ignored' ? 2 : 0) + (why === 'routine' ? 1 : 0);
 
-const withLead = ({ start, end }, leadMin) => ({ start: start - leadMin * MINUTE, end });
-
-const counted = (entries, kind) => entries.filter((entry) => entry.kind === kind && !entry.hidden);
-
-/** The user's own days off and the entries' leave, as `compileSchedule` takes them. */
-export function leaveRules(entries, daysOff) {
-  const [holidays, vacations] = [counted(entries, 'holiday'), counted(entries, 'vacation')];
-  return {
-    holidays: holidays.flatMap(({ leave, title }) => leave.daysOff.map((dates) => ({ ...dates, title }))),
-    daysOff: [...daysOff, ...vacations.flatMap(({ leave }) => leave.daysOff)],
-    timeOff: [...holidays, ...vacations].flatMap(({ leave }) => leave.timeOff),
-  };
+function listedOnce(entries) {
+  const byKey = new Map();
+  for (const entry of entries) {
+    const twin = byKey.get(entry.key);
+    if (!twin || rankOf(entry) < rankOf(twin)) byKey.set(entry.key, entry);
+  }
+  return [...byKey.values()];
 }
 
-/** The schedule of the user's own rules and the entries that count. */
-export const scheduleWith = (entries, { workDays, shifts, daysOff, meetingsOpen, meetingLeadMin }) =>
-  compileSchedule({
-    workDays,
-    shifts: [...shifts, ...counted(entries, 'oncall').filter(({ start, end }) => start < end)],
-    meetings: meetingsOpen ? counted(entries, 'meeting').map((entry) => withLead(entry, meetingLeadMin)) : [],
-    ...leaveRules(entries, daysOff),
+/** A calendar's entries under the user's marks. Each has the `mark` that decides it, if any. */
+export function markEntries({ entries, marks }) {
+  const markOn = markFinder(marks);
+  const marked = entries.map((entry) => {
+    const mark = !isCalledOff(entry) && markOn(entry);
+    return mark ? { ...entry, mark, hidden: mark.hidden } : entry;
   });
+  return listedOnce(marked);
+}
+
+/** The entries of all calendars as the screens list them: by start, with routine meetings on leave as ignored. */
+export function listEntries({ entries, findings, daysOff }) {
+  const startsOnLeave = leaveMatcher(findings, daysOff);
+  return entries
+    .map((entry) =>
+      entry.why === 'routine' && startsOnLeave(entry) ? { ...entry, kind: 'ignored', why: 'onLeave' } : entry,
+    )
+    .sort(byStart);
+}
 
 /** Timed leave can take its whole date, and so outlast its own end. */
 export const isAhead = ({ end, leave }, now) =>
   end > now || Boolean(leave?.daysOff.some(({ endDate }) => endDate >= localDate(now)));
-
-/** Those of `namesOnHome` that give a stretch its reason. */
-export function namesBehind(stretch, names, leadMin) {
-  const { startDate, endDate } = datesOf(stretch);
-  const takesItsDate = ({ daysOff }) =>
-    daysOff.some((dates) => dates.startDate <= endDate && startDate <= dates.endDate);
-  const decides = {
-    shift: (entry) => entry.kind === 'oncall' && overlaps(entry, stretch),
-    meeting: (entry) => entry.kind === 'meeting' && overlaps(withLead(entry, leadMin), stretch),
-    holiday: ({ kind, leave }) => kind === 'holiday' && takesItsDate(leave),
-    dayOff: ({ kind, leave }) => kind === 'vacation' && takesItsDate(leave),
-    timeOff: ({ leave }) => leave?.timeOff.some((part) => overlaps(part, stretch)),
-  }[stretch.reason.code];
-  return decides ? names.filter(decides) : [];
-}
-
-/** What Home needs to name the entries behind its days, from the day that begins at `today`. */
-export function namesOnHome(entries, today) {
-  const shown = { start: today, end: planEnd(today) };
-  return entries
-    .filter((entry) => entry.kind !== 'ignored' && !entry.hidden && overlaps(entry, shown))
-    .map(({ key, kind, title, start, end, startDate, endDate, leave }) => ({
-      key,
-      kind,
-      title,
-      start,
-      end,
-      startDate,
-      endDate,
-      leave,
-    }));
-}

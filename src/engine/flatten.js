@@ -6,8 +6,7 @@ const WEEK = 7 * DAY;
 const FIRST_MONDAY = 4 * DAY;
 const OUTSIDE_HOURS = { blocked: true, reason: { code: 'outsideHours' } };
 
-const sameReason = (first, second) =>
-  first.code === second.code && first.until === second.until && first.title === second.title;
+const sameReason = (first, second) => first.code === second.code && first.until === second.until;
 
 function datesAsInstants(dates, { start, end, offset }) {
   const days = clip(dates, Math.floor((start + offset) / DAY), Math.ceil((end + offset) / DAY));

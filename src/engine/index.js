@@ -1,8 +1,9 @@
-export { adjustEntries } from './adjust';
+export { entriesBehind } from './causes';
 export { classifyEvents, isCalledOff } from './classify';
 export { daysAhead, stretchesFrom } from './days';
-export { isAhead, namesBehind, namesOnHome, scheduleWith } from './entries';
+export { isAhead, listEntries, markEntries } from './entries';
 export { doubtsInNotes } from './feedWords';
+export { findingsOf, isFinding, scheduleWith } from './findings';
 export { bareFlips, buildOutlook } from './handover';
 export { fold, keywordMatcher, tidy } from './keywords';
 export { allWithTitle, isOnTitle, onlyThisOne, withMark, withMarkUndone } from './marks';

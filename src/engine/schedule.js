@@ -1,20 +1,23 @@
-import { clip, layerOf, overlay, runsOf, spanAt } from './spans';
+import { clip, hasLength, layerOf, overlay, runsOf, spanAt } from './spans';
 import { dayNumber, dayNumberAt, MINUTES_PER_DAY } from './time';
 
 const WORK_HOURS = { code: 'workHours' };
+const HOLIDAY = { code: 'holiday' };
 const DAY_OFF = { code: 'dayOff' };
 const TIME_OFF = { code: 'timeOff' };
 
 const openRuns = (spans, code) =>
-  runsOf(spans).map(({ start, end }) => ({ start, end, blocked: false, reason: { code, until: end } }));
+  runsOf(spans)
+    .filter(hasLength)
+    .map(({ start, end }) => ({ start, end, blocked: false, reason: { code, until: end } }));
 
-const closedDates = (daysOff, reasonOf) =>
+const closedDates = (daysOff, reason) =>
   layerOf(
     daysOff.map((dayOff) => ({
       start: dayNumber(dayOff.startDate),
       end: dayNumber(dayOff.endDate) + 1,
       blocked: true,
-      reason: reasonOf(dayOff),
+      reason,
     })),
   );
 
@@ -28,10 +31,7 @@ export const weekOf = (workDays) => workDays.filter((day) => day.enabled).map(op
 
 /** Rule 4, as whole `dates` and instants of `timeOff`. Each span of time off lies within one date. */
 export function leaveOf({ holidays, daysOff, timeOff }) {
-  const dates = overlay(
-    closedDates(holidays, ({ title }) => ({ code: 'holiday', title })),
-    closedDates(daysOff, () => DAY_OFF),
-  );
+  const dates = overlay(closedDates(holidays, HOLIDAY), closedDates(daysOff, DAY_OFF));
   const onOtherDates = timeOff.filter(({ start }) => !spanAt(dates, dayNumberAt(start)));
   return { dates, timeOff: runsOf(onOtherDates).map((run) => ({ ...run, blocked: true, reason: TIME_OFF })) };
 }
@@ -50,7 +50,7 @@ export function compileSchedule({ workDays, shifts, meetings, holidays, daysOff,
     dates: leave.dates,
     week: weekOf(workDays),
     timeOff: leave.timeOff,
-    shiftStarts: shifts.map(({ start }) => start),
+    shiftStarts: shifts.filter(hasLength).map(({ start }) => start),
   };
 }
 

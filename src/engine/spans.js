@@ -7,6 +7,8 @@ export const resized = ({ blocked, reason }, start, end) => ({ start, end, block
 
 export const isOpen = ({ blocked }) => !blocked;
 
+export const hasLength = ({ start, end }) => start < end;
+
 export const overlaps = (first, second) => first.start < second.end && second.start < first.end;
 
 export const spanAt = (spans, point) => spans.find(({ start, end }) => start <= point && point < end);
@@ -18,7 +20,7 @@ export function runsOf(spans) {
   for (const { start, end } of [...spans].sort(byStart)) {
     if (run && start <= run.end) {
       if (end > run.end) run.end = end;
-    } else if (start < end) {
+    } else {
       run = { start, end };
       runs.push(run);
     }

@@ -34,6 +34,11 @@ export function nextMidnight(instant) {
   return new Date(date.getFullYear(), date.getMonth(), date.getDate() + 1).getTime();
 }
 
+export const spanOfDates = ({ startDate, endDate }) => ({
+  start: startOfDate(startDate),
+  end: nextMidnight(startOfDate(endDate)),
+});
+
 /** Cuts a range where the clocks change. Within each period, local time is plain arithmetic. */
 export function offsetPeriods(from, to) {
   const periods = [];

@@ -4,16 +4,16 @@ import { CalendarNotices, useCalendarAccessButton } from '../components/calendar
 import { CalendarPicker } from '../components/calendars/CalendarPicker';
 import { KeywordCard } from '../components/calendars/KeywordCard';
 import { MeetingsCard } from '../components/calendars/MeetingsCard';
-import { NoEventsCard } from '../components/calendars/NoEventsCard';
+import { MissingEventsHint, NoEventsCard } from '../components/calendars/MissingEvents';
 import { PreviewRow } from '../components/calendars/PreviewRow';
 import { ActionButton } from '../components/ui/Buttons';
-import { EmptyCard, ListHeading, SectionCard } from '../components/ui/Cards';
+import { ListHeading, SectionCard } from '../components/ui/Cards';
 import { ListPage, Page } from '../components/ui/Page';
 import { ListRow } from '../components/ui/Rows';
 import { Hint } from '../components/ui/Words';
 import { useBlocker, useSetting } from '../hooks/useBlocker';
 import { strings } from '../i18n/strings';
-import { currentMinute, entriesSoFar, hasCalendar, previewEntries } from '../store/selectors';
+import { currentMinute, hasCalendar, previewEntries } from '../store/selectors';
 
 const text = strings.calendars;
 
@@ -59,14 +59,20 @@ function Choices() {
 }
 
 function WithAccess() {
-  const entries = useBlocker(entriesSoFar);
+  const entries = useBlocker((state) => state.entries);
   const now = useBlocker(currentMinute);
   const chosen = useBlocker(hasCalendar);
+  const rows = useMemo(() => previewEntries(entries, now), [entries, now]);
   const preview = {
     key: 'preview',
-    data: useMemo(() => previewEntries(entries, now), [entries, now]),
-    header: <ListHeading title={text.preview} />,
-    empty: chosen ? <NoEventsCard message={text.noEvents} /> : <EmptyCard message={text.noCalendar} />,
+    data: rows,
+    header: (
+      <>
+        <ListHeading title={text.preview} />
+        {rows.length > 0 && <MissingEventsHint />}
+      </>
+    ),
+    empty: <NoEventsCard message={chosen ? text.noEvents : text.noCalendar} />,
     renderItem: ({ item }) => <PreviewRow entry={item} />,
   };
   return <ListPage title={strings.tabs.Calendars} top={<Choices />} sections={[preview]} />;

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { ActionButton } from '../components/ui/Buttons';
-import { NoEventsCard } from '../components/calendars/NoEventsCard';
+import { NoEventsCard } from '../components/calendars/MissingEvents';
 import { EntryCard } from '../components/ui/EntryCard';
 import { ListPage } from '../components/ui/Page';
 import { onlyThisOne } from '../engine';
@@ -9,7 +9,7 @@ import { useDescriber } from '../hooks/useDescriber';
 import { describeTitle, describeWhen } from '../i18n/describeEntry';
 import { strings } from '../i18n/strings';
 import { hiddenByUser } from '../store/hidingSelectors';
-import { currentMinute, entriesSoFar } from '../store/selectors';
+import { currentMinute } from '../store/selectors';
 
 const text = strings.hiddenEvents;
 
@@ -36,7 +36,7 @@ function HiddenRow({ scope, when }) {
 /** All that the user hid, however far ahead it is. */
 export function HiddenEvents({ navigation }) {
   const records = useBlocker((state) => state.records);
-  const entries = useBlocker(entriesSoFar);
+  const entries = useBlocker((state) => state.entries);
   const now = useBlocker(currentMinute);
   const describe = useDescriber();
 

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
-import { NoEventsCard } from '../components/calendars/NoEventsCard';
+import { NoEventsCard } from '../components/calendars/MissingEvents';
 import { ActionButton } from '../components/ui/Buttons';
 import { ListPage } from '../components/ui/Page';
 import { ListRow } from '../components/ui/Rows';
@@ -12,7 +12,7 @@ import { useDescriber } from '../hooks/useDescriber';
 import { describeTitle, describeWhen } from '../i18n/describeEntry';
 import { strings } from '../i18n/strings';
 import { holidaysToReview, ownScope } from '../store/hidingSelectors';
-import { currentMinute, entriesSoFar } from '../store/selectors';
+import { currentMinute } from '../store/selectors';
 
 const text = strings.holidayReview;
 
@@ -35,7 +35,7 @@ function HolidayRow({ holiday }) {
 }
 
 export function HolidayReview({ navigation }) {
-  const entries = useBlocker(entriesSoFar);
+  const entries = useBlocker((state) => state.entries);
   const workDays = useBlocker((state) => state.records.workDays);
   const now = useBlocker(currentMinute);
   const isInUse = useBlocker(({ records }) =>

@@ -2,19 +2,20 @@ import { StyleSheet, View } from 'react-native';
 import { Divider, Icon, useTheme } from 'react-native-paper';
 import { ActionButton } from '../components/ui/Buttons';
 import { SectionCard } from '../components/ui/Cards';
-import { DecidingEntry } from '../components/home/DecidingEntry';
+import { DecidingEntry, LATE_TITLE } from '../components/home/DecidingEntry';
 import { HomeBanners } from '../components/home/HomeBanners';
 import { OverrideButtons } from '../components/home/OverrideButtons';
 import { PlanStrip } from '../components/home/PlanStrip';
 import { Page } from '../components/ui/Page';
 import { Hint, LiveWords, Words } from '../components/ui/Words';
 import { space } from '../constants/theme';
-import { namesBehind, stretchesFrom } from '../engine';
-import { useBlocker, useSetting } from '../hooks/useBlocker';
+import { entriesBehind, stretchesFrom } from '../engine';
+import { useBlocker } from '../hooks/useBlocker';
+import { useCalendarCauses } from '../hooks/useCalendarCauses';
 import { useDescriber } from '../hooks/useDescriber';
 import { useMinute } from '../hooks/useMinute';
 import { strings } from '../i18n/strings';
-import { followsPlan, statusOf } from '../store/selectors';
+import { followsPlan, namedReason, statusOf } from '../store/selectors';
 
 const text = strings.home;
 
@@ -45,27 +46,24 @@ function StatusCard({ status, children }) {
 }
 
 function PlanInForce({ status }) {
-  const { blocked, reason, nextChange } = useBlocker((state) => state.moment);
-  const names = useBlocker((state) => state.namesOnHome);
+  const moment = useBlocker((state) => state.moment);
+  const { blocked, reason, nextChange } = moment;
+  const causes = useCalendarCauses();
   const today = useBlocker((state) => state.days[0]);
   const now = useMinute();
   const describe = useDescriber();
   // Beneath a block may lie a vacation, which would outlast Cancel override.
   const deciding = (reason.code === 'block' && stretchesFrom(today, now)[0]?.reason) || reason;
-  const behind = namesBehind(
-    { start: now, end: now + 1, reason: deciding },
-    names,
-    useSetting('meetingLeadMin'),
-  );
-  const why = describe.reason(reason);
+  const behind = entriesBehind({ start: now, end: now + 1, reason: deciding }, causes);
+  const why = describe.reason(namedReason(moment, causes));
 
   return (
     <>
       <StatusCard status={status}>
-        <Hint kind="value" numberOfLines={2}>
+        <Hint kind="value" numberOfLines={2} {...(reason.code === 'holiday' && LATE_TITLE)}>
           {status === 'unconfirmed' ? text.intended(blocked, why) : why}
         </Hint>
-        <DecidingEntry entries={behind} isNamedAbove={reason.code === 'holiday'} />
+        {behind && <DecidingEntry entries={behind} />}
         <Divider style={styles.divider} />
         <View accessible style={styles.heading}>
           <Hint kind="value">{text.nextChange}</Hint>

@@ -7,7 +7,7 @@ import { WorkHoursCard } from '../components/schedule/WorkHoursCard';
 import { proposeShift } from '../engine';
 import { useActions, useBlocker, useBlockerStore, usePhone } from '../hooks/useBlocker';
 import { strings } from '../i18n/strings';
-import { currentMinute, entriesSoFar, upcomingDaysOff, upcomingShifts } from '../store/selectors';
+import { currentMinute, upcomingDaysOff, upcomingShifts } from '../store/selectors';
 
 const text = strings.schedule;
 
@@ -15,7 +15,7 @@ export function Schedule() {
   const workDays = useBlocker((state) => state.records.workDays);
   const shifts = useBlocker((state) => state.records.shifts);
   const daysOff = useBlocker((state) => state.records.daysOff);
-  const entries = useBlocker(entriesSoFar);
+  const entries = useBlocker((state) => state.entries);
   const now = useBlocker(currentMinute);
   const { removeShift, removeDayOff } = useActions();
   // The store's time moves only when the status does, which is too seldom for a new entry.

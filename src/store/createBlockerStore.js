@@ -11,9 +11,9 @@ import { createSelection } from '../services/planning/selection';
 
 const INITIAL_STATE = {
   records: null,
-  // Null until the events are loaded, which is after Home is drawn.
-  entries: null,
-  namesOnHome: [],
+  // Only of the calendars that have been read in this launch. The findings are of all that count.
+  entries: [],
+  findings: [],
   schedule: null,
   moment: null,
   days: [],
@@ -64,7 +64,7 @@ export function createBlockerStore(outside) {
 
   const planner = createPlanner(device, { publish, inBackground });
   const selection = createSelection(device, planner);
-  const calendarSync = createCalendarSync(device, planner, { publish, inBackground });
+  const calendarSync = createCalendarSync(device, planner, publish);
 
   const readCalendars = () => inBackground(calendarSync.read());
   const edit = (change, followUp) => withToast(planner.changeOrRefuse(change).then(followUp));
@@ -131,15 +131,13 @@ export function createBlockerStore(outside) {
       undoableEdit(edits.setHidden(scope, hidden), (before) => edits.undoHidden(scope, before)),
 
     readCalendars,
-    /** Resolves once `entries` are there. */
-    loadEntries: () => withToast(planner.loadEvents()),
     grantCalendar: () => withToast(calendarSync.requestAccess()),
     chooseCalendar: editAction(edits.chooseCalendar, readCalendars),
     stopUsingCalendars: () => undoableEdit(edits.stopUsingCalendars(), edits.resumeCalendars, readCalendars),
     dismissGoneCalendar: editAction(edits.dismissGoneCalendar),
     changeMeetings: editAction(edits.changeMeetings),
     stepMeetingLead: editAction(edits.stepMeetingLead),
-    // Far events are stored only if they have a keyword.
+    // Far events are kept only if they have a keyword.
     addKeyword: editAction(edits.addKeyword, readCalendars),
     removeKeyword: removeAction('keywords', readCalendars),
   };

@@ -1,6 +1,6 @@
-import { calendarsInUse, chosenRoles, idSetting, ROLES } from '../constants/calendarRoles';
+import { chosenRoles, idSetting, ROLES } from '../constants/calendarRoles';
 import { NO_SELECTION } from '../constants/initialRecords';
-import { byStart, isAhead, localDate, planEnd, startOfDate, startOfMinute } from '../engine';
+import { byStart, entriesBehind, isAhead, localDate, planEnd, startOfDate, startOfMinute } from '../engine';
 
 /** Home's headline. It is 'blocked' or 'available' only while Screen Time is known to agree. */
 export function statusOf({ records: { settings }, enforcement, moment }) {
@@ -31,14 +31,18 @@ export const hasCalendar = ({ records }) => chosenRoles(records.settings).length
 export const calendarsPaused = (state) =>
   hasCalendar(state) && state.records.settings.calendarAccess !== 'granted';
 
-/** The roles whose calendar has no events to go by, neither read nor stored. */
-export const rolesWithoutEvents = ({ records: { settings, events } }) =>
-  calendarsInUse(settings).flatMap(({ role, id }) => (events && !events[id] ? role : []));
+/** What `entriesBehind` needs to know of the calendars. */
+export const calendarCauses = ({ findings, entries, records }) => ({
+  findings,
+  entries,
+  leadMin: records.settings.meetingLeadMin,
+});
 
-const NO_ENTRIES = [];
-
-/** For a list that says by other means that the entries are still to come. */
-export const entriesSoFar = ({ entries }) => entries ?? NO_ENTRIES;
+/** The present reason. A holiday has its title once its calendar has been read. */
+export function namedReason({ at, reason }, causes) {
+  if (reason.code !== 'holiday') return reason;
+  return { ...reason, title: entriesBehind({ start: at, end: at + 1, reason }, causes)?.[0]?.title ?? '' };
+}
 
 /** The roles whose calendar was deleted, until the user dismisses the notice or chooses another. */
 export const goneRoles = (settings) =>

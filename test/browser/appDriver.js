@@ -133,6 +133,11 @@ export function driveApp(page) {
       await page.goto('/');
     },
 
+    async relaunchWithEmptyListing() {
+      await tap('List no calendars');
+      await page.reload();
+    },
+
     /** Lets time pass with the app open. */
     async waitUntil(instant) {
       await page.clock.fastForward(instant - (await page.evaluate(() => Date.now())));

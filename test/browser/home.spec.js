@@ -75,6 +75,35 @@ test('someone locked out by a colleague’s leave sees its name and dates, and h
   await expect(app.text('Blocked')).toBeVisible();
 });
 
+const LONG_TITLE = 'Quarterly disaster recovery rehearsal with the payments and the networking teams';
+
+for (const [reason, time] of [
+  ['Holiday', '02T10:00'],
+  ['On call until Mon 08:00', '02T21:00'],
+]) {
+  test(`under “${reason}”, nothing on Home moves when the titles arrive`, async ({ app, page }) => {
+    const work = [
+      timed(`Pikett ${LONG_TITLE}`, '02T20:00', '08T08:00'),
+      timed('Pikett', '02T20:30', '03T08:00'),
+    ];
+    await withEvents(app, march(time), work, [allDay(LONG_TITLE, '02')]);
+    await app.relaunchWithEmptyListing();
+    await expect(app.text(reason)).toBeVisible();
+    await expect(app.text('Its title shows once the calendar can be read')).toBeVisible();
+
+    // The banner about the failed read lies between these, so each part is measured by itself.
+    const layout = async () => [
+      await app.button(/^(Allow for 1 hour|Block now)$/).boundingBox(),
+      await page.getByTestId('stretch-row').evaluateAll((rows) => rows.map((row) => row.offsetHeight)),
+    ];
+    const before = await layout();
+    await app.tap('List the calendars again');
+    await expect(app.button(/^Hide Pikett Quarterly/)).toBeVisible();
+    await expect(app.text('An event in your calendar')).toHaveCount(0);
+    expect(await layout()).toEqual(before);
+  });
+}
+
 test('after access goes off and on, Home says Not confirmed until a pick from an empty picker', async ({
   app,
   page,

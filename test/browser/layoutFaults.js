@@ -12,6 +12,8 @@ export function layoutFaults(phone, touchTarget) {
     element === layer || getComputedStyle(element).overflowY === 'auto'
       ? element
       : scrollerOf(element.parentElement);
+  // Only an event's title on Home may be shortened to fit its one line.
+  const endsInEllipsis = (element) => element.dataset.testid === 'one-line-title';
   const frame = phone.getBoundingClientRect();
   const faults = [];
 
@@ -26,16 +28,18 @@ export function layoutFaults(phone, touchTarget) {
       const range = document.createRange();
       range.selectNodeContents(element);
       const { left, right, top, bottom } = range.getBoundingClientRect();
-      // The lines beyond a `numberOfLines` are laid out, but not drawn.
-      const drawnBottom = Math.min(bottom, element.getBoundingClientRect().bottom);
-      return { element, box: { left, right, top, bottom: drawnBottom } };
+      // What lies beyond a `numberOfLines` is laid out, but not drawn.
+      const own = element.getBoundingClientRect();
+      const drawnRight = endsInEllipsis(element) ? Math.min(right, own.right) : right;
+      return { element, box: { left, right: drawnRight, top, bottom: Math.min(bottom, own.bottom) } };
     })
     // A swipe's button waits far to the left.
     .filter(({ box }) => box.right > -frame.width);
   texts.forEach(({ element, box }, index) => {
     if (element.textContent === '?') faults.push('an icon is missing from the font');
     const outside = box.left < frame.left || box.right > frame.right;
-    if (outside || element.scrollWidth > element.clientWidth + 1) faults.push(`cut off: ${nameOf(element)}`);
+    const overflows = element.scrollWidth > element.clientWidth + 1;
+    if (outside || (overflows && !endsInEllipsis(element))) faults.push(`cut off: ${nameOf(element)}`);
     for (const other of texts.slice(index + 1)) {
       const across = Math.min(box.right, other.box.right) - Math.max(box.left, other.box.left);
       const down = Math.min(box.bottom, other.box.bottom) - Math.max(box.top, other.box.top);

@@ -1,7 +1,17 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { timed } from '../march';
 import { iphone } from './iphone';
-import { andWait, button, chooseWorkCalendar, comeToForeground, launch, onboard, openTab, tap } from './user';
+import {
+  andWait,
+  button,
+  chooseWorkCalendar,
+  comeToForeground,
+  launch,
+  onboard,
+  openTab,
+  relaunch,
+  tap,
+} from './user';
 
 test('a work calendar gives shifts and days off, and a change to it is read at once', async () => {
   const events = [timed('Pikett weekend', '05T18:00', '08T08:00')];
@@ -41,35 +51,55 @@ test('while a read is slow, the picker keeps its name and the preview claims not
   expect(button('Work calendar, Calendar · Exchange')).toBeVisible();
   expect(screen.getByText('Still reading your calendars…')).toBeVisible();
   await openTab('Home');
-  expect(screen.getByText(/taking a long time. Events from the last read still count/)).toBeVisible();
+  expect(screen.getByText(/taking a long time. Anything that was read earlier still counts/)).toBeVisible();
 });
 
-test('Home says when a failed read leaves no events, and Try again reads them', async () => {
+test('after a failed read the shift still counts, each list says why it is missing, and Try again reads it', async () => {
   const log = jest.spyOn(console, 'warn').mockImplementation(() => {});
   await chooseWorkCalendar([timed('Pikett', '02T17:00', '03T08:00')]);
-  screen.unmount();
-  expect(iphone.databases.delete('file:///mock/cache/calendar-cache.db')).toBe(true);
-  iphone.calendar.system.listsNothing = true;
-  await launch();
-  expect(screen.getByText(/could not be read. No events count from your work calendar/)).toBeVisible();
+  await relaunch(() => (iphone.calendar.system.listsNothing = true));
+  expect(screen.getByText('On call until Wed 08:00')).toBeVisible();
 
+  const explanations = () => screen.getAllByText(/could not be read, so its events may be missing here/);
+  await openTab('Calendars');
+  expect(explanations()).toHaveLength(1);
+  await openTab('Schedule');
+  await tap('Add shift');
+  await tap('Save');
+  expect([explanations().length, screen.queryByText('No days off yet')]).toEqual([2, null]);
+
+  await openTab('Home');
   iphone.calendar.system.listsNothing = false;
   await tap('Try again');
-  expect(screen.getByText('On call until Wed 08:00')).toBeVisible();
+  expect(screen.getAllByText('Pikett')[0]).toBeVisible();
   expect(screen.queryByText(/could not be read/)).toBeNull();
   log.mockRestore();
 });
 
-test('Hide, straight after launch, knows of a namesake beyond Home’s days, and asks', async () => {
+test('until a launch has read its calendar, Schedule does not call it empty', async () => {
+  await chooseWorkCalendar([timed('Pikett', '05T17:00', '06T08:00')]);
+  await relaunch(() => (iphone.calendar.calendars.getEventsAsync = () => new Promise(() => {})));
+  await openTab('Schedule');
+  expect(screen.getAllByText('Reading your calendars…')).toHaveLength(2);
+  expect(screen.queryByText(/^No .* yet$/)).toBeNull();
+});
+
+test('calendars are read even if JavaScript is never idle', async () => {
+  const events = [];
+  await chooseWorkCalendar(events);
+  const neverIdle = jest.spyOn(globalThis, 'requestIdleCallback').mockImplementation(() => {});
+  await relaunch(() => events.push(timed('Pikett', '02T17:00', '03T08:00')));
+  neverIdle.mockRestore();
+  expect(screen.getByText('On call until Wed 08:00')).toBeVisible();
+});
+
+test('Hide on Home knows of a namesake beyond Home’s days, and asks', async () => {
   await chooseWorkCalendar([
     timed('Pikett', '01T09:00', '08T09:00'),
     timed('Pikett', '22T09:00', '27T09:00'),
   ]);
-  screen.unmount();
-  const neverIdle = jest.spyOn(globalThis, 'requestIdleCallback').mockImplementation(() => {});
-  await launch();
+  await relaunch();
   await andWait(() => fireEvent.press(screen.getAllByRole('button', { name: /^Hide Pikett/ })[0]));
-  neverIdle.mockRestore();
   expect(button(/^All with this title, 2 so far/)).toBeVisible();
 });
 

@@ -73,6 +73,19 @@ test('a day off says so if a shift overrules it', async () => {
   expect(screen.getByText('Lasts 1 day.')).toBeVisible();
 });
 
+test('several days off say so if a shift begins on their last day', async () => {
+  await openSchedule();
+  await tap('Add shift');
+  await readingsOf('End', 'Start', ['2027-03-11 18:00']);
+  await tap('Save');
+  await tap('Add day off');
+  await tap('Several days', 'switch');
+  await readingsOf('Last day', 'Last day', days(10));
+  expect(screen.getByText('Lasts 8 days.')).toBeVisible();
+  await turnWheel(...days(11));
+  expect(screen.getByText(/An on-call shift falls in this time/)).toBeVisible();
+});
+
 test('a new day off is today until today’s work hours are over', async () => {
   await openSchedule();
   for (const [now, firstDay] of [

@@ -55,6 +55,8 @@ test('each override button says what it would do', async () => {
 
 test('an open Home offers to keep work apps open from 30 minutes before a block, with no call to Screen Time', async () => {
   await homeAt('03T16:29', [timed('Pikett', '03T17:45', '03T23:00')]);
+  // Until the app has gone to sleep after its fetch.
+  await andWait(() => {}, 15_000);
   iphone.screenTime.calls.length = 0;
   expect(screen.queryByText(/^Keep open/)).toBeNull();
   await waitMinutes(1);
@@ -109,10 +111,20 @@ test('each kind of day has its icon and its heading, and each stretch its lock',
   expect(within(tile(/^Wed 3 Mar/)).getByTestId('opening')).toHaveStyle({ left: '37.5%' });
 });
 
-test('Not confirmed offers Allow in work hours too', async () => {
+test('Not confirmed offers Allow in work hours too, in place of Keep open', async () => {
   await onboard();
   iphone.screenTime.screenTime.registerIntervals = () => Promise.reject(new Error('injected'));
-  await returnAt('03T10:00');
+  await returnAt('03T16:45');
   expect(screen.getByRole('heading', { name: 'Not confirmed' })).toBeVisible();
   expect(button('Allow for 1 hour')).toBeVisible();
+  expect(screen.queryByText(/^Keep open/)).toBeNull();
+});
+
+test('when the clock is set back, Home’s words follow at once', async () => {
+  await onboard();
+  await returnAt('03T16:50');
+  await waitMinutes(1);
+  expect(button('Keep open until 17:51')).toBeVisible();
+  await returnAt('03T16:35');
+  expect(button('Keep open until 17:35')).toBeVisible();
 });

@@ -1,7 +1,7 @@
 import { useActions, useBlocker, usePhone, useSetting } from '../../hooks/useBlocker';
 import { shortTitle } from '../../i18n/describe';
 import { strings } from '../../i18n/strings';
-import { calendarsPaused, goneRoles, hasCalendar, rolesWithoutEvents } from '../../store/selectors';
+import { calendarsPaused, goneRoles, hasCalendar } from '../../store/selectors';
 import { Notice } from '../ui/Notice';
 import { useUndoable } from '../ui/Undo';
 
@@ -16,20 +16,13 @@ export function useCalendarAccessButton() {
     : { label: text.grant, onPress: () => grantCalendar() };
 }
 
-/** What to say of a read that is slow or has failed, or nothing. */
-function readTrouble(state) {
-  const trouble = hasCalendar(state) && text.troubles[state.calendarRead];
-  const roles = rolesWithoutEvents(state).map((role) => text.roles[role]);
-  return trouble && `${trouble} ${roles.length > 0 ? text.noEventsStay(roles) : text.eventsStay}`;
-}
-
 /** Whatever keeps a chosen calendar from counting. */
 export function CalendarNotices() {
   const { dismissGoneCalendar, readCalendars, stopUsingCalendars } = useActions();
   const runUndoable = useUndoable();
   const accessButton = useCalendarAccessButton();
   const paused = useBlocker(calendarsPaused);
-  const trouble = useBlocker(readTrouble);
+  const trouble = useBlocker((state) => hasCalendar(state) && text.troubles[state.calendarRead]);
   const settings = useBlocker((state) => state.records.settings);
 
   if (paused) {
@@ -39,7 +32,7 @@ export function CalendarNotices() {
   const retry = { label: strings.common.tryAgain, onPress: readCalendars };
   return (
     <>
-      {trouble && <Notice tone="warning" message={trouble} action={retry} />}
+      {trouble && <Notice tone="warning" message={`${trouble} ${text.eventsStay}`} action={retry} />}
       {goneRoles(settings).map((role) => (
         <Notice
           key={role}

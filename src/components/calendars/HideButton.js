@@ -27,24 +27,21 @@ function useToggleHidden() {
       : runUndoable(() => setHidden(scope, true), text.hid(describeTitle(entry)), detail);
 }
 
-/** Hides or unhides a calendar entry, and asks first where it has to. `shown` is the entry, or its name on Home. */
-export function HideButton({ entry: shown, title = describeTitle(shown) }) {
+/** Hides or unhides a calendar entry, and asks first where it has to. */
+export function HideButton({ entry, title = describeTitle(entry) }) {
   const store = useBlockerStore();
   const toggle = useToggleHidden();
-  const when = describeWhen(shown, useDescriber());
-  if (isCalledOff(shown)) return null;
+  const when = describeWhen(entry, useDescriber());
+  if (isCalledOff(entry)) return null;
 
-  async function askOrToggle() {
-    await store.actions.loadEntries();
+  function askOrToggle() {
     const state = store.getState();
-    const entry = state.entries?.find(({ key }) => key === shown.key);
-    if (!entry) return;
     if (needsQuestion(entry, state))
       useQuestion.setState({ entry, count: countNamesakes(entry, state), visible: true });
     else toggle(entry, ownScope(entry, state), when);
   }
 
-  const verb = verbFor(shown);
+  const verb = verbFor(entry);
   return (
     <ActionButton
       tone="outlined"

@@ -3,8 +3,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider, Icon, useTheme } from 'react-native-paper';
 import { space } from '../../constants/theme';
-import { namesBehind, stretchesFrom } from '../../engine';
-import { useSetting } from '../../hooks/useBlocker';
+import { entriesBehind, stretchesFrom } from '../../engine';
 import { useMinute } from '../../hooks/useMinute';
 import { describeHeading, describeStretch } from '../../i18n/describePlan';
 import { DecidingEntry } from './DecidingEntry';
@@ -24,7 +23,7 @@ const Stretch = memo(function Stretch({ blocked, times, meaning, behind }) {
           <Words testID="stretch">
             <Words style={styles.times}>{times}</Words> {meaning}
           </Words>
-          <DecidingEntry entries={behind} />
+          {behind && <DecidingEntry entries={behind} />}
         </View>
       </View>
     </>
@@ -32,8 +31,7 @@ const Stretch = memo(function Stretch({ blocked, times, meaning, behind }) {
 }, isEqual);
 
 /** One day of the plan, stretch by stretch. Today begins at the present. */
-export const DayStretches = memo(function DayStretches({ day, isToday, names, describe }) {
-  const leadMin = useSetting('meetingLeadMin');
+export const DayStretches = memo(function DayStretches({ day, isToday, causes, describe }) {
   const stretches = stretchesFrom(day, useMinute());
   return (
     <SectionCard title={describeHeading(day, isToday, describe)}>
@@ -41,7 +39,7 @@ export const DayStretches = memo(function DayStretches({ day, isToday, names, de
         <Stretch
           key={stretch.end}
           blocked={stretch.blocked}
-          behind={namesBehind(stretch, names, leadMin)}
+          behind={entriesBehind(stretch, causes)}
           {...describeStretch(stretch, { day, isUnderWay: isToday && index === 0 }, describe)}
         />
       ))}

@@ -1,5 +1,6 @@
-import { StyleSheet, View } from 'react-native';
-import { space } from '../../constants/theme';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { space, textStyles, TOUCH_TARGET } from '../../constants/theme';
+import { useBlocker } from '../../hooks/useBlocker';
 import { useDescriber } from '../../hooks/useDescriber';
 import { describeTitle, describeWhen } from '../../i18n/describeEntry';
 import { strings } from '../../i18n/strings';
@@ -7,18 +8,46 @@ import { HideButton } from '../calendars/HideButton';
 import { Hint, Words } from '../ui/Words';
 
 const text = strings.plan;
+const CAPTION_LINES = 2;
+const HEIGHT = textStyles.body.lineHeight + CAPTION_LINES * textStyles.caption.lineHeight;
 
-/** Names the first of the entries behind a stretch, if any, and offers to hide it. The next then shows. */
-export function DecidingEntry({ entries: [entry, ...others], isNamedAbove }) {
+/** For text that holds an event's title. That arrives after the status, and a second line would move the buttons. */
+export const LATE_TITLE = { numberOfLines: 1, testID: 'one-line-title' };
+
+const Lines = ({ title, caption }) => (
+  <View style={styles.words}>
+    <Words {...LATE_TITLE}>{title}</Words>
+    <Hint kind="caption" numberOfLines={CAPTION_LINES}>
+      {caption}
+    </Hint>
+  </View>
+);
+
+function UnreadEntry() {
+  const hasFailed = useBlocker((state) => state.calendarRead === 'failed');
+  return <Lines title={text.unread} caption={hasFailed ? text.titleUnreadable : text.titleToCome} />;
+}
+
+/**
+ * Names the first of the entries behind a stretch, and offers to hide it. The next then shows.
+ * It has the same height before its calendar is read, so that nothing moves under a finger.
+ */
+export function DecidingEntry({ entries: [entry, ...others] }) {
   const describe = useDescriber();
-  if (!entry) return null;
+  const height = Math.max(HEIGHT * useWindowDimensions().fontScale, TOUCH_TARGET);
   return (
-    <View style={styles.line}>
-      <View style={styles.words}>
-        {!(isNamedAbove && others.length === 0) && <Words numberOfLines={2}>{describeTitle(entry)}</Words>}
-        <Hint kind="caption">{text.fromCalendar(describeWhen(entry, describe), others.length)}</Hint>
-      </View>
-      <HideButton entry={entry} />
+    <View style={[styles.line, { height }]}>
+      {entry ? (
+        <>
+          <Lines
+            title={describeTitle(entry)}
+            caption={text.fromCalendar(describeWhen(entry, describe), others.length)}
+          />
+          <HideButton entry={entry} />
+        </>
+      ) : (
+        <UnreadEntry />
+      )}
     </View>
   );
 }

@@ -2,6 +2,7 @@ import { memo, useCallback, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
 import { useBlocker } from '../../hooks/useBlocker';
+import { useCalendarCauses } from '../../hooks/useCalendarCauses';
 import { useDescriber } from '../../hooks/useDescriber';
 import { strings } from '../../i18n/strings';
 import { DayStretches } from './DayStretches';
@@ -15,7 +16,6 @@ const DAYS_IN_A_ROW = 7;
 /** The plan as two rows of days, and the chosen day's stretches under them. */
 export const PlanStrip = memo(function PlanStrip() {
   const days = useBlocker((state) => state.days);
-  const names = useBlocker((state) => state.namesOnHome);
   const describe = useDescriber();
   // A new object at each tap, since a second tap on a tile also brings its list into view.
   const [choice, setChoice] = useState(null);
@@ -24,7 +24,7 @@ export const PlanStrip = memo(function PlanStrip() {
   // A day full of meetings is a long list, which the status above must not wait for.
   const listed = useDeferredValue(chosen, null);
   const listedChoice = useDeferredValue(choice);
-  const listedNames = useDeferredValue(names);
+  const listedCauses = useDeferredValue(useCalendarCauses());
 
   return (
     <>
@@ -54,7 +54,7 @@ export const PlanStrip = memo(function PlanStrip() {
           <DayStretches
             day={listed}
             isToday={listed.date === days[0].date}
-            names={listedNames}
+            causes={listedCauses}
             describe={describe}
           />
         </Revealed>

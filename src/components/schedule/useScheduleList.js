@@ -1,13 +1,12 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { space } from '../../constants/theme';
-import { useBlocker } from '../../hooks/useBlocker';
 import { useSheet } from '../../hooks/useSheet';
 import { strings } from '../../i18n/strings';
-import { hasCalendar } from '../../store/selectors';
+import { MissingEventsHint, NoEventsCard } from '../calendars/MissingEvents';
 import { ScheduleRow } from './ScheduleRow';
 import { ActionButton } from '../ui/Buttons';
-import { EmptyCard, ListHeading } from '../ui/Cards';
+import { ListHeading } from '../ui/Cards';
 
 const text = strings.schedule;
 const FIRST_FEW = 3;
@@ -37,7 +36,6 @@ export function useScheduleList({ words, rows, newEntry, onRemove }) {
   // What was just saved shows too, however far ahead it is.
   const [savedStart, onSaved] = useState(null);
   const { open } = sheet;
-  const awaitsEntries = useBlocker((state) => state.entries === null && hasCalendar(state));
 
   const sections = useMemo(() => {
     const counted = rows.filter((row) => !row.hidden);
@@ -52,10 +50,13 @@ export function useScheduleList({ words, rows, newEntry, onRemove }) {
       key: words.heading,
       data: showsAll ? counted : few,
       renderItem,
-      header: <ListHeading title={words.heading} add={counted.length > 0 && add} />,
-      empty: (
-        <EmptyCard message={awaitsEntries ? strings.calendars.noEventsYet.reading : words.empty} add={add} />
+      header: (
+        <>
+          <ListHeading title={words.heading} add={counted.length > 0 && add} />
+          {counted.length > 0 && <MissingEventsHint />}
+        </>
       ),
+      empty: <NoEventsCard message={words.empty} add={add} />,
       footer: few.length < counted.length && (
         <Fold
           open={showsAll}
@@ -79,7 +80,7 @@ export function useScheduleList({ words, rows, newEntry, onRemove }) {
       ),
     };
     return hidden.length > 0 ? [main, folded] : [main];
-  }, [words, rows, newEntry, onRemove, open, showsAll, showsHidden, savedStart, awaitsEntries]);
+  }, [words, rows, newEntry, onRemove, open, showsAll, showsHidden, savedStart]);
 
   return { sections, sheet };
 }

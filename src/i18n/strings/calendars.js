@@ -31,7 +31,7 @@ export const calendars = {
   noEventsYet: {
     reading: 'Reading your calendars…',
     slow: 'Still reading your calendars…',
-    failed: 'Events show here once your calendars can be read',
+    failed: 'A calendar could not be read, so its events may be missing here',
   },
   noCalendar: 'Choose a calendar to see its events',
   kinds: {
@@ -63,9 +63,7 @@ export const calendars = {
     slow: 'Reading your calendars is taking a long time.',
     failed: 'A calendar could not be read.',
   },
-  eventsStay: 'Events from the last read still count.',
-  noEventsStay: (roles) =>
-    `No events count from your ${roles.join(' or ').toLowerCase()}, since no earlier read is stored.`,
+  eventsStay: 'Anything that was read earlier still counts.',
   gone: (role, title) =>
     `Your ${role.toLowerCase()}${title && ` “${title}”`} is no longer on this iPhone, so its events do not count.`,
 };

@@ -68,6 +68,9 @@ export const plan = {
     workHours: 'work hours',
     outsideHours: 'outside work hours',
   },
+  unread: 'An event in your calendar',
+  titleToCome: 'Reading its title…',
+  titleUnreadable: 'Its title shows once the calendar can be read',
   fromCalendar: (when, others) => `${when} · in your calendar${others > 0 ? `, with ${others} more` : ''}`,
 };
 

@@ -30,6 +30,8 @@ export const problems = {
   leadOutOfRange: `The lead time must be 0 to ${LIMITS.meetingLeadMin} minutes.`,
   sameCalendar: 'That calendar already has another role. Each needs a calendar of its own.',
   calendarAccessFailed: 'Calendar access could not be requested. Try again.',
+  calendarAccessUnconfirmed:
+    'iOS has not confirmed calendar access. If you allowed it, close Work Blocker in the app switcher and open it again.',
 
   saveFailed: 'That could not be saved, and nothing has changed. Check that your iPhone has free storage.',
   settingsUnreadable: 'Your saved settings could not be read.',

@@ -1,4 +1,4 @@
-import { chosenRoles, idSetting, ROLES } from '../../constants/calendarRoles';
+import { idSetting, ROLES } from '../../constants/calendarRoles';
 
 // Which calendar has which role.
 
@@ -31,11 +31,6 @@ function followRole(settings, role, listing) {
   return { ...settings, [idSetting(role)]: null, calendarNames: { ...settings.calendarNames, [role]: name } };
 }
 
-/** The settings and events after a look at the phone's calendars. One with a new id keeps its role and its events. */
-export function followListing({ settings: before, events }, listing) {
-  const settings = ROLES.reduce((followed, role) => followRole(followed, role, listing), before);
-  const kept = chosenRoles(settings)
-    .filter((role) => before[idSetting(role)] in events)
-    .map((role) => [settings[idSetting(role)], events[before[idSetting(role)]]]);
-  return { settings, events: Object.fromEntries(kept) };
-}
+/** The settings after a look at the phone's calendars. One with a new id keeps its role. */
+export const followListing = (settings, listing) =>
+  ROLES.reduce((followed, role) => followRole(followed, role, listing), settings);

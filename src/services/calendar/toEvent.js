@@ -1,7 +1,7 @@
 import { LIMITS } from '../../constants/limits';
 import { datesOf, doubtsInNotes, localDate, tidy } from '../../engine';
 
-// Room for a keyword late in a long title, without storing a pasted essay.
+// Room for a keyword late in a long title, without a pasted essay in a mark.
 const TITLE_LENGTH = 5 * LIMITS.noteLength;
 
 export const titleOf = (native) => tidy(tidy(native.title).slice(0, TITLE_LENGTH));
@@ -23,7 +23,6 @@ export function toEvent(native, reply, readOnly) {
   const occurrence = allDay ? localDate(originalStartOf(native)) : String(originalStartOf(native));
   const event = { key: `${id} ${occurrence}`, occurrence, title, start: span.start, end: span.end };
 
-  // A flag that is off is left out, which halves what is stored.
   if (allDay) Object.assign(event, { allDay: true }, datesOf(span));
   // iOS says "cancelled"; the library's own constant is "canceled".
   if (status === 'cancelled' || status === 'canceled') event.cancelled = true;

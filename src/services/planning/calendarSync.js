@@ -4,64 +4,58 @@ import { calendarsInUse } from '../../constants/calendarRoles';
 import { followListing } from '../calendar/choices';
 import { readEvents, readListing } from '../calendar/readCalendars';
 import { whenOverdue } from '../deadline';
-import { rethrowAs } from '../problem';
+import { Problem, rethrowAs } from '../problem';
 import { changeSettings } from './edits';
 
-/** The user may have chosen another calendar, or reset the app, during the read. */
-const storeEvents = (calendarId, list) => (records) => {
-  const isInUse = calendarsInUse(records.settings).some(({ id }) => id === calendarId);
-  return isInUse ? { events: { ...records.events, [calendarId]: list } } : {};
-};
+// iOS does not say when a fetch has ended. What it brings arrives as a change, and so as another read.
+const TIME_FOR_A_FETCH = 15_000;
 
-/** Null says that a calendar has no events to go by, so that the plan stops waiting for them. */
-const stopWaiting = ({ settings, events }) => ({
-  events: { ...Object.fromEntries(calendarsInUse(settings).map(({ id }) => [id, null])), ...events },
-});
+/** Events that are as they were need not be classified again. */
+const keepEvents = (id, list) => (records) =>
+  isEqual(list, records.events[id]) ? {} : { events: { ...records.events, [id]: list } };
 
 /**
- * Keeps the stored events in step with the phone's calendars, outside the planner's turns, so that no edit waits.
+ * Reads the phone's calendars outside the planner's turns, so that no edit waits, and hands each result to it.
  * It publishes `calendarRead`: 'reading', 'slow', 'failed' or 'done'.
  */
-export function createCalendarSync(device, planner, { publish, inBackground }) {
+export function createCalendarSync(device, planner, publish) {
   const { calendars, calendarExtras, screenTime, clock, logError } = device;
   const inTurn = pLimit(1);
-  let openReads = 0;
+  let openJobs = 0;
   let fetchIsDue = false;
 
-  async function record(change) {
-    await planner.loadEvents();
-    const records = planner.snapshot()?.records;
-    const isNews = records && !isEqual({ ...records, ...change(records) }, records);
-    if (isNews) await planner.changeEvenIfUnsaved(change);
+  /** People glance at the app and leave, so it stays awake until the last job has ended. */
+  async function stayAwakeFor(job) {
+    openJobs += 1;
+    screenTime.stayAwake(true).catch(logError);
+    await job().catch(logError);
+    openJobs -= 1;
+    if (openJobs === 0) await screenTime.stayAwake(false).catch(logError);
   }
+
+  const fetchAccounts = () => calendarExtras.fetchAccounts().then(() => clock.sleep(TIME_FOR_A_FETCH));
 
   /** Rejects at the end if any calendar could not be read. */
   async function readAll() {
-    await planner.loadEvents();
     const { status } = await calendars.getCalendarPermissionsAsync();
-    await record(changeSettings({ calendarAccess: status }));
+    await planner.takeInRead(changeSettings({ calendarAccess: status }));
     if (status !== 'granted') return;
-    if (fetchIsDue) calendarExtras.fetchAccounts().catch(logError);
+    if (fetchIsDue) stayAwakeFor(fetchAccounts);
     fetchIsDue = false;
 
     const listing = await readListing(device);
     publish({ calendarListing: listing });
-    await record((records) => followListing(records, listing));
+    await planner.takeInRead((records) => ({ settings: followListing(records.settings, listing) }));
 
     const { settings, keywords } = planner.snapshot().records;
     const failures = [];
     // One at a time, since the library's calls share a queue.
     for (const { role, id } of calendarsInUse(settings)) {
       await readEvents(device, { ...listing.find((listed) => listed.id === id), role }, keywords)
-        .then((events) => record(storeEvents(id, events)))
+        .then((list) => planner.takeInRead(keepEvents(id, list)))
         .catch((error) => failures.push(error));
     }
     if (failures.length > 0) throw failures[0];
-  }
-
-  function report(calendarRead) {
-    publish({ calendarRead });
-    return record(stopWaiting);
   }
 
   async function readUnlessOvertaken() {
@@ -69,19 +63,15 @@ export function createCalendarSync(device, planner, { publish, inBackground }) {
     await clock.whenIdle();
     if (inTurn.pendingCount > 0) return;
     const isWhole = await readAll().then(() => true, logError);
-    if (inTurn.pendingCount === 0) await report(isWhole ? 'done' : 'failed');
+    if (inTurn.pendingCount === 0) publish({ calendarRead: isWhole ? 'done' : 'failed' });
   }
 
-  /** People glance at the app and leave, so it stays awake until Screen Time has the result. */
-  async function read() {
-    openReads += 1;
-    screenTime.stayAwake(true).catch(logError);
-    publish({ calendarRead: 'reading' });
-    await inTurn(readUnlessOvertaken).finally(whenOverdue(() => inBackground(report('slow'))));
-    await planner.whenEnforced();
-    openReads -= 1;
-    if (openReads === 0) await screenTime.stayAwake(false).catch(logError);
-  }
+  const read = () =>
+    stayAwakeFor(async () => {
+      publish({ calendarRead: 'reading' });
+      await inTurn(readUnlessOvertaken).finally(whenOverdue(() => publish({ calendarRead: 'slow' })));
+      await planner.whenEnforced();
+    });
 
   return {
     read,
@@ -90,6 +80,9 @@ export function createCalendarSync(device, planner, { publish, inBackground }) {
     async requestAccess() {
       await calendars.requestCalendarPermissionsAsync().catch(rethrowAs('calendarAccessFailed'));
       await read();
+      // iOS has been reported to keep this status after Allow, until the app is restarted.
+      const { status } = await calendars.getCalendarPermissionsAsync();
+      if (status === 'undetermined') throw new Problem('calendarAccessUnconfirmed');
     },
   };
 }

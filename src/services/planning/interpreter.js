@@ -1,70 +1,56 @@
 import isEqual from 'fast-deep-equal';
 import memoizeOne from 'memoize-one';
-import { calendarsInUse, ROLES } from '../../constants/calendarRoles';
-import {
-  adjustEntries,
-  classifyEvents,
-  daysAhead,
-  namesOnHome,
-  scheduleWith,
-  startOfDayAt,
-} from '../../engine';
+import { shallow } from 'zustand/vanilla/shallow';
+import { calendarsInUse, chosenRoles, ROLES } from '../../constants/calendarRoles';
+import { classifyEvents, findingsOf, listEntries, markEntries, scheduleWith } from '../../engine';
+
+/** A step runs again only if one of its inputs has been replaced, so an Allow runs none. */
+const remembering = (step) => memoizeOne(step, ([inputs], [lastInputs]) => shallow(inputs, lastInputs));
+
+/** Gives a function from one calendar's events to its `entries` and `findings`. */
+function createRoleInterpreter(role) {
+  const [classify, mark] = [classifyEvents, markEntries].map(remembering);
+  // If the new findings equal the stored ones, those stay, and so nothing is written.
+  const find = remembering((inputs, stored) => {
+    const found = findingsOf(inputs);
+    return isEqual(found, stored) ? stored : found;
+  });
+  return (events, { keywords, workDays, marks, settings, findings }, zone) => {
+    const entries = mark({ entries: classify({ role, events, keywords, workDays, zone }), marks });
+    return {
+      role,
+      entries,
+      findings: find({ entries, meetingsOpen: settings.meetingsOpen }, findings[role]),
+    };
+  };
+}
 
 /**
- * Works out what the records mean: the calendars' `entries`, the engine's `schedule`, and `namesOnHome`.
- * The last two are stored as the digest, so a launch needs no event before it shows Home and asks Screen Time.
+ * Gives a function that works out what the records mean: the `entries` and `findings` that count, the engine's
+ * `schedule`, and the `records` to keep. A calendar that has not been read in this launch keeps its stored findings.
  */
-export function createInterpreter({ clock }, cache) {
-  // Each step remembers its last result, so that Allow, Hide or a new rota does not classify every event again.
-  const classifiers = Object.fromEntries(ROLES.map((role) => [role, memoizeOne(classifyEvents, isEqual)]));
-  const adjusted = memoizeOne(adjustEntries, isEqual);
-  const scheduled = memoizeOne(scheduleWith, isEqual);
-  const named = memoizeOne(namesOnHome);
+export function createInterpreter({ clock }) {
+  const interpreters = Object.fromEntries(ROLES.map((role) => [role, createRoleInterpreter(role)]));
+  const joinEntries = memoizeOne((...lists) => lists.flat());
+  const joinFindings = memoizeOne((...lists) => lists.flat());
+  const [list, compile] = [listEntries, scheduleWith].map(remembering);
 
-  const classify = (role, events, { keywords, workDays }) =>
-    classifiers[role]({ role, events, keywords, workDays }, clock.zone());
-
-  /** All that a schedule follows from, apart from the events. */
-  function basisOf({ settings, workDays, shifts, daysOff, keywords, marks }) {
+  return (records) => {
+    const { settings, workDays, shifts, daysOff, events } = records;
     const { meetingsOpen, meetingLeadMin } = settings;
-    const [zone, calendars] = [clock.zone(), calendarsInUse(settings)];
-    return { zone, calendars, workDays, shifts, daysOff, keywords, marks, meetingsOpen, meetingLeadMin };
-  }
+    const [inUse, zone] = [calendarsInUse(settings), clock.zone()];
+    const byRole = Object.fromEntries(chosenRoles(settings).map((role) => [role, records.findings[role]]));
+    const read = inUse
+      .filter(({ id }) => events[id])
+      .map(({ role, id }) => interpreters[role](events[id], records, zone));
+    for (const calendar of read) byRole[calendar.role] = calendar.findings;
 
-  return {
-    interpret(records) {
-      const basis = basisOf(records);
-      const lists = basis.calendars.map(({ role, id }) => classify(role, records.events[id] ?? [], basis));
-      const entries = adjusted(lists, { marks: basis.marks, daysOff: basis.daysOff });
-      const schedule = scheduled(entries, basis);
-      return { entries, schedule, namesOnHome: named(entries, startOfDayAt(clock.now())) };
-    },
-
-    /** Null unless it was made from these records, and Home can be drawn from it. */
-    loadDigest: (records) =>
-      cache.read(
-        'digest',
-        ({ basis, schedule, namesOnHome: names }) =>
-          isEqual(basis, basisOf(records)) &&
-          [names, schedule.shiftStarts].every(Array.isArray) &&
-          daysAhead(schedule, null, clock.now()),
-      ),
-
-    /** The records with the stored events of each calendar that has none yet. */
-    async withEvents(records) {
-      const events = { ...records.events };
-      for (const { role, id } of calendarsInUse(records.settings)) {
-        const stored = !events[id] && (await cache.read(id, (list) => classify(role, list, records)));
-        if (stored) events[id] = stored;
-      }
-      return { ...records, events };
-    },
-
-    /** A digest that lacks a calendar is not stored, since a launch would take it for whole. */
-    async saveDigest({ records, schedule, namesOnHome: names }) {
-      const basis = basisOf(records);
-      if (!records.events || !basis.calendars.every(({ id }) => records.events[id])) return;
-      await cache.save(records, { basis, schedule, namesOnHome: names });
-    },
+    const findings = joinFindings(...inUse.map(({ role }) => byRole[role]).filter(Boolean));
+    return {
+      records: { ...records, findings: byRole },
+      findings,
+      entries: list({ entries: joinEntries(...read.map(({ entries }) => entries)), findings, daysOff }),
+      schedule: compile({ findings, workDays, shifts, daysOff, meetingsOpen, meetingLeadMin, zone }),
+    };
   };
 }

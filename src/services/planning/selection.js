@@ -1,7 +1,7 @@
 import { NO_SELECTION } from '../../constants/initialRecords';
 import { LIMITS } from '../../constants/limits';
 import { changeSettings } from './edits';
-import { Problem } from '../problem';
+import { Problem, rethrowAs } from '../problem';
 
 const AUTHORIZATION_ERRORS = ['noPasscode', 'noAccount', 'restricted', 'noConnection', 'conflict'];
 
@@ -21,9 +21,8 @@ export const createSelection = ({ screenTime }, planner) => ({
     const { screenTimeAuthorized, selectionToken, selectionTrouble } = planner.snapshot().records.settings;
     if (!screenTimeAuthorized) throw new Problem('accessNeeded');
     // Void ticks would look like a choice, and block nothing.
-    const picked = await screenTime.presentPicker(selectionTrouble ? null : selectionToken).catch(() => {
-      throw new Problem('pickerFailed');
-    });
+    const ticked = selectionTrouble ? null : selectionToken;
+    const picked = await screenTime.presentPicker(ticked).catch(rethrowAs('pickerFailed'));
     if (!picked) return;
 
     const largest = Math.max(...Object.values(picked.counts));

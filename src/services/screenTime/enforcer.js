@@ -44,7 +44,7 @@ export function createEnforcer({ screenTime, clock }, publish) {
       publish({ enforcement: PENDING });
     },
 
-    /** If the outcome calls for other settings, it awaits `learn(settings, isNewest)` and claims nothing. */
+    /** If the outcome calls for other settings, it awaits `learn(thoseSettings, isNewest)` and claims nothing. */
     async enforce(snapshot, { fromNothing, learn }) {
       const attempt = (attempts += 1);
       const isNewest = () => attempt === attempts;
@@ -59,11 +59,8 @@ export function createEnforcer({ screenTime, clock }, publish) {
       if (!isNewest()) return;
 
       wasUnauthorized ||= failures.includes('unauthorized');
-      const judged = {
-        ...settings,
-        ...judgeAccess(settings, { status, activities, failures, wasUnauthorized }),
-      };
-      if (!isEqual(judged, settings)) return learn(judged, isNewest);
+      const learnt = judgeAccess(settings, { status, activities, failures, wasUnauthorized });
+      if (!isEqual({ ...settings, ...learnt }, settings)) return learn(learnt, isNewest);
       publish({ enforcement: { state: confirmed ? 'confirmed' : 'failed', problem: failures[0] ?? null } });
     },
 

@@ -1,53 +1,61 @@
+import { ROLES } from '../../constants/calendarRoles';
 import { INITIAL_KEYWORDS, INITIAL_WORK_DAYS } from '../../constants/initialRecords';
 import { Problem } from '../problem';
+import { readFindings, writeFindings } from './findingsTable';
 import { MIGRATIONS, TABLES } from './schema';
 import { createSqliteFile } from './sqliteFile';
 import { readTables, replaceRows } from './tables';
 
-/** The parts of the records that the database holds. */
-export const DATABASE_PARTS = ['workDays', 'shifts', 'daysOff', 'keywords', 'marks', 'override'];
+const ENTERED_PARTS = ['workDays', 'shifts', 'daysOff', 'keywords', 'marks', 'override'];
 
-async function writeParts(db, { override, ...lists }, before = {}) {
-  const tables = override === undefined ? lists : { ...lists, overrides: override ? [override] : [] };
-  for (const [table, rows] of Object.entries(tables))
-    await replaceRows(db, table, TABLES[table], rows, before[table]);
-}
+const writePart = (db, name, value, before) =>
+  name === 'override'
+    ? replaceRows(db, 'overrides', TABLES.overrides, value ? [value] : [])
+    : replaceRows(db, name, TABLES[name], value, before);
 
-/** What the user entered, apart from settings. Calls must not overlap: a connection has one transaction. */
-export function createDatabase({ sqlite, newId, logError }) {
+/** All stored records but the settings. Calls must not overlap: a connection has one transaction. */
+export function createDatabase({ sqlite, newId }) {
   const file = createSqliteFile(sqlite, 'work-blocker.db');
 
   async function migrate(db, version) {
-    await db.withTransactionAsync(async () => {
-      for (const migration of MIGRATIONS.slice(version)) await migration(db);
-      await db.execAsync(`PRAGMA user_version = ${MIGRATIONS.length}`);
-      if (version > 0) return;
-      const keywords = INITIAL_KEYWORDS.map((keyword) => ({ id: newId(), ...keyword }));
-      await writeParts(db, { workDays: INITIAL_WORK_DAYS, keywords });
-    });
-    // Or the titles in a dropped table would stay in the file, and so in backups.
-    if (version > 0) await db.execAsync('VACUUM').catch(logError);
+    for (const migration of MIGRATIONS.slice(version)) await migration(db, version);
+    await db.execAsync(`PRAGMA user_version = ${MIGRATIONS.length}`);
+    if (version > 0) return;
+    const keywords = INITIAL_KEYWORDS.map((keyword) => ({ id: newId(), ...keyword }));
+    await writePart(db, 'keywords', keywords);
+    await writePart(db, 'workDays', INITIAL_WORK_DAYS);
   }
 
   return {
-    /** It awaits `beforeMigrating(version, db)` if the database is old, or at version 0 and so about to be made. */
-    async load(beforeMigrating) {
+    ...file,
+
+    /** It awaits `beforeCreating()` if there is no database yet. */
+    async load(beforeCreating) {
       const db = await file.open();
       const { user_version: version } = await db.getFirstAsync('PRAGMA user_version');
       if (version > MIGRATIONS.length) throw new Problem('newerData');
-      if (version < MIGRATIONS.length) await beforeMigrating(version, db).then(() => migrate(db, version));
+      if (version === 0) await beforeCreating();
+      if (version < MIGRATIONS.length) await db.withTransactionAsync(() => migrate(db, version));
 
-      const { overrides, ...lists } = await readTables(db, TABLES);
+      const [{ overrides, unfinishedUpgrades, ...lists }, findings] = await Promise.all([
+        readTables(db, TABLES),
+        readFindings(db),
+      ]);
       if (lists.workDays.length !== INITIAL_WORK_DAYS.length) throw new Error('Weekdays are missing');
-      return { ...lists, override: overrides[0] ?? null };
+      const records = { ...lists, override: overrides[0] ?? null, findings };
+      return { records, upgradingFrom: unfinishedUpgrades[0]?.fromVersion };
     },
 
-    /** Writes the given parts in one transaction. `before` are the parts as they are stored. */
-    async save(parts, before) {
+    /** Writes, in one transaction, the parts of `records` that are not those of `stored`. */
+    async save(records, stored) {
+      const names = ENTERED_PARTS.filter((name) => records[name] !== stored[name]);
+      const roles = ROLES.filter((role) => records.findings[role] !== stored.findings[role]);
+      if (names.length + roles.length === 0) return;
       const db = await file.open();
-      await db.withTransactionAsync(() => writeParts(db, parts, before));
+      await db.withTransactionAsync(async () => {
+        for (const name of names) await writePart(db, name, records[name], stored[name]);
+        for (const role of roles) await writeFindings(db, role, records.findings[role]);
+      });
     },
-
-    erase: file.erase,
   };
 }

@@ -1,7 +1,7 @@
-import { readVersion1Events } from './oldEvents';
+import { readVersion1Events } from './upgrade';
 import { readTables, replaceRows } from './tables';
 
-/** The columns of each table. `overrides` holds one row at most. */
+/** The columns of each table but `findings`. `overrides` and `unfinishedUpgrades` hold one row at most. */
 export const TABLES = {
   workDays: ['weekday', 'enabled', 'startMin', 'endMin'],
   shifts: ['id', 'start', 'end', 'note'],
@@ -9,8 +9,12 @@ export const TABLES = {
   keywords: ['id', 'kind', 'text'],
   overrides: ['kind', 'start', 'until'],
   marks: ['role', 'origin', 'title', 'times', 'occurrence', 'eventKey', 'hidden'],
+  unfinishedUpgrades: ['fromVersion'],
 };
 
+export const CREATE_FINDINGS = 'CREATE TABLE findings (role TEXT PRIMARY KEY, spans TEXT NOT NULL)';
+
+/** Less `events` and `transitions`, which later versions would only drop. */
 const createVersion1 = (db) =>
   db.execAsync(`CREATE TABLE workDays (
      weekday INTEGER PRIMARY KEY, enabled INTEGER NOT NULL, startMin INTEGER NOT NULL, endMin INTEGER NOT NULL);
@@ -18,12 +22,7 @@ const createVersion1 = (db) =>
    CREATE TABLE daysOff (id TEXT PRIMARY KEY, startDate TEXT NOT NULL, endDate TEXT NOT NULL, label TEXT NOT NULL);
    CREATE TABLE keywords (id TEXT PRIMARY KEY, kind TEXT NOT NULL, text TEXT NOT NULL);
    CREATE TABLE overrides (kind TEXT NOT NULL, start INTEGER NOT NULL, until INTEGER NOT NULL);
-   CREATE TABLE hiddenMarks (mark TEXT PRIMARY KEY);
-   CREATE TABLE events (
-     "key" TEXT NOT NULL, id TEXT NOT NULL, calendarId TEXT NOT NULL, title TEXT NOT NULL,
-     start INTEGER NOT NULL, "end" INTEGER NOT NULL, allDay INTEGER NOT NULL, startDate TEXT, endDate TEXT,
-     cancelled INTEGER NOT NULL, declined INTEGER);
-   CREATE TABLE transitions (at INTEGER PRIMARY KEY, blocked INTEGER NOT NULL, reason TEXT NOT NULL);`);
+   CREATE TABLE hiddenMarks (mark TEXT PRIMARY KEY);`);
 
 /** A mark names a title and start in place of an event's key, unless that would also hide an event that counted. */
 async function upgradeToVersion2(db) {
@@ -42,7 +41,7 @@ async function upgradeToVersion2(db) {
     const isOnlyOne = event && !counted.has(likenessOf(event));
     return { mark: isOnlyOne ? `event ${event.title}\n${event.occurrence}` : key, hidden: true };
   });
-  await db.execAsync(`DROP TABLE hiddenMarks; DROP TABLE IF EXISTS events; DROP TABLE IF EXISTS transitions;
+  await db.execAsync(`DROP TABLE hiddenMarks; DROP TABLE IF EXISTS transitions;
     CREATE TABLE marks (mark TEXT, hidden INTEGER NOT NULL);`);
   await replaceRows(db, 'marks', ['mark', 'hidden'], marks);
 }
@@ -66,5 +65,11 @@ async function upgradeToVersion3(db) {
   await replaceRows(db, 'marks', ['role', 'title', 'occurrence', 'eventKey', 'hidden'], rows);
 }
 
+/** The old events stay until their findings are saved, and so does the row that says where to find them. */
+async function upgradeToVersion4(db, fromVersion) {
+  await db.execAsync(`${CREATE_FINDINGS}; CREATE TABLE unfinishedUpgrades (fromVersion INTEGER NOT NULL);`);
+  if (fromVersion > 0) await db.runAsync('INSERT INTO unfinishedUpgrades VALUES (?)', fromVersion);
+}
+
 /** Entry n takes the database from version n to n + 1. None may use the engine, which changes under it. */
-export const MIGRATIONS = [createVersion1, upgradeToVersion2, upgradeToVersion3];
+export const MIGRATIONS = [createVersion1, upgradeToVersion2, upgradeToVersion3, upgradeToVersion4];

@@ -1,23 +1,23 @@
 import { withDeadline } from '../deadline';
 import { rethrowAs } from '../problem';
-import { createCache } from './cache';
-import { createDatabase, DATABASE_PARTS } from './database';
-import { readOldEvents } from './oldEvents';
+import { createDatabase } from './database';
 import { createSettingsStore } from './settingsStore';
+import { createUpgrade } from './upgrade';
 
-/** The records, across the settings, the database and the cache. Calls must not overlap. */
+/** The records, across the settings and the database. Calls must not overlap. */
 export function createStorage(device) {
-  const cache = createCache(device);
   const database = createDatabase(device);
+  const upgrade = createUpgrade(device, database);
   const settingsStore = createSettingsStore(device.keyValueStore);
   let stored = {};
   let resetWanted = false;
 
+  const eraseDatabase = () => upgrade.eraseOldFiles().then(database.erase);
+
   /** Screen Time goes first, so that no shield outlives the data. The settings go last: they note the reset. */
   async function finishReset() {
     await withDeadline(device.screenTime.clear());
-    await cache.erase();
-    await database.erase();
+    await eraseDatabase();
     await settingsStore.erase();
     resetWanted = false;
   }
@@ -32,36 +32,29 @@ export function createStorage(device) {
   }
 
   return {
-    cache,
-
+    /** The records. Only during an upgrade do they come with events. */
     async load() {
       let settings = await loadSettingsAfterAnyReset();
-      let events;
-      async function beforeMigrating(version, db) {
-        if (version > 0) {
-          // Events can be read again, so no trouble with them stops an upgrade.
-          events = await readOldEvents(version, db, device.sqlite).catch(device.logError);
-          if (events) await cache.save({ settings, events }).catch(device.logError);
-        } else if (settings.onboarded) {
-          // Noted first, or after a restart the default hours would pass for the user's own.
-          settings = { ...settings, onboarded: false, hoursLost: true };
-          await settingsStore.save(settings);
-        }
+      // Noted first, or after a restart the default hours would pass for the user's own.
+      async function noteLostHours() {
+        if (!settings.onboarded) return;
+        settings = { ...settings, onboarded: false, hoursLost: true };
+        await settingsStore.save(settings);
       }
-      const entered = await database.load(beforeMigrating).catch(rethrowAs('databaseUnreadable'));
-      stored = { ...entered, settings };
-      return { ...stored, events };
+      const loaded = await database.load(noteLostHours).catch(rethrowAs('databaseUnreadable'));
+      stored = { ...loaded.records, settings };
+      return { ...stored, events: await upgrade.loadOldEvents(loaded.upgradingFrom, stored) };
     },
 
-    /** Writes those of the given parts of the records that have changed. */
-    async save(parts) {
-      const isNew = (name) => name in parts && parts[name] !== stored[name];
-      const entered = Object.fromEntries(DATABASE_PARTS.filter(isNew).map((name) => [name, parts[name]]));
-      if (DATABASE_PARTS.some(isNew)) await database.save(entered, stored);
-      stored = { ...stored, ...entered };
-      if (isNew('settings')) await settingsStore.save(parts.settings);
-      stored.settings = parts.settings ?? stored.settings;
-      if (parts.events) await cache.save(parts);
+    async saveDatabase(records) {
+      await database.save(records, stored);
+      stored = { ...records, settings: stored.settings };
+      await upgrade.finish(records).catch(device.logError);
+    },
+
+    async saveSettings({ settings }) {
+      await settingsStore.save(settings);
+      stored = { ...stored, settings };
     },
 
     stored: () => stored,
@@ -76,7 +69,7 @@ export function createStorage(device) {
     /** Erases only the store that a failed `load` named in its problem. */
     async discard(problem) {
       if (problem === 'settingsUnreadable') await settingsStore.erase();
-      if (problem === 'databaseUnreadable') await database.erase();
+      if (problem === 'databaseUnreadable') await eraseDatabase();
     },
   };
 }

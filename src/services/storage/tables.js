@@ -1,6 +1,6 @@
 // Rows cross to and from SQLite as one JSON value, since one by one is slow with hundreds of them.
 
-const BOOLEAN_COLUMNS = ['enabled', 'hidden', 'allDay', 'cancelled', 'declined'];
+const withBooleans = (column, value) => (['enabled', 'hidden'].includes(column) ? value === 1 : value);
 
 /** The leading rows that `before` also has stay where they are, so adding one to hundreds writes one. */
 export async function replaceRows(db, table, columns, rows, before = []) {
@@ -24,15 +24,7 @@ export async function readTables(db, columnsByTable) {
              FROM (SELECT * FROM ${table} ORDER BY rowid) AS ordered) AS ${table}`;
   });
   const texts = await db.getFirstAsync(`SELECT ${selections}`);
-
-  function rowsOf(table, columns) {
-    const rows = JSON.parse(texts[table]);
-    for (const column of columns.filter((name) => BOOLEAN_COLUMNS.includes(name))) {
-      for (const row of rows) row[column] = row[column] === 1;
-    }
-    return rows;
-  }
   return Object.fromEntries(
-    Object.entries(columnsByTable).map(([table, columns]) => [table, rowsOf(table, columns)]),
+    Object.keys(texts).map((table) => [table, JSON.parse(texts[table], withBooleans)]),
   );
 }
