@@ -1,5 +1,5 @@
 import { setZone } from '../simulator/phone/zone';
-import { endAfterMove, proposeShift } from '../src/engine';
+import { endAfterMove, proposeShift, proposeShiftOn } from '../src/engine';
 import { allDay, march, span, timed } from './march';
 import { onboarded } from './onboardedApp';
 
@@ -25,14 +25,20 @@ test.each([
     'a minute earlier',
     '04T08:59',
     { events: [allDay('OOO', '04', { end: '2027-03-05' })] },
-    span('04T18:00', '05T08:00'),
+    span('04T08:59', '04T09:00'),
   ],
-  ['with no workday', '03T10:00', { days: week({ enabled: false }) }, span('03T18:00', '04T08:00')],
+  [
+    'before a vacation',
+    '03T10:00',
+    { events: [allDay('OOO', '04', { end: '2027-03-12' })] },
+    span('03T17:00', '04T09:00'),
+  ],
+  ['with no workday', '03T10:00', { days: week({ enabled: false }) }, span('03T10:00', '04T09:00')],
   [
     'with no block',
     '03T10:00',
     { days: week({ enabled: true, startMin: 0, endMin: 0 }) },
-    span('03T18:00', '04T08:00'),
+    span('03T18:00', '04T09:00'),
   ],
 ])('a new shift %s', async (_, time, { events, days = [] }, expected) => {
   const { app } = await onboarded(events);
@@ -51,4 +57,22 @@ test.each([
 
 test('a start that passes the end on the same date keeps the length', () => {
   expect(endAfterMove(span('12T03:00', '12T09:00'), march('12T09:00'))).toBe(march('12T15:00'));
+});
+
+test.each([
+  ['its own evening before', span('13T02:00', '13T08:00'), '12T18:00'],
+  ['two evenings before', span('13T09:00', '15T09:00'), '11T18:00'],
+  ['the morning of its last day', span('02T17:00', '13T17:00'), '13T09:00'],
+])('a start that is moved to %s leaves the end alone', (_, shift, to) => {
+  expect(endAfterMove(shift, march(to))).toBe(shift.end);
+});
+
+test.each([
+  ['a late meeting', [timed('Sync', '10T19:00', '10T20:00')], span('10T20:00', '11T09:00')],
+  ['one day off', [allDay('OOO', '10')], span('10T09:00', '11T09:00')],
+  ['a long vacation', [allDay('OOO', '08', { end: '2027-03-19' })], span('10T09:00', '11T09:00')],
+  ['no block', [timed('Pikett', '08T09:00', '15T09:00')], span('10T18:00', '11T09:00')],
+])('a new shift on another date, which has %s', async (_, events, expected) => {
+  const { app } = await onboarded(events);
+  expect(proposeShiftOn(app.state().schedule, march('10T03:05'))).toEqual(expected);
 });

@@ -10,7 +10,7 @@ export { allWithTitle, isOnTitle, onlyThisOne, withMark, withMarkUndone } from '
 export { newOverride, previewOverrides, reviseOverride } from './overrides';
 export { buildPlan, describeMoment, planEnd } from './plan';
 export { ALWAYS_AVAILABLE, compileSchedule, touchesShift } from './schedule';
-export { endAfterMove, proposeShift } from './shiftTimes';
+export { endAfterMove, proposeShift, proposeShiftOn } from './shiftTimes';
 export { byStart } from './spans';
 export {
   DAY,

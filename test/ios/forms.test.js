@@ -21,7 +21,7 @@ async function readingsOf(other, field, values) {
 test('a shift’s end moves by as many days as its start, and stays for another time of day', async () => {
   await openSchedule();
   await tap('Add shift');
-  expect(await readingsOf('End', 'Start', ['2027-03-12 18:00'])).toEqual(['Sat 13 Mar 09:00']);
+  expect(await readingsOf('End', 'Start', ['2027-03-11 18:00'])).toEqual(['Fri 12 Mar 09:00']);
   await tap('Save');
   await tap(/^Edit On-call shift/);
   expect(await readingsOf('End', 'Start', ['2027-03-05 18:00', '2027-03-05 22:00'])).toEqual([
@@ -53,11 +53,11 @@ test('a day off is one date until a range is asked for, and then each end stays 
   await tap('Edit Day off, Mon 29 Mar');
   expect(screen.getByText('Lasts 1 day.')).toBeVisible();
   await tap('Several days', 'switch');
-  expect(await readingsOf('Last day', 'First day', days(31, 26))).toEqual(['Wed 31 Mar', 'Mon 29 Mar']);
-  expect(screen.getByText('Lasts 4 days.')).toBeVisible();
+  expect(await readingsOf('Last day', 'First day', days(31, 26))).toEqual(['Wed 31 Mar', 'Wed 31 Mar']);
+  expect(screen.getByText('Lasts 6 days.')).toBeVisible();
   await tap('Save');
 
-  await tap('Edit Day off, Fri 26 Mar – Mon 29 Mar');
+  await tap('Edit Day off, Fri 26 Mar – Wed 31 Mar');
   await tap('Several days', 'switch');
   await tap('Save');
   expect(button('Edit Day off, Fri 26 Mar')).toBeVisible();

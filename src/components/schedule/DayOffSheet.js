@@ -1,7 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { getISODay } from 'date-fns/getISODay';
-import { useRef } from 'react';
 import { DAY, localDate, startOfDate, touchesShift } from '../../engine';
 import { useActions, useBlocker } from '../../hooks/useBlocker';
 import { useForm } from '../../hooks/useForm';
@@ -24,6 +23,14 @@ export function newDayOff(now, workDays) {
 
 const dateOf = (instant) => (Number.isNaN(instant) ? '' : localDate(instant));
 
+/** `end` is the last day of a range. It is kept while "Several days" is off, and a single date has none yet. */
+function valuesOf({ startDate, endDate, label }) {
+  const isRange = endDate !== startDate;
+  return { start: startOfDate(startDate), end: isRange ? startOfDate(endDate) : NaN, isRange, label };
+}
+
+const lastDayOf = ({ start, end, isRange }) => (isRange ? end : start);
+
 /** The length of the days, and whether a shift overrules some of them. */
 function Summary({ start, end }) {
   const days = differenceInCalendarDays(end, start) + 1;
@@ -41,27 +48,24 @@ function Summary({ start, end }) {
 export function DayOffSheet(sheet) {
   const { entry: dayOff, onSaved } = sheet.item;
   const { saveDayOff } = useActions();
-  const { id, startDate, endDate, label } = dayOff;
   const form = useForm(
-    { start: startOfDate(startDate), end: startOfDate(endDate), isRange: endDate !== startDate, label },
+    valuesOf(dayOff),
     (values) =>
-      saveDayOff({ id, startDate: dateOf(values.start), endDate: dateOf(values.end), label: values.label }),
+      saveDayOff({
+        id: dayOff.id,
+        startDate: dateOf(values.start),
+        endDate: dateOf(lastDayOf(values)),
+        label: values.label,
+      }),
     (values) => {
       onSaved(startOfDate(dateOf(values.start)));
       sheet.close();
     },
   );
   const { start, end, isRange } = form.values;
-  // The last day returns here after a wheel has taken the first day past it, and back.
-  const lastSetEnd = useRef(end);
 
-  const moveStart = (to) =>
-    form.change({ start: to, end: !isRange || to > lastSetEnd.current ? to : lastSetEnd.current });
-
-  function setEnd(to, others) {
-    lastSetEnd.current = to;
-    form.change({ end: to, ...others });
-  }
+  const moveStart = (to) => form.change({ start: to, end: isRange && to > end ? to : end });
+  const setIsRange = (isOn) => form.change({ isRange: isOn, end: end > start ? end : start });
 
   return (
     <EntrySheet words={text.daysOff} form={form} {...sheet}>
@@ -72,15 +76,9 @@ export function DayOffSheet(sheet) {
         error={form.field('start').error ?? (isRange ? undefined : form.field('end').error)}
         onChange={moveStart}
       />
-      <SwitchRow
-        label={text.severalDays}
-        value={isRange}
-        onChange={(isOn) => setEnd(start, { isRange: isOn })}
-      />
-      {isRange && (
-        <DateField label={text.lastDay} mode="date" {...form.field('end')} onChange={(to) => setEnd(to)} />
-      )}
-      <Summary start={start} end={end} />
+      <SwitchRow label={text.severalDays} value={isRange} onChange={setIsRange} />
+      {isRange && <DateField label={text.lastDay} mode="date" {...form.field('end')} />}
+      <Summary start={start} end={lastDayOf(form.values)} />
       <TextField label={text.label} {...form.field('label')} />
     </EntrySheet>
   );

@@ -1,6 +1,9 @@
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { isSameDay } from 'date-fns/isSameDay';
 import { useRef } from 'react';
-import { endAfterMove } from '../../engine';
-import { useActions } from '../../hooks/useBlocker';
+import { endAfterMove, proposeShiftOn, startOfMinute } from '../../engine';
+import { useBlockerStore } from '../../hooks/useBlocker';
 import { useForm } from '../../hooks/useForm';
 import { describeLength } from '../../i18n/describe';
 import { strings } from '../../i18n/strings';
@@ -11,27 +14,38 @@ import { EntrySheet } from './EntrySheet';
 
 const text = strings.schedule;
 
+const differsOnlyInDate = (to, from) =>
+  to === startOfMinute(addDays(from, differenceInCalendarDays(to, from)).getTime());
+
 export function ShiftSheet(sheet) {
   const { entry: shift, onSaved } = sheet.item;
-  const { saveShift } = useActions();
-  const form = useForm(shift, saveShift, ({ start }) => {
+  const store = useBlockerStore();
+  const form = useForm(shift, store.actions.saveShift, ({ start }) => {
     onSaved(start);
     sheet.close();
   });
   const { start, end } = form.values;
   const length = describeLength(end - start);
+  // A new shift's times are only a proposal, until the user sets a time of day or the end.
+  const isProposal = useRef(!shift.id);
   // Each move counts from the times as they were when the end was last set, so what a wheel passes leaves no trace.
   const lastSet = useRef(shift);
 
+  function setTimes(times) {
+    lastSet.current = times;
+    form.change({ start: times.start, end: times.end });
+  }
+
   function moveStart(to) {
-    // An end that was set before the start is waiting for the start to follow it.
-    const endFollows = lastSet.current.end > lastSet.current.start && !Number.isNaN(to);
-    form.change({ start: to, end: endFollows ? endAfterMove(lastSet.current, to) : end });
+    if (Number.isNaN(to)) return form.change({ start: to });
+    isProposal.current &&= differsOnlyInDate(to, lastSet.current.start);
+    if (!isProposal.current) return form.change({ start: to, end: endAfterMove(lastSet.current, to) });
+    setTimes(isSameDay(to, shift.start) ? shift : proposeShiftOn(store.getState().schedule, to));
   }
 
   function setEnd(to) {
-    lastSet.current = { start, end: to };
-    form.change({ end: to });
+    isProposal.current = false;
+    setTimes({ start, end: to });
   }
 
   return (
