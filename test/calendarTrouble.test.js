@@ -163,7 +163,7 @@ test.each([
 
 test('without access entries stop counting, and with it they return, still hidden', async () => {
   const { app } = await onboarded([allDay('OOO', '02'), allDay('Pikett', '03')]);
-  await app.act('setHidden', onlyThisOne(app.state().entries[1]), true);
+  await app.act('hide', onlyThisOne(app.state().entries[1]));
   app.calendar.system.status = 'denied';
   await app.open();
   expect([titlesOf(app), app.state().moment.blocked, calendarsPaused(app.state())]).toEqual([

@@ -23,7 +23,7 @@ test('a day names the events that decide it, and no meeting within work hours', 
     timed('Pikett next week', '10T22:00', '11T06:00'),
     timed('OOO another afternoon', '11T13:00', '11T17:00'),
   ]);
-  await app.act('setHidden', onlyThisOne(app.state().entries.find(({ title }) => title === 'Hidden')), true);
+  await app.act('hide', onlyThisOne(app.state().entries.find(({ title }) => title === 'Hidden')));
   expect(listed(app.state(), 1)).toEqual([
     '00:00 outsideHours',
     '08:25 meeting Early',

@@ -35,6 +35,9 @@ test.each([
   ],
   [allDay('OOO', '03', { unanswered: true }), 'vacation invitation, hidden'],
 
+  [allDay('PTO 1/2 day', '03'), 'vacation partDay, hidden'],
+  [allDay('Vacation (1/2-day)', '03'), 'vacation partDay, hidden'],
+  [allDay('PTO 1/2', '03'), 'vacation keyword'],
   [allDay('PTO ½', '03'), 'vacation partDay, hidden'],
   [allDay('Urlaub (0,5 Tage)', '03'), 'vacation partDay, hidden'],
   [allDay('Half-day PTO', '03'), 'vacation partDay, hidden'],
@@ -53,6 +56,22 @@ test.each([
   [allDay('PTO', '03', { invited: true }), 'vacation keyword'],
   [allDay('Annual leave cover', '03'), 'oncall calendar'],
   [timed('Holiday', '03T08:00', '03T20:00'), 'oncall calendar'],
+  [allDay('🌴 Annual Leave (7.5h)', '03'), 'vacation keyword'],
+  [allDay('PTO [8 hours] ✅', '03'), 'vacation keyword'],
+  [allDay('Annual leave (0.5 days)', '03'), 'vacation partDay, hidden'],
+  [timed('Vacation', '03T00:00', '03T23:59'), 'vacation keyword'],
+  [allDay('Holiday (primary)', '03'), 'oncall calendar'],
+  [allDay('Holiday (2nd on call)', '03'), 'oncall calendar'],
+  ...['Off', 'DAY OFF', 'off-duty', '- Rest day -', '(frei)', 'Leave (8h)', 'Repos 😴'].map((title) => [
+    allDay(title, '03'),
+    'ignored restDay',
+  ]),
+  [timed('Off', '03T00:00', '03T23:59:59'), 'ignored restDay'],
+  [timed('Off', '03T08:00', '03T20:00'), 'oncall calendar'],
+  ...['Off-site cover', 'Not off', '📟', '24', undefined].map((title) => [
+    allDay(title, '03'),
+    'oncall calendar',
+  ]),
   [allDay('Canceled: Primary', '03'), 'ignored cancelled'],
 ])('the roster’s event %j is %s', async (event, expected) => {
   const phone = await onboarded();

@@ -166,7 +166,7 @@ test('findings that cannot be read just now are not taken for none', async () =>
 test('a mark and the findings that it changes are saved together, or not at all', async () => {
   const { app, screen } = await lived();
   app.beforeCall = failing(/INTO findings/);
-  expect((await app.act('setHidden', onlyThisOne(app.state().entries[0]), true)).ok).toBe(false);
+  expect((await app.act('hide', onlyThisOne(app.state().entries[0]))).ok).toBe(false);
   await relaunchUnreadable(app);
   expect([app.state().records.marks, screen().next]).toEqual([[], '2027-03-02T22:00']);
 });
@@ -200,7 +200,7 @@ test('of all that events say, storage holds only the titles in marks', async () 
     [allDay('Telltale feast', '08')],
   );
   await addRota(app, [allDay('Telltale duty', '06')]);
-  await app.act('setHidden', onlyThisOne(app.state().entries[0]), true);
+  await app.act('hide', onlyThisOne(app.state().entries[0]));
   const stored = storedText(app) + JSON.stringify(standIn.calls);
   expect(new Set(stored.match(/Telltale( hidden)?|Organiser/gi))).toEqual(new Set(['Telltale hidden']));
 });

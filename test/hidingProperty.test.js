@@ -1,7 +1,7 @@
 import { seededRandom } from '../simulator/lives/seededRandom';
 import { allWithTitle, buildPlan, isCalledOff, onlyThisOne } from '../src/engine';
 import { allDay, timed } from './march';
-import { addRota, onboarded } from './onboardedApp';
+import { addRota, hiddenOf, onboarded } from './onboardedApp';
 
 const TITLES = ['On call', 'ON  CALL', 'Vacation', 'Holiday', 'Sync', 'PTO half day', undefined];
 const FLAGS = ['invited', 'organised', 'unanswered', 'declined', 'free', 'repeats'];
@@ -32,23 +32,62 @@ test.each([0, 1, 2, 3, 4, 5, 6, 7])(
     const outcome = () => [hiddenByKey(), buildPlan(app.state().schedule, null, clock.now)];
     const hideable = () => app.state().entries.filter((entry) => !isCalledOff(entry));
 
+    const toggle = (entry, scopeOf, hides = !entry.hidden) =>
+      app.act(hides ? 'hide' : 'unhide', scopeOf(entry), entry);
+
     for (let step = 0; step < 25; step += 1) {
       const entry = random.oneOf(hideable());
       const before = outcome();
-      const { undo } = await app.act('setHidden', onlyThisOne(entry), !entry.hidden);
+      const { undo } = await toggle(entry, onlyThisOne);
       expect(hiddenByKey()).toEqual({ ...before[0], [entry.key]: !entry.hidden });
-      await (random.chance(50) ? undo() : app.act('setHidden', onlyThisOne(entry), entry.hidden));
+      await (undo && random.chance(50) ? undo() : toggle(entry, onlyThisOne, entry.hidden));
       expect(outcome()).toEqual(before);
 
-      const all = await app.act('setHidden', allWithTitle(entry), !entry.hidden);
+      // This mark stays, so that later steps meet it.
+      await toggle(entry, allWithTitle);
       const changed = hideable().filter(({ key, hidden }) => hidden !== before[0][key]);
       expect(
         new Set(changed.map(({ role, origin, foldedTitle }) => [role, origin, foldedTitle].join())).size,
       ).toBe(1);
-      // Some marks stay, so that later steps meet them.
-      if (random.chance(30)) continue;
-      await all.undo();
-      expect(outcome()).toEqual(before);
+      expect(hiddenByKey()[entry.key]).toBe(!entry.hidden);
     }
+  },
+);
+
+test.each([0, 1, 2, 3, 4, 5, 6, 7])(
+  'after any marks, Hide and then Unhide with the same reach leaves every entry as it was, later ones too, with seed %i',
+  async (seed) => {
+    const random = seededRandom(seed);
+    const { app, work, feasts } = await onboarded(collidingEvents(random), collidingEvents(random));
+    const calendars = [work, feasts, await addRota(app, collidingEvents(random), { readOnly: false })];
+    const someEntry = () => random.oneOf(app.state().entries.filter((entry) => !isCalledOff(entry)));
+    const someReach = () => random.oneOf([onlyThisOne, allWithTitle]);
+
+    /** What is hidden once each calendar has gained its list of events. */
+    async function hiddenWith(later) {
+      calendars.forEach(({ events }, index) => events.push(...later[index]));
+      await app.act('readCalendars');
+      const hidden = app.state().entries.map((entry) => [entry.key, entry.hidden]);
+      calendars.forEach(({ events }, index) => events.splice(-later[index].length));
+      await app.act('readCalendars');
+      return [hiddenOf(app), hidden];
+    }
+
+    let pairs = 0;
+    for (let step = 0; step < 40; step += 1) {
+      const earlier = someEntry();
+      await app.act(earlier.hidden ? 'unhide' : 'hide', someReach()(earlier), earlier);
+
+      const [entry, scopeOf] = [someEntry(), someReach()];
+      if (entry.hidden) continue;
+      const later = calendars.map(() => collidingEvents(random));
+      const before = await hiddenWith(later);
+      await app.act('hide', scopeOf(entry));
+      const asListed = app.state().entries.find(({ key }) => key === entry.key);
+      await app.act('unhide', scopeOf(asListed), asListed);
+      expect(await hiddenWith(later)).toEqual(before);
+      pairs += 1;
+    }
+    expect(pairs).toBeGreaterThan(10);
   },
 );

@@ -5,6 +5,12 @@ const MINUTE = 60_000;
 const TWO_DAYS = 48 * 60 * MINUTE;
 const NO_RULES = { shifts: [], meetings: [], holidays: [], daysOff: [] };
 
+const withIntendedEnds = (events) =>
+  events.map(({ start, end }) => ({
+    start,
+    end: new Date(end).getMinutes() % 15 === 14 ? end + MINUTE : end,
+  }));
+
 /** Walks every minute near a timed event, and gives what it covers of each date. */
 function coverageByDate({ start, end }, workDays) {
   const dates = {};
@@ -29,7 +35,9 @@ function coverageByDate({ start, end }, workDays) {
  * The rules with timed `vacations`, timed `feasts` and `routine` meetings read literally into them,
  * with nothing shared with the engine.
  */
-export function withNaiveCalendar(rules, { vacations, feasts, routine }) {
+export function withNaiveCalendar(rules, calendar) {
+  const written = [rules.meetings, calendar.routine, calendar.vacations, calendar.feasts];
+  const [single, routine, vacations, feasts] = written.map(withIntendedEnds);
   const read = { ...rules, daysOff: [...rules.daysOff], holidays: [...rules.holidays], timeOff: [] };
   for (const [events, wholeDays] of [
     [vacations, read.daysOff],
@@ -48,5 +56,5 @@ export function withNaiveCalendar(rules, { vacations, feasts, routine }) {
   const ruleFourAlone = { ...read, override: null, shifts: [], meetings: [] };
   const startsOnLeave = ({ start }) =>
     ['holiday', 'dayOff', 'timeOff'].includes(naiveStateAt(start, ruleFourAlone).code);
-  return { ...read, meetings: [...rules.meetings, ...routine.filter((meeting) => !startsOnLeave(meeting))] };
+  return { ...read, meetings: [...single, ...routine.filter((meeting) => !startsOnLeave(meeting))] };
 }

@@ -32,7 +32,7 @@ test.each(['DELETE FROM events;', 'DROP TABLE events; DROP TABLE transitions;'])
     offerCalendars(app, shifts());
     await app.open();
     expect(hiddenOf(app)).toEqual([true, false]);
-    await app.act('setHidden', onlyThisOne(app.state().entries[0]), false);
+    await app.act('unhide', onlyThisOne(app.state().entries[0]), app.state().entries[0]);
     expect(hiddenOf(app)).toEqual([false, false]);
   },
 );
@@ -74,7 +74,7 @@ test('every kind of version 2 mark does what it did, until a newer word', async 
   await app.open();
   expect(hiddenOf(app)).toEqual([true, false, false, true, true, false, true, true]);
 
-  await app.act('setHidden', allWithTitle(app.state().entries[6]), false);
+  await app.act('unhide', allWithTitle(app.state().entries[6]), app.state().entries[6]);
   await relaunch(app);
   expect(hiddenOf(app)).toEqual([true, false, false, true, true, false, false, true]);
 });
@@ -83,6 +83,29 @@ test('to unhide a title that version 2 hid does not let colleagues’ leave coun
   const { app } = await withReleasedData(2, "INSERT INTO marks VALUES ('event OOO', 1);");
   offerCalendars(app, [allDay('OOO', '04'), allDay('OOO', '05', { invited: true })]);
   await app.open();
-  await app.act('setHidden', app.state().entries[0].mark, false);
+  await app.act('stopHidingTitle', app.state().entries[0].mark);
   expect(hiddenOf(app)).toEqual([false, true]);
+});
+
+const [dayStart, lastSecond] = [march('09T00:00'), march('09T23:59:59')];
+
+test.each([
+  [1, `INSERT INTO hiddenMarks VALUES ('duty 2027-03-06'), ('day ${dayStart}');`],
+  [2, `INSERT INTO marks VALUES ('event PIKETT\n2027-03-06', 1), ('event PIKETT\n${dayStart}', 1);`],
+  [
+    3,
+    `INSERT INTO marks (role, origin, title, times, hidden) VALUES
+     ('work', 'own', 'Pikett', '2027-03-06 2027-03-06', 1), ('work', 'own', 'Pikett', '${dayStart} ${lastSecond}', 1);`,
+  ],
+])('version %i marks still name an all-day shift, and one that ends at 23:59:59', async (version, sql) => {
+  const { app } = await withReleasedData(version, sql);
+  offerCalendars(app, [
+    allDay('Pikett', '06', { id: 'duty' }),
+    allDay('Pikett', '07'),
+    timed('Pikett', '09T00:00', '09T23:59:59', { id: 'day' }),
+    // Version 2 could not tell two events with one start apart.
+    timed('Pikett', version === 2 ? '10T00:00' : '09T00:00', '10T23:59:59'),
+  ]);
+  await app.open();
+  expect(hiddenOf(app)).toEqual([true, false, true, false]);
 });

@@ -43,7 +43,7 @@ export const CALENDAR_PHONE_STEPS = {
 };
 
 function isMeant(entry, { title, on, until, role, invited }) {
-  const { startDate, endDate } = datesOf(entry);
+  const { startDate, endDate } = entry.startDate ? entry : datesOf(entry);
   const wanted = [
     [fold(title), entry.foldedTitle],
     [on, startDate],
@@ -54,12 +54,15 @@ function isMeant(entry, { title, on, until, role, invited }) {
   return !isCalledOff(entry) && wanted.every(([given, actual]) => given === undefined || given === actual);
 }
 
-const settingHidden =
-  (hidden) =>
+const tapping =
+  (action) =>
   async ({ app }, step) => {
+    const scopeOf = step.on ? onlyThisOne : allWithTitle;
     let result = { ok: false };
-    for (const entry of app.state().entries.filter((listed) => isMeant(listed, step))) {
-      result = await app.act('setHidden', step.on ? onlyThisOne(entry) : allWithTitle(entry), hidden);
+    for (const { key, hidden } of app.state().entries.filter((listed) => isMeant(listed, step))) {
+      const entry = app.state().entries.find((listed) => listed.key === key);
+      // An earlier "All with this title" may have turned this entry's button into its opposite.
+      if (entry.hidden === hidden) result = await app.act(action, scopeOf(entry), entry);
     }
     return result;
   };
@@ -82,6 +85,6 @@ export const CALENDAR_APP_STEPS = {
   meetings: ({ app }, { leadMin = app.state().records.settings.meetingLeadMin }) =>
     app.act('changeMeetings', { meetingsOpen: true, meetingLeadMin: leadMin }),
   addKeyword: ({ app }, { kind, text }) => app.act('addKeyword', { kind, text }),
-  hide: settingHidden(true),
-  unhide: settingHidden(false),
+  hide: tapping('hide'),
+  unhide: tapping('unhide'),
 };

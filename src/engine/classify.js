@@ -1,9 +1,11 @@
-import { calledOffByTitle, doubtsInTitle } from './feedWords';
+import { calledOffByTitle, doubtsInTitle, REST_WORDS } from './feedWords';
 import { fold, keywordMatcher, wholeTitleMatcher } from './keywords';
 import { judgeLeave } from './leave';
 import { weekOf } from './schedule';
-import { DAY, HOUR, nextMidnight, spanOfDates } from './time';
+import { spanOfAllDayShift } from './shiftTimes';
+import { DAY, HOUR, MINUTE, nextMidnight, spanOfDates } from './time';
 
+const QUARTER_HOUR = 15 * MINUTE;
 const CALLED_OFF = ['cancelled', 'declined', 'followed'];
 
 /** Any other entry could count, if only under other keywords or hours, and so can be hidden. */
@@ -11,14 +13,25 @@ export const isCalledOff = ({ why }) => CALLED_OFF.includes(why);
 
 const ignored = (why) => ({ kind: 'ignored', why });
 
+const saysOnlyRest = wholeTitleMatcher(REST_WORDS.map((text) => ({ text })));
+
 const isMidnight = (instant) => nextMidnight(instant - 1) === instant;
 
 // A day on which the clocks go forward has fewer than 24 hours.
 const isDayLong = ({ allDay, start, end }) =>
   allDay || end - start >= DAY || (end - start >= 20 * HOUR && isMidnight(start) && isMidnight(end));
 
+/** Rotas end a day at 23:59 or 23:59:59, and mean midnight. */
+function intendedEnd({ start, end }) {
+  const quarter = Math.ceil(end / QUARTER_HOUR) * QUARTER_HOUR;
+  return end > start && quarter - end <= MINUTE ? quarter : end;
+}
+
 // All-day events float with the phone's zone, so their instants follow from their dates.
-const instantsOf = (event) => (event.allDay ? spanOfDates(event) : event);
+function instantsOf(event, kind) {
+  if (!event.allDay) return event;
+  return kind === 'oncall' ? spanOfAllDayShift(event) : spanOfDates(event);
+}
 
 /** Why a holiday or vacation starts hidden, if it does. */
 function doubtAbout(event, title, kind) {
@@ -62,6 +75,7 @@ function classifier({ role, keywords, workDays }) {
     if (role === 'holiday') return asLeave(event, title, 'holiday');
     if (role === 'oncall' && isDayLong(event) && saysOnlyVacation(title))
       return asLeave(event, title, 'vacation');
+    if (role === 'oncall' && isDayLong(event) && saysOnlyRest(title)) return ignored('restDay');
     if (role === 'oncall') return { kind: 'oncall', why: 'calendar' };
 
     if (saysOnCall(title)) return { kind: 'oncall', why: 'keyword' };
@@ -71,21 +85,44 @@ function classifier({ role, keywords, workDays }) {
   };
 }
 
+/** Twins have one title, origin and start, but different ends. Each gets the times of all as its `twinTimes`. */
+function noteTwins(entries) {
+  const byStart = new Map();
+  for (const entry of entries.filter((other) => !isCalledOff(other))) {
+    const name = `${entry.origin} ${entry.startDate ?? entry.start} ${entry.foldedTitle}`;
+    if (!byStart.has(name)) byStart.set(name, []);
+    byStart.get(name).push(entry);
+  }
+  for (const group of byStart.values()) {
+    if (group.every(({ times }) => times === group[0].times)) continue;
+    const twinTimes = group
+      .map(({ times }) => times)
+      .sort()
+      .join();
+    for (const entry of group) entry.twinTimes = twinTimes;
+  }
+}
+
 /**
  * Turns a calendar's events into entries. An entry's `kind` is 'oncall', 'vacation', 'holiday', 'meeting' or 'ignored',
  * and `why` is the code of the cause. Entries that no mark can tell apart have the same `key`.
  */
 export function classifyEvents({ role, events, keywords, workDays }) {
   const classOf = classifier({ role, keywords, workDays });
-  return events.map((event) => {
+  const entries = events.map((written) => {
+    const event = { ...written, end: intendedEnd(written) };
     const { key: eventKey, occurrence, title, startDate = null, endDate = null } = event;
-    const { start, end } = instantsOf(event);
     const foldedTitle = fold(title);
     const { kind, why, leave = null, hidden = false } = classOf(event, foldedTitle);
+    const { start, end } = instantsOf(event, kind);
     const origin = event.invited ? 'invitation' : 'own';
-    const times = `${startDate ?? start} ${endDate ?? end}`;
+    // Stored marks hold the times as the calendar wrote them.
+    const times = `${startDate ?? written.start} ${endDate ?? written.end}`;
     const key = `${role} ${isCalledOff({ why }) ? 'off' : origin} ${times} ${foldedTitle}`;
-    const forMarks = { role, origin, foldedTitle, times, occurrence, eventKey };
-    return { key, kind, why, title, start, end, startDate, endDate, leave, hidden, mark: null, ...forMarks };
+    const forMarks = { role, origin, foldedTitle, times, twinTimes: null, occurrence, eventKey };
+    const unmarked = { hidden, startsHidden: hidden, mark: null };
+    return { key, kind, why, title, start, end, startDate, endDate, leave, ...unmarked, ...forMarks };
   });
+  noteTwins(entries);
+  return entries;
 }

@@ -5,8 +5,8 @@ import { byStart } from './spans';
 import { localDate } from './time';
 
 /** Of entries with one key, the one with the lowest rank does all that the others would. */
-const rankOf = ({ hidden, kind, why }) =>
-  (hidden ? 4 : 0) + (kind === 'ignored' ? 2 : 0) + (why === 'routine' ? 1 : 0);
+const rankOf = ({ hidden, startsHidden, kind, why }) =>
+  (hidden ? 8 : 0) + (startsHidden ? 4 : 0) + (kind === 'ignored' ? 2 : 0) + (why === 'routine' ? 1 : 0);
 
 function listedOnce(entries) {
   const byKey = new Map();

@@ -3,6 +3,11 @@
 /** A keyword straight after one of these does not count. */
 export const NEGATIONS = ['NO', 'NOT'];
 
+/** In a rota, a day with one of these as its whole title is no shift. */
+export const REST_WORDS = 'OFF|DAY OFF|OFF DUTY|OFF CALL|REST|REST DAY|LEAVE|FREE|FREI|RUHETAG|REPOS'.split(
+  '|',
+);
+
 const asPrefix = (words) => new RegExp(`^((${words}) ?:|\\[ ?(${words}) ?\\])`);
 
 // A published Exchange feed leaves the status as it was.
@@ -30,7 +35,7 @@ const DOUBTS = [
   {
     why: 'partDay',
     // Folding spells ½ as 1⁄2.
-    inTitle: /\b(HALF|PART)[ -]?DAYS?\b|(?<!\d[.,]?)(1⁄2|0[.,]50?)(?!\d)/,
+    inTitle: /\b(HALF|PART|1\/2)[ -]?DAYS?\b|(?<!\d[.,]?)(1⁄2|0[.,]50?)(?!\d)/,
     inType: /\b(half|part)[ -]?day\b/i,
   },
 ];

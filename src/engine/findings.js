@@ -1,4 +1,5 @@
 import { compileSchedule, isOnLeave, leaveOf } from './schedule';
+import { spanOfAllDayShift } from './shiftTimes';
 import { runsOf } from './spans';
 import { dayNumber, MINUTE, spanOfDates } from './time';
 
@@ -26,20 +27,24 @@ export function findingsOfEntry({ kind, why, hidden, leave, start, end, startDat
   ];
 }
 
+const byStartAndKey = (first, second) => first.start - second.start || (first.key < second.key ? -1 : 1);
+
 /** One calendar's findings. Meetings are left out while they open nothing, and single ones are joined into runs. */
 export function findingsOf({ entries, meetingsOpen }) {
-  const all = entries.filter(({ kind }) => meetingsOpen || kind !== 'meeting').flatMap(findingsOfEntry);
-  const isSingleMeeting = ({ code, routine }) => code === 'meeting' && !routine;
+  const counted = entries.filter(({ kind, hidden }) => !hidden && (meetingsOpen || kind !== 'meeting'));
+  const singleMeetings = counted.filter(({ why }) => why === 'single');
+  // EventKit promises no order, and another order must not look like a change.
+  const others = counted.filter(({ why }) => why !== 'single').sort(byStartAndKey);
   return [
-    ...all.filter((finding) => !isSingleMeeting(finding)),
-    ...runsOf(all.filter(isSingleMeeting)).map(({ start, end }) => ({ code: 'meeting', start, end })),
+    ...others.flatMap(findingsOfEntry),
+    ...runsOf(singleMeetings).map(({ start, end }) => ({ code: 'meeting', start, end })),
   ];
 }
 
 /** A finding as instants in the phone's zone, with a meeting's lead time. */
 export function spanOfFinding(finding, leadMin) {
   const { code, start, end, startDate } = finding;
-  if (startDate) return spanOfDates(finding);
+  if (startDate) return code === 'shift' ? spanOfAllDayShift(finding) : spanOfDates(finding);
   return { start: code === 'meeting' ? start - leadMin * MINUTE : start, end };
 }
 

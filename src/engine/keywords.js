@@ -51,8 +51,17 @@ export function keywordMatcher(keywords) {
   return (folded) => anywhere.test(folded) && asWords.test(folded);
 }
 
-/** A test for folded text that is one of the keywords, and nothing else. */
+// A bracket that begins with a digit gives a length, as in "Leave (7.5h)". But "Holiday (2nd on call)" is a duty.
+const LENGTH_IN_BRACKETS = / ?[([] ?(?!\d+(ST|ND|RD|TH)\b)\d[^()[\]]*[)\]]\P{L}*$/u;
+const FIRST_TO_LAST_LETTER = /\p{L}(.*[\p{L}\p{M}])?/u;
+
+/** A test for folded text that is one of the keywords, with no more than a length and decoration around it. */
 export function wholeTitleMatcher(keywords) {
   const spellings = keywords.map(({ text }) => new RegExp(`^${spellingsOf(fold(text))}$`));
-  return (folded) => spellings.some((spelling) => spelling.test(folded));
+  const isKeyword = (text) => spellings.some((spelling) => spelling.test(text));
+  return (folded) => {
+    const bare = folded.replace(LENGTH_IN_BRACKETS, '');
+    // A keyword may itself hold a bracket, a digit or an emoji.
+    return [folded, bare, bare.match(FIRST_TO_LAST_LETTER)?.[0] ?? ''].some(isKeyword);
+  };
 }

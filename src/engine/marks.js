@@ -1,38 +1,40 @@
 import { fold } from './keywords';
 
-// A mark is the user's word on calendar entries: `hidden`, and the scope that it is about. A scope has a `title`,
-// and these fields, each equal to the entry's or null for any. It names no id, and so outlives a re-sync.
+// A mark records one Hide or Unhide: `hidden`, and the scope that it is about. A scope has a `title`, `times` and
+// these fields, each the entry's or null for any. It names no id, and so outlives a re-sync.
 // Only marks from databases 1 and 2 have an `occurrence` or `eventKey`, or lack an `origin`.
-const FIELDS = ['role', 'origin', 'times', 'occurrence', 'eventKey'];
-const ANY = Object.fromEntries(FIELDS.map((field) => [field, null]));
+const FIELDS = ['role', 'origin', 'occurrence', 'eventKey'];
+const ANY_TIME = { times: null, twinTimes: null, occurrence: null, eventKey: null };
 
-export const allWithTitle = ({ role, origin, title }) => ({ ...ANY, role, origin, title });
+export const allWithTitle = ({ role, origin, title }) => ({ ...ANY_TIME, role, origin, title });
 
-export const onlyThisOne = (entry) => ({ ...allWithTitle(entry), times: entry.times });
+export const onlyThisOne = (entry) => ({
+  ...allWithTitle(entry),
+  times: entry.times,
+  twinTimes: entry.twinTimes,
+});
 
 export const isOnTitle = ({ times, occurrence, eventKey }) => !times && !occurrence && !eventKey;
 
-const hasFieldsOf = (scope, other) =>
-  FIELDS.every((field) => scope[field] === null || scope[field] === other[field]);
+/** Whether "All with this title" takes both of two entries or marks. */
+export const sharesTitle = (first, second) =>
+  first.role === second.role && first.origin === second.origin && fold(first.title) === fold(second.title);
 
-const isWithin = (scope, mark) => hasFieldsOf(scope, mark) && fold(scope.title) === fold(mark.title);
+const startIn = (times) => times.split(' ')[0];
 
-/**
- * Marks are kept oldest first, and a new one replaces those within its scope.
- * One without an origin is only taken away, since unhiding all of that scope would let colleagues' leave count.
- */
-export const withMark = (marks, scope, hidden) => [
-  ...marks.filter((mark) => !isWithin(scope, mark)),
-  ...(scope.origin ? [{ ...scope, hidden }] : []),
-];
+/** A mark follows its event to a new end. It never passes to a twin, which would then lock someone out unasked. */
+function hasTimesOf(mark, { times, twinTimes }) {
+  if (mark.times === null || mark.times === times) return true;
+  return startIn(mark.times) === startIn(times) && !twinTimes && !mark.twinTimes?.includes(times);
+}
 
-/** Undoes `withMark`, and leaves later words. `before` are the marks as they were. */
-export const withMarkUndone = (marks, scope, before) => [
-  ...before.filter((mark) => marks.includes(mark) || isWithin(scope, mark)),
-  ...marks.filter((mark) => !before.includes(mark) && !isWithin(scope, mark)),
-];
+const hasFieldsOf = (mark, entry) =>
+  FIELDS.every((field) => mark[field] === null || mark[field] === entry[field]) && hasTimesOf(mark, entry);
 
-/** Gives a function that finds the newest mark on an entry. */
+export const isOn = (mark, entry) =>
+  hasFieldsOf(mark, entry) && (mark.eventKey !== null || fold(mark.title) === entry.foldedTitle);
+
+/** Gives a function that finds the newest mark on an entry. Marks are kept oldest first. */
 export function markFinder(marks) {
   const byTitle = new Map();
   for (const mark of marks) byTitle.set(fold(mark.title), [mark, ...(byTitle.get(fold(mark.title)) ?? [])]);
@@ -40,4 +42,14 @@ export function markFinder(marks) {
   return (entry) =>
     byTitle.get(entry.foldedTitle)?.find((mark) => hasFieldsOf(mark, entry)) ??
     byEventKey.get(entry.eventKey);
+}
+
+/** Each mark remembers the twins that its event gets later too. Without any, this gives `marks` itself. */
+export function withTwinsNoted({ marks, entries }) {
+  const twins = entries.filter(({ twinTimes }) => twinTimes);
+  const noted = marks.map((mark) => {
+    const { twinTimes } = twins.find((twin) => twin.times === mark.times && isOn(mark, twin)) ?? mark;
+    return twinTimes === mark.twinTimes ? mark : { ...mark, twinTimes };
+  });
+  return noted.every((mark, index) => mark === marks[index]) ? marks : noted;
 }

@@ -5,9 +5,9 @@ import { strings } from './strings';
 
 export const describeTitle = ({ title }) => shortTitle(title) || strings.common.untitled;
 
-/** It also takes a shift or day off of the user's own. */
+/** It also takes a shift or day off of the user's own. An all-day shift shows its times, since it outlasts its dates. */
 export const describeWhen = (entry, describe) =>
-  entry.startDate ? describe.dates(entry) : describe.span(entry);
+  entry.startDate && entry.kind !== 'oncall' ? describe.dates(entry) : describe.span(entry);
 
 export const describeKind = ({ kind, leave }) =>
   leave?.daysOff.length === 0 ? strings.calendars.timeOff : strings.calendars.kinds[kind];

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { ActionButton } from '../components/ui/Buttons';
-import { NoEventsCard } from '../components/calendars/MissingEvents';
+import { MissingEventsHint, NoEventsCard } from '../components/calendars/MissingEvents';
 import { EntryCard } from '../components/ui/EntryCard';
 import { ListPage } from '../components/ui/Page';
 import { onlyThisOne } from '../engine';
@@ -13,21 +13,21 @@ import { currentMinute } from '../store/selectors';
 
 const text = strings.hiddenEvents;
 
-function HiddenRow({ scope, when }) {
-  const { setHidden } = useActions();
+/** `hidden` is a mark on a title, or an entry. */
+function HiddenRow({ hidden, when, onUnhide }) {
   const { unhide, named } = strings.hiding;
-  const title = describeTitle(scope);
+  const title = describeTitle(hidden);
   return (
     <EntryCard
       title={title}
       when={when}
-      badges={[{ label: strings.calendars.roles[scope.role], tone: 'grey' }]}
+      badges={[{ label: strings.calendars.roles[hidden.role], tone: 'grey' }]}
     >
       <ActionButton
         tone="outlined"
         label={unhide}
         aria-label={named(unhide, title, when)}
-        onPress={() => setHidden(scope, false)}
+        onPress={onUnhide}
       />
     </EntryCard>
   );
@@ -38,6 +38,7 @@ export function HiddenEvents({ navigation }) {
   const records = useBlocker((state) => state.records);
   const entries = useBlocker((state) => state.entries);
   const now = useBlocker(currentMinute);
+  const actions = useActions();
   const describe = useDescriber();
 
   const rows = useMemo(() => {
@@ -45,22 +46,25 @@ export function HiddenEvents({ navigation }) {
     return [
       ...titles.map((mark) => ({
         key: JSON.stringify(mark),
-        scope: mark,
+        hidden: mark,
+        onUnhide: () => actions.stopHidingTitle(mark),
         when: text.all[mark.origin ?? 'own'],
       })),
       ...single.map((entry) => ({
         key: entry.key,
-        scope: onlyThisOne(entry),
+        hidden: entry,
+        onUnhide: () => actions.unhide(onlyThisOne(entry), entry),
         when: describeWhen(entry, describe),
       })),
     ];
-  }, [records, entries, now, describe]);
+  }, [records, entries, now, describe, actions]);
 
   const hidden = {
     key: 'hidden',
     data: rows,
+    header: rows.length > 0 && <MissingEventsHint />,
     empty: <NoEventsCard message={text.none} />,
-    renderItem: ({ item }) => <HiddenRow scope={item.scope} when={item.when} />,
+    renderItem: ({ item }) => <HiddenRow hidden={item.hidden} when={item.when} onUnhide={item.onUnhide} />,
   };
   return <ListPage pushed title={text.title} onBack={navigation.goBack} sections={[hidden]} />;
 }

@@ -7,18 +7,17 @@ import { ListRow } from '../components/ui/Rows';
 import { Hint } from '../components/ui/Words';
 import { calendarsInUse } from '../constants/calendarRoles';
 import { space } from '../constants/theme';
-import { useBlocker, useBlockerStore } from '../hooks/useBlocker';
+import { useActions, useBlocker } from '../hooks/useBlocker';
 import { useDescriber } from '../hooks/useDescriber';
 import { describeTitle, describeWhen } from '../i18n/describeEntry';
 import { strings } from '../i18n/strings';
-import { holidaysToReview, ownScope } from '../store/hidingSelectors';
+import { holidaysToReview } from '../store/hidingSelectors';
 import { currentMinute } from '../store/selectors';
 
 const text = strings.holidayReview;
 
 /** Each tick is saved at once, so leaving halfway loses nothing. */
-function HolidayRow({ holiday }) {
-  const store = useBlockerStore();
+function HolidayRow({ holiday, onToggle }) {
   const when = describeWhen(holiday, useDescriber());
   return (
     <ListRow
@@ -29,7 +28,7 @@ function HolidayRow({ holiday }) {
       title={describeTitle(holiday)}
       detail={[when, strings.calendars.whys[holiday.why]].filter(Boolean).join(' · ')}
       trailing={null}
-      onPress={() => store.actions.setHidden(ownScope(holiday, store.getState()), !holiday.hidden)}
+      onPress={onToggle}
     />
   );
 }
@@ -41,11 +40,13 @@ export function HolidayReview({ navigation }) {
   const isInUse = useBlocker(({ records }) =>
     calendarsInUse(records.settings).some(({ role }) => role === 'holiday'),
   );
+  const { toggleHoliday } = useActions();
+  const rows = useMemo(() => holidaysToReview(entries, workDays, now), [entries, workDays, now]);
   const holidays = {
     key: 'holidays',
-    data: useMemo(() => holidaysToReview(entries, workDays, now), [entries, workDays, now]),
+    data: rows,
     empty: <NoEventsCard message={isInUse ? text.none : text.notInUse} />,
-    renderItem: ({ item }) => <HolidayRow holiday={item} />,
+    renderItem: ({ item }) => <HolidayRow holiday={item} onToggle={() => toggleHoliday(item, rows)} />,
   };
   return (
     <ListPage

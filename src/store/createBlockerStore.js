@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { withHidden, withHideUndone, withHolidayToggled, withoutTitleHides, withUnhidden } from '../engine';
 import { strings } from '../i18n/strings';
 import { createCalendarSync } from '../services/planning/calendarSync';
 import { withDeadline } from '../services/deadline';
@@ -72,6 +73,7 @@ export function createBlockerStore(outside) {
     (makeChange, followUp) =>
     (...args) =>
       edit(makeChange(...args), followUp);
+  const editMarks = editAction(edits.changeMarks);
 
   /** Its result has the action `undo`. `makeUndo` makes that change from the records as they were. */
   async function undoableEdit(change, makeUndo, followUp) {
@@ -127,8 +129,16 @@ export function createBlockerStore(outside) {
     removeShift: removeAction('shifts'),
     saveDayOff: editAction(edits.saveDayOff),
     removeDayOff: removeAction('daysOff'),
-    setHidden: (scope, hidden) =>
-      undoableEdit(edits.setHidden(scope, hidden), (before) => edits.undoHidden(scope, before)),
+
+    /** `scope` comes from the engine's `onlyThisOne` or `allWithTitle`. */
+    hide: (scope) =>
+      undoableEdit(
+        edits.changeMarks((marks) => withHidden(marks, scope)),
+        () => edits.changeMarks((marks) => withHideUndone(marks, scope)),
+      ),
+    unhide: (scope, entry) => editMarks((marks) => withUnhidden(marks, scope, entry)),
+    stopHidingTitle: (mark) => editMarks((marks) => withoutTitleHides(marks, mark)),
+    toggleHoliday: (holiday, rows) => editMarks((marks) => withHolidayToggled(marks, holiday, rows)),
 
     readCalendars,
     grantCalendar: () => withToast(calendarSync.requestAccess()),

@@ -1,7 +1,15 @@
 import { addDays } from 'date-fns/addDays';
 import { getISODay } from 'date-fns/getISODay';
 import { chosenRoles } from '../constants/calendarRoles';
-import { allWithTitle, isAhead, isCalledOff, isOnTitle, onlyThisOne, startOfDate } from '../engine';
+import {
+  allWithTitle,
+  isAhead,
+  isCalledOff,
+  isOnTitle,
+  onlyThisOne,
+  sharesTitle,
+  startOfDate,
+} from '../engine';
 
 /** How many entries that are not over "All with this title" would take, this one included. */
 export const countNamesakes = ({ role, origin, foldedTitle }, { entries, moment }) =>
@@ -14,19 +22,33 @@ export const countNamesakes = ({ role, origin, foldedTitle }, { entries, moment 
       isAhead(other, moment.at),
   ).length;
 
+const isYearlyHoliday = (entry, state) => entry.kind === 'holiday' && countNamesakes(entry, state) <= 1;
+
+const isUnderTitleMark = ({ mark }) => mark !== null && isOnTitle(mark);
+
 /** Whether "This one" and "All with this title" would differ, now or for entries that are added later. */
 export const needsQuestion = (entry, state) =>
-  countNamesakes(entry, state) > 1 || (entry.mark !== null && isOnTitle(entry.mark));
+  !isYearlyHoliday(entry, state) && (countNamesakes(entry, state) > 1 || isUnderTitleMark(entry));
 
-/** The scope for this entry alone. A holiday that comes once a year goes by its title, which also covers next year. */
-export const ownScope = (entry, state) =>
-  entry.kind === 'holiday' && countNamesakes(entry, state) <= 1 ? allWithTitle(entry) : onlyThisOne(entry);
+/**
+ * The scope where no question is asked. Unhide has the reach of the hide that it takes back.
+ * Otherwise a yearly holiday goes by its title, which also covers next year.
+ */
+export function ownScope(entry, state) {
+  const goesByTitle = entry.mark?.hidden ? isUnderTitleMark(entry) : isYearlyHoliday(entry, state);
+  return goesByTitle ? allWithTitle(entry) : onlyThisOne(entry);
+}
 
-/** All that the user hid and that is not over: the marks on `titles`, and the `single` entries. */
-export const hiddenByUser = ({ marks, settings }, entries, now) => ({
-  titles: marks.filter((mark) => mark.hidden && isOnTitle(mark) && chosenRoles(settings).includes(mark.role)),
-  single: entries.filter((entry) => entry.mark?.hidden && !isOnTitle(entry.mark) && isAhead(entry, now)),
-});
+/** All that the user hid and that is not over: a mark for each of the `titles`, and the `single` entries. */
+export function hiddenByUser({ marks, settings }, entries, now) {
+  const hides = marks.filter(
+    (mark) => mark.hidden && isOnTitle(mark) && chosenRoles(settings).includes(mark.role),
+  );
+  return {
+    titles: hides.filter((mark) => mark === hides.find((other) => sharesTitle(other, mark))),
+    single: entries.filter((entry) => entry.mark?.hidden && !isUnderTitleMark(entry) && isAhead(entry, now)),
+  };
+}
 
 /** The coming holidays that would block work hours. */
 export function holidaysToReview(entries, workDays, now) {

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { timed } from '../march';
+import { allDay, timed } from '../march';
 import { iphone } from './iphone';
 import {
   andWait,
@@ -141,4 +141,21 @@ test.each([
   lose(system);
   await andWait(comeToForeground);
   expect(screen.getByText(/^Your holidays calendar is gone, or calendar access is off/)).toBeVisible();
+});
+
+test('Schedule and the preview show when an all-day shift ends', async () => {
+  await chooseWorkCalendar([allDay('Pikett', '06')]);
+  for (const tab of ['Calendars', 'Schedule']) {
+    await openTab(tab);
+    expect(screen.getByText('Sat 6 Mar 00:00 – Sun 7 Mar 09:00')).toBeVisible();
+  }
+});
+
+test('the meetings switch says so while it has no work calendar', async () => {
+  await chooseWorkCalendar([]);
+  await tap('Meetings open work apps', 'switch');
+  expect(screen.queryByText(/needs a Work calendar/)).toBeNull();
+  await tap(/^Work calendar/);
+  await tap('None', 'radio');
+  expect(screen.getByText(/needs a Work calendar/)).toBeVisible();
 });

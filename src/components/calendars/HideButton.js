@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import { allWithTitle, isCalledOff, onlyThisOne } from '../../engine';
+import { allWithTitle, isCalledOff, isOnTitle, onlyThisOne } from '../../engine';
 import { useActions, useBlockerStore } from '../../hooks/useBlocker';
 import { useDescriber } from '../../hooks/useDescriber';
 import { describeScope, describeTitle, describeWhen } from '../../i18n/describeEntry';
@@ -17,14 +17,16 @@ const verbFor = (entry) => (entry.hidden ? text.unhide : text.hide);
 const useQuestion = create(() => ({ entry: null, count: 0, visible: false }));
 const closeQuestion = () => useQuestion.setState({ visible: false });
 
-/** Gives `toggle(entry, scope, detail)`. An entry that is hidden leaves Home and Schedule, so that comes with Undo. */
+/** Gives `toggle(entry, scope)`. An entry that is hidden leaves Home and Schedule, so that comes with Undo. */
 function useToggleHidden() {
-  const { setHidden } = useActions();
+  const { hide, unhide } = useActions();
   const runUndoable = useUndoable();
-  return (entry, scope, detail) =>
-    entry.hidden
-      ? setHidden(scope, false)
-      : runUndoable(() => setHidden(scope, true), text.hid(describeTitle(entry)), detail);
+  const describe = useDescriber();
+  return (entry, scope) => {
+    if (entry.hidden) return unhide(scope, entry);
+    const effect = isOnTitle(scope) ? text.noneCounts : text.noLongerCounts(describeWhen(entry, describe));
+    return runUndoable(() => hide(scope), text.hid(describeTitle(entry)), effect);
+  };
 }
 
 /** Hides or unhides a calendar entry, and asks first where it has to. */
@@ -38,7 +40,7 @@ export function HideButton({ entry, title = describeTitle(entry) }) {
     const state = store.getState();
     if (needsQuestion(entry, state))
       useQuestion.setState({ entry, count: countNamesakes(entry, state), visible: true });
-    else toggle(entry, ownScope(entry, state), when);
+    else toggle(entry, ownScope(entry, state));
   }
 
   const verb = verbFor(entry);
@@ -55,7 +57,7 @@ export function HideButton({ entry, title = describeTitle(entry) }) {
 function QuestionSheet({ entry, count, visible }) {
   const toggle = useToggleHidden();
   const when = describeWhen(entry, useDescriber());
-  const answer = async (scope, detail) => (await toggle(entry, scope, detail)).ok && closeQuestion();
+  const answer = async (scope) => (await toggle(entry, scope)).ok && closeQuestion();
   return (
     <Sheet
       title={text.question(verbFor(entry), describeTitle(entry))}
@@ -66,13 +68,13 @@ function QuestionSheet({ entry, count, visible }) {
         icon="calendar-outline"
         title={text.thisOne}
         detail={when}
-        onPress={() => answer(onlyThisOne(entry), when)}
+        onPress={() => answer(onlyThisOne(entry))}
       />
       <ListRow
         icon="repeat"
         title={text.all}
         detail={text.allDetail(count, describeScope(entry))}
-        onPress={() => answer(allWithTitle(entry), text.all)}
+        onPress={() => answer(allWithTitle(entry))}
       />
     </Sheet>
   );

@@ -5,7 +5,7 @@ import { strings } from '../../i18n/strings';
 import { IconAction } from '../ui/Buttons';
 import { SectionCard } from '../ui/Cards';
 import { SwitchRow } from '../ui/Rows';
-import { LiveWords } from '../ui/Words';
+import { Hint, LiveWords } from '../ui/Words';
 
 const text = strings.calendars;
 
@@ -13,6 +13,7 @@ export function MeetingsCard() {
   const { changeMeetings, stepMeetingLead } = useActions();
   const open = useSetting('meetingsOpen');
   const lead = useSetting('meetingLeadMin');
+  const hasWorkCalendar = useSetting('workCalendarId') !== null;
   return (
     <SectionCard title={text.meetings}>
       <SwitchRow
@@ -20,6 +21,7 @@ export function MeetingsCard() {
         value={open}
         onChange={(meetingsOpen) => changeMeetings({ meetingsOpen })}
       />
+      {open && !hasWorkCalendar && <Hint>{text.meetingsNeedCalendar}</Hint>}
       {open && (
         <View style={styles.stepper}>
           <LiveWords kind="value" style={styles.value}>

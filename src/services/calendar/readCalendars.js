@@ -35,11 +35,7 @@ export async function readEvents({ calendars, calendarExtras, clock }, { id, rol
   const hasKeyword = keywordMatcher(keywords);
   const counts = (native) =>
     role !== 'work' || native.startDate < meetingsEnd || hasKeyword(fold(titleOf(native)));
-  return (
-    natives
-      .filter((native) => native.calendarId === id && counts(native) && makesSense(native))
-      .map((native) => toEvent(native, replyTo.get(`${native.id} ${originalStartOf(native)}`), readOnly))
-      // EventKit promises no order, and another order must not look like a change.
-      .sort((first, second) => first.start - second.start || (first.key < second.key ? -1 : 1))
-  );
+  return natives
+    .filter((native) => native.calendarId === id && counts(native) && makesSense(native))
+    .map((native) => toEvent(native, replyTo.get(`${native.id} ${originalStartOf(native)}`), readOnly));
 }

@@ -1,5 +1,5 @@
 import { NO_CALENDARS } from '../../constants/initialRecords';
-import { newOverride, withMark, withMarkUndone } from '../../engine';
+import { newOverride } from '../../engine';
 import { withChoice } from '../calendar/choices';
 import { validCalendarSettings, validDayOff, validKeyword, validShift, validWorkDay } from './validation';
 
@@ -54,12 +54,7 @@ export const putBack = (list, id, before) => (records) => {
   return { [list]: [...items.slice(0, index), item, ...items.slice(index)] };
 };
 
-/** `scope` comes from the engine's `onlyThisOne` or `allWithTitle`, or is a mark. */
-export const setHidden = (scope, hidden) => (records) => ({ marks: withMark(records.marks, scope, hidden) });
-
-export const undoHidden = (scope, before) => (records) => ({
-  marks: withMarkUndone(records.marks, scope, before.marks),
-});
+export const changeMarks = (revise) => (records) => ({ marks: revise(records.marks) });
 
 /** `calendar` is one from the listing, or null for none. */
 export const chooseCalendar = (role, calendar) => (records) => ({

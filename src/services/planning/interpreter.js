@@ -2,7 +2,14 @@ import isEqual from 'fast-deep-equal';
 import memoizeOne from 'memoize-one';
 import { shallow } from 'zustand/vanilla/shallow';
 import { calendarsInUse, chosenRoles, ROLES } from '../../constants/calendarRoles';
-import { classifyEvents, findingsOf, listEntries, markEntries, scheduleWith } from '../../engine';
+import {
+  classifyEvents,
+  findingsOf,
+  listEntries,
+  markEntries,
+  scheduleWith,
+  withTwinsNoted,
+} from '../../engine';
 
 /** A step runs again only if one of its inputs has been replaced, so an Allow runs none. */
 const remembering = (step) => memoizeOne(step, ([inputs], [lastInputs]) => shallow(inputs, lastInputs));
@@ -15,13 +22,9 @@ function createRoleInterpreter(role) {
     const found = findingsOf(inputs);
     return isEqual(found, stored) ? stored : found;
   });
-  return (events, { keywords, workDays, marks, settings, findings }, zone) => {
+  return (events, { keywords, workDays, marks, findings, settings: { meetingsOpen } }, zone) => {
     const entries = mark({ entries: classify({ role, events, keywords, workDays, zone }), marks });
-    return {
-      role,
-      entries,
-      findings: find({ entries, meetingsOpen: settings.meetingsOpen }, findings[role]),
-    };
+    return { role, entries, findings: find({ entries, meetingsOpen }, findings[role]) };
   };
 }
 
@@ -33,7 +36,7 @@ export function createInterpreter({ clock }) {
   const interpreters = Object.fromEntries(ROLES.map((role) => [role, createRoleInterpreter(role)]));
   const joinEntries = memoizeOne((...lists) => lists.flat());
   const joinFindings = memoizeOne((...lists) => lists.flat());
-  const [list, compile] = [listEntries, scheduleWith].map(remembering);
+  const [list, compile, noteTwins] = [listEntries, scheduleWith, withTwinsNoted].map(remembering);
 
   return (records) => {
     const { settings, workDays, shifts, daysOff, events } = records;
@@ -46,11 +49,9 @@ export function createInterpreter({ clock }) {
     for (const calendar of read) byRole[calendar.role] = calendar.findings;
 
     const findings = joinFindings(...inUse.map(({ role }) => byRole[role]).filter(Boolean));
-    return {
-      records: { ...records, findings: byRole },
-      findings,
-      entries: list({ entries: joinEntries(...read.map(({ entries }) => entries)), findings, daysOff }),
-      schedule: compile({ findings, workDays, shifts, daysOff, meetingsOpen, meetingLeadMin, zone }),
-    };
+    const entries = list({ entries: joinEntries(...read.map((each) => each.entries)), findings, daysOff });
+    const schedule = compile({ findings, workDays, shifts, daysOff, meetingsOpen, meetingLeadMin, zone });
+    const marks = noteTwins({ marks: records.marks, entries });
+    return { records: { ...records, findings: byRole, marks }, findings, entries, schedule };
   };
 }

@@ -8,7 +8,7 @@ export const TABLES = {
   daysOff: ['id', 'startDate', 'endDate', 'label'],
   keywords: ['id', 'kind', 'text'],
   overrides: ['kind', 'start', 'until'],
-  marks: ['role', 'origin', 'title', 'times', 'occurrence', 'eventKey', 'hidden'],
+  marks: ['role', 'origin', 'title', 'times', 'twinTimes', 'occurrence', 'eventKey', 'hidden'],
   unfinishedUpgrades: ['fromVersion'],
 };
 
@@ -67,7 +67,8 @@ async function upgradeToVersion3(db) {
 
 /** The old events stay until their findings are saved, and so does the row that says where to find them. */
 async function upgradeToVersion4(db, fromVersion) {
-  await db.execAsync(`${CREATE_FINDINGS}; CREATE TABLE unfinishedUpgrades (fromVersion INTEGER NOT NULL);`);
+  await db.execAsync(`${CREATE_FINDINGS}; CREATE TABLE unfinishedUpgrades (fromVersion INTEGER NOT NULL);
+    ALTER TABLE marks ADD COLUMN twinTimes TEXT;`);
   if (fromVersion > 0) await db.runAsync('INSERT INTO unfinishedUpgrades VALUES (?)', fromVersion);
 }
 
