@@ -1,6 +1,6 @@
-import { previewOverrides } from '../src/engine';
+import { onlyThisOne, previewOverrides } from '../src/engine';
 import { march, span, timed } from './march';
-import { onboarded } from './onboardedApp';
+import { onboarded, relaunch } from './onboardedApp';
 
 const ALL_OFF = [1, 2, 3, 4, 5, 6, 7].map((weekday) => ({ weekday, enabled: false }));
 const ALWAYS_ON = ALL_OFF.map((day) => ({ ...day, enabled: true, startMin: 0, endMin: 0 }));
@@ -22,7 +22,17 @@ test.each([
   [
     'on call before a morning off',
     { shifts: [span('01T09:00', '08T09:00')], events: [timed('OOO', '03T09:00', '03T12:00')] },
-    '03T12:00',
+    '03T09:00',
+  ],
+  [
+    'on call before days off',
+    { shifts: [span('01T09:00', '08T09:00')], events: [timed('OOO', '03T00:00', '06T00:00')] },
+    '03T09:00',
+  ],
+  [
+    'in a shift that ends as days off would begin',
+    { shifts: [span('01T09:00', '03T09:00')], events: [timed('OOO', '03T00:00', '06T00:00')] },
+    '08T09:00',
   ],
   ['on call, with no workday', { shifts: [span('01T09:00', '04T09:00')], days: ALL_OFF }, '04T09:00'],
   ['with work hours that never end', { days: ALWAYS_ON }, '03T00:00'],
@@ -106,4 +116,46 @@ test.each([
 ])('for a shift that %s, %j, the on-call warning of Block now is %s', async (_, shift, takesShift) => {
   const { app } = await onboarded([{ title: 'Pikett', ...shift }]);
   expect(previewOf(app).block.takesShift).toBe(takesShift);
+});
+
+const onCall = (start, end) => timed('Pikett', start, end);
+
+test.each([
+  ['a shift that is under way', [], [onCall('01T09:00', '08T09:00')], null],
+  ['a shift that is over', [], [onCall('01T09:00', '02T16:00')], '03T09:00'],
+  ['the known shift again', [onCall('01T09:00', '08T09:00')], [onCall('01T09:00', '08T09:00')], '03T09:00'],
+  [
+    'more duty after the block',
+    [onCall('01T09:00', '08T09:00')],
+    [onCall('01T09:00', '15T09:00')],
+    '03T09:00',
+  ],
+  ['more duty within it', [onCall('02T09:00', '02T17:00')], [onCall('01T09:00', '08T09:00')], '02T17:00'],
+])('when a read during Block now brings %s, the block ends as it should', async (_, known, read, end) => {
+  const { app, work } = await onboarded(known);
+  await app.act('blockNow');
+  work.events = read;
+  await relaunch(app);
+  await relaunch(app);
+  expect(overrideOf(app)?.until ?? null).toBe(end && march(end));
+});
+
+test.each(['Unhide', 'Undo'])('%s of a shift that is under way ends a block', async (button) => {
+  const { app } = await onboarded([onCall('01T09:00', '08T09:00')]);
+  const [entry] = app.state().entries;
+  const { undo } = await app.act('hide', onlyThisOne(entry));
+  await app.act('blockNow');
+  await (button === 'Undo' ? undo() : app.act('unhide', onlyThisOne(entry), entry));
+  expect(overrideOf(app)).toBeNull();
+});
+
+test.each([
+  [[], '02T17:00'],
+  [[onCall('02T09:00', '02T23:00')], '02T23:00'],
+  [[onCall('01T09:00', '08T09:00')], '03T09:00'],
+])('with the shifts %j, Screen Time gets a block only until %s', async (events, end) => {
+  const { app, standIn } = await onboarded(events);
+  await app.act('blockNow');
+  const [, outlook] = standIn.calls.findLast(({ name }) => name === 'registerIntervals').args;
+  expect(outlook.fixed.filter(({ blocked }) => blocked)).toMatchObject([span('02T16:00', end)]);
 });

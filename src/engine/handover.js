@@ -1,4 +1,4 @@
-import { flatten, flipsOf } from './flatten';
+import { flatten, flipsOf, stretchesOf } from './flatten';
 import { withOverride } from './schedule';
 import { byStart, isOpen } from './spans';
 import { DAY, dayNumberAt, YEAR } from './time';
@@ -74,9 +74,16 @@ function capped(spans, most, present) {
   return [...past, ...nearest(spans.slice(past.length), most)].slice(-most);
 }
 
+/** A block is cut after the last moment that it closes. The rest is blocked anyway, and so follows a flight. */
+function withoutIdleEnd(override, schedule) {
+  if (override?.kind !== 'block') return override;
+  const lastOpening = stretchesOf(schedule, override.start, override.until).findLast(isOpen);
+  return lastOpening && { ...override, until: lastOpening.end };
+}
+
 /** The layers without their reasons: all that the extension needs to carry a plan on by itself. */
 export function buildOutlook(schedule, override, now) {
-  const { fixed, dates, week } = withOverride(schedule, override);
+  const { fixed, dates, week } = withOverride(schedule, withoutIdleEnd(override, schedule));
   const since = (earliest, layer) => joined(layer.filter((span) => span.end > earliest));
   return {
     fixed: capped(withoutIdleOverflow(since(now - HINDSIGHT, fixed), schedule, now), MOST.fixed, now),

@@ -46,10 +46,10 @@ export function createPlanner(device, { publish, inBackground }) {
     if (!current) throw new Problem('notLoaded');
     const now = clock.now();
     const changes = change(current.records, { now, schedule: current.schedule, newId });
-    const { records, ...meaning } = interpret({ ...current.records, ...changes });
-    const override = reviseOverride(records.override, meaning.schedule, now);
-    const moment = describeMoment(meaning.schedule, override, now);
-    return { ...meaning, records: { ...records, override }, moment };
+    const { records, schedule, ...rest } = interpret({ ...current.records, ...changes });
+    const override = reviseOverride(records.override, { before: current.schedule, schedule }, now);
+    const moment = describeMoment(schedule, override, now);
+    return { ...rest, records: { ...records, override }, schedule, moment };
   }
 
   async function rebuild(next) {
@@ -137,9 +137,8 @@ export function createPlanner(device, { publish, inBackground }) {
     takeInRead: (change) =>
       inTurn(async () => {
         const next = snapshotAfter(change);
-        const hasSameSettings = isEqual(next.records.settings, current.records.settings);
-        if (next.findings !== current.findings || !hasSameSettings) return rebuild(next);
         const records = { ...current.records, events: next.records.events };
+        if (!isEqual(records, next.records)) return rebuild(next);
         current = { ...current, records, entries: next.entries };
         publish(current);
       }),
