@@ -1,6 +1,6 @@
 // A page at 02:10, off the rota, and work until 05:10.
 import { MINUTE } from '../../src/engine';
-import { march } from '../march';
+import { march, timed } from '../march';
 import { expect, test } from './fixtures';
 
 /** Runs in the page. Notes each state that the simulated phone shows for the shield. */
@@ -56,3 +56,32 @@ test('by a shift, it takes three taps, and the shield never goes up', async ({ a
   await expect(app.text('On call until Wed 09:00')).toBeVisible();
   await workUntilItIsOver(app, page);
 });
+
+const LATE_CALL = { id: 'office', title: 'Office', events: [timed('Pikett', '03T19:00', '03T20:00')] };
+
+for (const [ending, time] of Object.entries({
+  work: '03T16:45',
+  'an hour': '03T18:15',
+  'a shift': '03T19:45',
+})) {
+  test(`as ${ending} ends, Keep open leaves no other button where it was`, async ({ app }) => {
+    await app.launchOnboarded(march('03T16:00'), { calendars: [LATE_CALL] });
+    await app.grantCalendars();
+    await app.chooseCalendar('Work', 'Office');
+    await app.tab('Home');
+    if (ending === 'an hour') {
+      await app.waitUntil(march('03T17:30'));
+      await app.tap('Allow for 1 hour');
+    }
+    await app.waitUntil(march(time));
+    const was = await app.button(/^Keep open/).boundingBox();
+    await app.tap(/^Keep open/);
+    await expect(app.button(/^Keep open/)).toHaveCount(0);
+    for (const name of ['Cancel override', 'Block now']) {
+      const { x, y, width, height } = await app.button(name).boundingBox();
+      const overlaps =
+        x < was.x + was.width && was.x < x + width && y < was.y + was.height && was.y < y + height;
+      expect(overlaps, name).toBe(false);
+    }
+  });
+}

@@ -11,12 +11,17 @@ import { Hint } from '../ui/Words';
 
 const text = strings.home;
 
-const QuietButton = ({ effect, ...button }) => (
-  <View style={styles.quiet}>
-    <ActionButton tone="outlined" accessibilityHint={effect} {...button} />
-    <Hint kind="caption" centered>
-      {effect}
-    </Hint>
+/** Each keeps to its own `side`, so that Cancel override never comes to lie where Keep open was just tapped. */
+const QuietButton = ({ side, effect, ...button }) => (
+  <View style={[styles.quiet, styles[side]]}>
+    <View style={styles.half}>
+      <ActionButton tone="outlined" accessibilityHint={effect} {...button} />
+    </View>
+    <View style={styles.half}>
+      <Hint kind="caption" centered>
+        {effect}
+      </Hint>
+    </View>
   </View>
 );
 
@@ -39,7 +44,8 @@ export function OverrideButtons({ now, isUnconfirmed }) {
   const round = mayBeBlocked
     ? { label: text.allow, icon: 'lock-open-variant', color: 'allowButton', onPress: allowForAnHour }
     : { label: text.block, icon: 'lock', color: 'blockButton', onPress: blockNow };
-  const roundEffect = mayBeBlocked ? effectOf(allow) : text.wouldBlock(until(block.until), block.takesShift);
+  const allowEffect = effectOf(allow) + (override?.kind === 'block' ? text.andEndBlock : '');
+  const roundEffect = mayBeBlocked ? allowEffect : text.wouldBlock(until(block.until), block.takesShift);
   const cancelEffect =
     cancel.blocked === blocked ? text.wouldStay(blocked, until(cancel.nextChange)) : effectOf(cancel);
 
@@ -49,13 +55,20 @@ export function OverrideButtons({ now, isUnconfirmed }) {
       <Hint centered>{roundEffect}</Hint>
       {!mayBeBlocked && keepOpenUntil && (
         <QuietButton
+          side="left"
           label={text.keepOpen(describe.time(keepOpenUntil))}
           effect={allow.nextChange === keepOpenUntil ? text.wouldRenew : effectOf(allow)}
           onPress={allowForAnHour}
         />
       )}
       {override && (
-        <QuietButton icon="undo" label={text.cancelOverride} effect={cancelEffect} onPress={cancelOverride} />
+        <QuietButton
+          side="right"
+          icon="undo"
+          label={text.cancelOverride}
+          effect={cancelEffect}
+          onPress={cancelOverride}
+        />
       )}
     </View>
   );
@@ -64,4 +77,7 @@ export function OverrideButtons({ now, isUnconfirmed }) {
 const styles = StyleSheet.create({
   buttons: { alignItems: 'center', gap: space.sm },
   quiet: { alignSelf: 'stretch', alignItems: 'center', gap: space.xs },
+  left: { flexDirection: 'row' },
+  right: { flexDirection: 'row-reverse' },
+  half: { flex: 1 },
 });
