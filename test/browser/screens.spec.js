@@ -1,6 +1,6 @@
 // Visits every screen and sheet, empty and full. The pictures land in test-results.
 import { AxeBuilder } from '@axe-core/playwright';
-import { march } from '../march';
+import { allDay, march } from '../march';
 import { contrastFaults } from './contrastFaults';
 import { expect, test } from './fixtures';
 import { enlargeText } from './largeText';
@@ -32,6 +32,7 @@ const calendars = [
       { title: 'Kite Day', allDay: true, start: '2027-06-01', notes: 'Observance' },
     ],
   },
+  { id: 'rota', title: 'Rota', account: 'Feeds', events: [allDay('Duty', '02'), allDay('Off', '03')] },
 ];
 
 /** Gives `inspect(name, sign)`. The sign is a text that this stop must show, so that a blank page cannot pass. */
@@ -191,6 +192,7 @@ const TOURS = {
     await app.tap(/^Keep open/);
     await app.waitUntil(march('03T20:00'));
     await inspectHome('home, hour ends', 'Available', /^Would block work apps until Thu/);
+    await inspect('home, both quiet buttons', /^Would block work apps until Thu/);
     await app.waitUntil(march('06T08:00'));
     await inspectHome('home, on call', 'Available', /even while you are on call$/);
     await app.tab('Schedule');
@@ -205,6 +207,25 @@ const TOURS = {
     await app.tap('Block now');
     await app.waitUntil(march('10T10:00'));
     await inspectHome('home, block over a vacation', 'Blocked', /^Work apps would stay blocked/);
+  },
+
+  async 'a rota by date, and a failed read'(app, page, inspect) {
+    await app.onboard();
+    await app.grantCalendars();
+    await app.chooseCalendar('On-call', 'Rota');
+    await page.getByRole('switch', { name: 'Meetings open work apps' }).click();
+    await inspect('meetings, no calendar', /^This needs a Work calendar/);
+    await app.scrollDownTo(app.text(/Rest day/));
+    await inspect('preview, rota', /Rest day/);
+    await app.tab('Home');
+    await app.tap(/^Hide Duty/);
+    await inspect('hidden shift', /^This event no longer counts/);
+    await app.tap('Undo');
+    await inspect('home, duty', 'On call until Wed 09:00');
+    await app.relaunchWithEmptyListing();
+    await inspect('home, unread', /^A calendar could not be read/);
+    await app.tab('Schedule');
+    await inspect('schedule, unread', /could not be read/);
   },
 
   async 'the plan, hiding and trouble'(app, page, inspect) {

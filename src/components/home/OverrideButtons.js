@@ -11,19 +11,22 @@ import { Hint } from '../ui/Words';
 
 const text = strings.home;
 
-/** Each keeps to its own `side`, so that Cancel override never comes to lie where Keep open was just tapped. */
-const QuietButton = ({ side, effect, ...button }) => (
-  <View style={[styles.quiet, styles[side]]}>
-    <View style={styles.half}>
-      <ActionButton tone="outlined" accessibilityHint={effect} {...button} />
+/** Its effect is written in the `direction` of the free half of the row, or below it if there is none. */
+function QuietButton({ direction, effect, ...button }) {
+  const part = direction !== 'column' && styles.half;
+  return (
+    <View style={[styles.quiet, { flexDirection: direction }]}>
+      <View style={part}>
+        <ActionButton tone="outlined" accessibilityHint={effect} {...button} />
+      </View>
+      <View style={part}>
+        <Hint kind="caption" centered>
+          {effect}
+        </Hint>
+      </View>
     </View>
-    <View style={styles.half}>
-      <Hint kind="caption" centered>
-        {effect}
-      </Hint>
-    </View>
-  </View>
-);
+  );
+}
 
 /** The round button and the quieter ones under it, each with what a tap would do. */
 export function OverrideButtons({ now, isUnconfirmed }) {
@@ -41,6 +44,7 @@ export function OverrideButtons({ now, isUnconfirmed }) {
   const effectOf = (moment) => (moment.blocked ? text.wouldBlock : text.wouldOpen)(until(moment.nextChange));
   // Without Screen Time's word, work apps may be blocked whatever the plan says.
   const mayBeBlocked = blocked || isUnconfirmed;
+  const offersKeepOpen = !mayBeBlocked && keepOpenUntil !== null;
   const round = mayBeBlocked
     ? { label: text.allow, icon: 'lock-open-variant', color: 'allowButton', onPress: allowForAnHour }
     : { label: text.block, icon: 'lock', color: 'blockButton', onPress: blockNow };
@@ -50,34 +54,38 @@ export function OverrideButtons({ now, isUnconfirmed }) {
     cancel.blocked === blocked ? text.wouldStay(blocked, until(cancel.nextChange)) : effectOf(cancel);
 
   return (
-    <View style={styles.buttons}>
-      <RoundButton hint={roundEffect} {...round} />
-      <Hint centered>{roundEffect}</Hint>
-      {!mayBeBlocked && keepOpenUntil && (
-        <QuietButton
-          side="left"
-          label={text.keepOpen(describe.time(keepOpenUntil))}
-          effect={allow.nextChange === keepOpenUntil ? text.wouldRenew : effectOf(allow)}
-          onPress={allowForAnHour}
-        />
-      )}
-      {override && (
-        <QuietButton
-          side="right"
-          icon="undo"
-          label={text.cancelOverride}
-          effect={cancelEffect}
-          onPress={cancelOverride}
-        />
-      )}
+    <View>
+      <View style={styles.round}>
+        <RoundButton hint={roundEffect} {...round} />
+        <Hint centered>{roundEffect}</Hint>
+      </View>
+      {/* Each keeps to its own half, so that Cancel override never comes to lie where Keep open was tapped. */}
+      <View style={styles.quietRow}>
+        {offersKeepOpen && (
+          <QuietButton
+            direction={override ? 'column' : 'row'}
+            label={text.keepOpen(describe.time(keepOpenUntil))}
+            effect={allow.nextChange === keepOpenUntil ? text.wouldRenew : effectOf(allow)}
+            onPress={allowForAnHour}
+          />
+        )}
+        {override && (
+          <QuietButton
+            direction={offersKeepOpen ? 'column' : 'row-reverse'}
+            icon="undo"
+            label={text.cancelOverride}
+            effect={cancelEffect}
+            onPress={cancelOverride}
+          />
+        )}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  buttons: { alignItems: 'center', gap: space.sm },
-  quiet: { alignSelf: 'stretch', alignItems: 'center', gap: space.xs },
-  left: { flexDirection: 'row' },
-  right: { flexDirection: 'row-reverse' },
-  half: { flex: 1 },
+  round: { alignItems: 'center', gap: space.sm },
+  quietRow: { alignSelf: 'stretch', flexDirection: 'row', gap: space.sm },
+  quiet: { flex: 1, marginTop: space.sm, rowGap: space.xs, columnGap: space.sm },
+  half: { flex: 1, justifyContent: 'center' },
 });
