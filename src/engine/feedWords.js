@@ -4,9 +4,19 @@
 export const NEGATIONS = ['NO', 'NOT'];
 
 /** In a rota, a day with one of these as its whole title is no shift. */
-export const REST_WORDS = 'OFF|DAY OFF|OFF DUTY|OFF CALL|REST|REST DAY|LEAVE|FREE|FREI|RUHETAG|REPOS'.split(
-  '|',
-);
+export const REST_WORDS = [
+  'OFF',
+  'DAY OFF',
+  'OFF DUTY',
+  'OFF CALL',
+  'REST',
+  'REST DAY',
+  'LEAVE',
+  'FREE',
+  'FREI',
+  'RUHETAG',
+  'REPOS',
+];
 
 const asPrefix = (words) => new RegExp(`^((${words}) ?:|\\[ ?(${words}) ?\\])`);
 
@@ -38,6 +48,8 @@ const DOUBTS = [
     inTitle: /\b(HALF|PART|1\/2)[ -]?DAYS?\b|(?<!\d[.,]?)(1⁄2|0[.,]50?)(?!\d)/,
     inType: /\b(half|part)[ -]?day\b/i,
   },
+  // A length of under five hours, as in "Leave (3.75h)".
+  { why: 'partDay', inTitle: /[([] ?[0-4]([.,]\d+)? ?(H|HRS?|HOURS?)\b/ },
 ];
 
 // Notes can begin with a type of a few words: "State Holiday - …", or "State Holiday" alone.
@@ -53,7 +65,7 @@ export const doubtsInTitle = (title) =>
 export function doubtsInNotes(notes) {
   const text = notes.trim();
   const [type = ''] = text.match(TYPE) ?? [];
-  return DOUBTS.filter(({ inType, inNotes }) => inType.test(type) || inNotes?.test(text)).map(
+  return DOUBTS.filter(({ inType, inNotes }) => inType?.test(type) || inNotes?.test(text)).map(
     ({ why }) => why,
   );
 }
