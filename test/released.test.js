@@ -4,6 +4,11 @@ import { span } from './march';
 import { relaunch } from './onboardedApp';
 import { withReleasedData } from './releasedApp';
 
+const OWN_ENTRIES = {
+  shifts: [{ ...span('05T18:00', '06T08:00'), note: 'Release “β”' }],
+  daysOff: [{ startDate: '2027-03-10', endDate: '2027-03-12', label: 'Alps' }],
+};
+
 test('version 1 of the database and the settings opens whole, and again after its upgrade', async () => {
   const { app, screen } = await withReleasedData(1);
   for (let launch = 0; launch < 2; launch += 1) {
@@ -16,8 +21,7 @@ test('version 1 of the database and the settings opens whole, and again after it
       selection: '3 apps, 1 category, 2 websites',
     });
     expect(records).toMatchObject({
-      shifts: [{ ...span('05T18:00', '06T08:00'), note: 'Release “β”' }],
-      daysOff: [{ startDate: '2027-03-10', endDate: '2027-03-12', label: 'Alps' }],
+      ...OWN_ENTRIES,
       settings: {
         workCalendarId: 'work',
         holidayCalendarId: 'feasts',
@@ -44,8 +48,7 @@ test('version 2 of the database, the settings and the cache opens whole', async 
     selection: '3 apps, 1 category, 2 websites',
   });
   expect(records).toMatchObject({
-    shifts: [{ ...span('05T18:00', '06T08:00'), note: 'Release “β”' }],
-    daysOff: [{ startDate: '2027-03-10', endDate: '2027-03-12', label: 'Alps' }],
+    ...OWN_ENTRIES,
     settings: {
       workCalendarId: 'work',
       oncallCalendarId: 'rota',
@@ -72,10 +75,7 @@ test('version 3 of the database and the cache opens whole', async () => {
   await app.open();
   const { records, entries } = app.state();
   expect(screen()).toMatchObject({ status: 'Blocked', reason: 'Blocked early', next: '2027-03-02T22:00' });
-  expect(records).toMatchObject({
-    shifts: [{ ...span('05T18:00', '06T08:00'), note: 'Release “β”' }],
-    daysOff: [{ startDate: '2027-03-10', endDate: '2027-03-12', label: 'Alps' }],
-  });
+  expect(records).toMatchObject(OWN_ENTRIES);
   expect([records.workDays[2].startMin, records.keywords.length]).toEqual([450, 14]);
   expect(entries).toMatchObject([
     { title: 'Primary', kind: 'oncall' },
@@ -85,6 +85,25 @@ test('version 3 of the database and the cache opens whole', async () => {
     { title: 'Approved time off', why: 'invitation', hidden: false },
     { title: 'Lead OOO', why: 'invitation', hidden: true },
     { title: 'Regatta', why: 'regional', hidden: true },
+  ]);
+});
+
+test('version 4 of the database opens whole', async () => {
+  const { app, screen } = await withReleasedData(4);
+  await app.open();
+  const { records, findings } = app.state();
+  expect(screen()).toMatchObject({ status: 'Blocked', reason: 'Blocked early', next: '2027-03-02T22:00' });
+  expect(records).toMatchObject(OWN_ENTRIES);
+  expect([records.workDays[2].startMin, records.keywords.length, records.marks.length]).toEqual([450, 14, 4]);
+  expect(findings).toEqual([
+    { code: 'shift', ...span('02T22:00', '03T06:00') },
+    { code: 'shift', startDate: '2027-03-16', endDate: '2027-03-16' },
+    { code: 'shift', ...span('19T18:00', '20T08:00') },
+    { code: 'holiday', startDate: '2027-03-26', endDate: '2027-03-26' },
+    { code: 'timeOff', ...span('05T13:00', '05T17:00') },
+    { code: 'meeting', ...span('09T18:00', '09T19:00'), routine: true },
+    { code: 'dayOff', startDate: '2027-03-15', endDate: '2027-03-15' },
+    { code: 'meeting', ...span('04T19:00', '04T19:30') },
   ]);
 });
 

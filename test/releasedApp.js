@@ -4,8 +4,13 @@ import { DATABASE, SETTINGS } from './livedApp';
 import { failing, installed } from './onboardedApp';
 
 const fixture = (name) => readFileSync(`test/released/${name}`, 'utf8');
-// By the version of the database.
-const SETTINGS_FIXTURES = { 1: 'settings-1.json', 2: 'settings-2.json', 3: 'settings-2-of-1.2.0.json' };
+// By the version of the database. Release 1.3.0 writes the same settings as 1.2.0.
+const SETTINGS_FIXTURES = {
+  1: 'settings-1.json',
+  2: 'settings-2.json',
+  3: 'settings-2-of-1.2.0.json',
+  4: 'settings-2-of-1.2.0.json',
+};
 export const CACHES = { 2: 'work-blocker-cache.db', 3: 'Caches/calendar-cache.db' };
 
 /** A phone with what a release stored, changed by `sql`. Its calendars fail, so only what was stored can answer. */

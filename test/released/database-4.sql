@@ -1,0 +1,45 @@
+-- A dump of what a release wrote. It never changes.
+BEGIN TRANSACTION;
+CREATE TABLE daysOff (id TEXT PRIMARY KEY, startDate TEXT NOT NULL, endDate TEXT NOT NULL, label TEXT NOT NULL);
+INSERT INTO "daysOff" VALUES('02c59d76-59ab-4d0f-876b-e96e0f960da4','2027-03-10','2027-03-12','Alps');
+CREATE TABLE findings (role TEXT PRIMARY KEY, spans TEXT NOT NULL);
+INSERT INTO "findings" VALUES('holiday','[{"code":"holiday","startDate":"2027-03-26","endDate":"2027-03-26"}]');
+INSERT INTO "findings" VALUES('work','[{"code":"timeOff","start":1804248000000,"end":1804262400000},{"code":"meeting","start":1804611600000,"end":1804615200000,"routine":true},{"code":"dayOff","startDate":"2027-03-15","endDate":"2027-03-15"},{"code":"meeting","start":1804183200000,"end":1804185000000}]');
+INSERT INTO "findings" VALUES('oncall','[{"code":"shift","start":1804021200000,"end":1804050000000},{"code":"shift","startDate":"2027-03-16","endDate":"2027-03-16"},{"code":"shift","start":1805475600000,"end":1805526000000}]');
+CREATE TABLE keywords (id TEXT PRIMARY KEY, kind TEXT NOT NULL, text TEXT NOT NULL);
+INSERT INTO "keywords" VALUES('ce14d8f7-622b-4b0a-92c9-7a261ec0a150','oncall','on call');
+INSERT INTO "keywords" VALUES('004a0653-69b4-4134-984e-d9f63ed183f1','oncall','on-call');
+INSERT INTO "keywords" VALUES('1ee46fd2-bb73-4673-9f63-f05d11144336','oncall','Pikett');
+INSERT INTO "keywords" VALUES('b8aaefb5-494e-4cce-a6df-dd5d814ee0f2','oncall','Pikettdienst');
+INSERT INTO "keywords" VALUES('684014f2-522c-447c-a551-1fb0793ffae8','vacation','vacation');
+INSERT INTO "keywords" VALUES('9a51921e-0031-4ac9-8536-918c471e955c','vacation','OOO');
+INSERT INTO "keywords" VALUES('4d941d97-cb6b-4165-ae7e-1ee66b9bde77','vacation','holiday');
+INSERT INTO "keywords" VALUES('e47c7aa9-8275-457c-9497-04b7efd7e47e','vacation','out of office');
+INSERT INTO "keywords" VALUES('7c164cf1-f823-4e0d-83fc-15f8ebff713b','vacation','time off');
+INSERT INTO "keywords" VALUES('85c5934d-d93c-4056-9a6a-c149ae0bcda9','vacation','PTO');
+INSERT INTO "keywords" VALUES('60e8b2c2-78f6-436e-beb1-501e7685b904','vacation','annual leave');
+INSERT INTO "keywords" VALUES('c6c3c882-9282-4adf-9a66-5703515828ad','vacation','Ferien');
+INSERT INTO "keywords" VALUES('b4817b04-b21a-46f6-a0aa-7578ca0d09bb','vacation','Urlaub');
+INSERT INTO "keywords" VALUES('38903b71-0c1e-4f4d-a432-1990f278b7fa','oncall','Astreinte');
+CREATE TABLE marks (role TEXT, origin TEXT, title TEXT NOT NULL,
+    times TEXT, occurrence TEXT, eventKey TEXT, hidden INTEGER NOT NULL, twinTimes TEXT);
+INSERT INTO "marks" VALUES('work','own','Run',NULL,NULL,NULL,1,NULL);
+INSERT INTO "marks" VALUES('work','own','Run','1804611600000 1804615200000',NULL,NULL,0,NULL);
+INSERT INTO "marks" VALUES('work','invitation','Approved time off','2027-03-15 2027-03-15',NULL,NULL,0,NULL);
+INSERT INTO "marks" VALUES('oncall','own','Backup','1805475600000 1805698800000',NULL,NULL,1,'1805475600000 1805526000000,1805475600000 1805698800000');
+CREATE TABLE overrides (kind TEXT NOT NULL, start INTEGER NOT NULL, until INTEGER NOT NULL);
+INSERT INTO "overrides" VALUES('block',1803999600000,1804021200000);
+CREATE TABLE shifts (id TEXT PRIMARY KEY, start INTEGER NOT NULL, "end" INTEGER NOT NULL, note TEXT NOT NULL);
+INSERT INTO "shifts" VALUES('d923ccdc-1053-4bca-ac2e-cbeb463ff8c7',1804266000000,1804316400000,'Release “β”');
+CREATE TABLE unfinishedUpgrades (fromVersion INTEGER NOT NULL);
+CREATE TABLE workDays (
+     weekday INTEGER PRIMARY KEY, enabled INTEGER NOT NULL, startMin INTEGER NOT NULL, endMin INTEGER NOT NULL);
+INSERT INTO "workDays" VALUES(1,1,540,1020);
+INSERT INTO "workDays" VALUES(2,1,540,1020);
+INSERT INTO "workDays" VALUES(3,1,450,1020);
+INSERT INTO "workDays" VALUES(4,1,540,1020);
+INSERT INTO "workDays" VALUES(5,1,540,1020);
+INSERT INTO "workDays" VALUES(6,0,540,1020);
+INSERT INTO "workDays" VALUES(7,0,540,1020);
+COMMIT;
+PRAGMA user_version = 4;
