@@ -59,10 +59,11 @@ const tapping =
   async ({ app }, step) => {
     const scopeOf = step.on ? onlyThisOne : allWithTitle;
     let result = { ok: false };
-    for (const { key, hidden } of app.state().entries.filter((listed) => isMeant(listed, step))) {
+    for (const { key } of app.state().entries.filter((listed) => isMeant(listed, step))) {
       const entry = app.state().entries.find((listed) => listed.key === key);
       // An earlier "All with this title" may have turned this entry's button into its opposite.
-      if (entry.hidden === hidden) result = await app.act(action, scopeOf(entry), entry);
+      const isDone = result.ok && entry.hidden === (action === 'hide');
+      if (!isDone) result = await app.act(action, scopeOf(entry), entry);
     }
     return result;
   };
