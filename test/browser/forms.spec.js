@@ -49,6 +49,17 @@ test('on a Friday, next Wednesday is one night, also after the field was empty',
   await expectFields(app, { Start: '10T17:00', End: '11T09:00' });
 });
 
+test('a date that is typed digit by digit gets its night too', async ({ app }) => {
+  await openSchedule(app, '01T20:13');
+  await app.tap('Add shift');
+  const start = app.sheet.getByLabel('Start', { exact: true });
+  await start.hover();
+  // The order of day and month follows the machine, so they are the same.
+  await start.pressSequentially('11112027');
+  await app.tap('Save');
+  await expect(app.text('Thu 11 Nov 17:00 – Fri 12 Nov 09:00')).toBeVisible();
+});
+
 for (const [name, saved, Start, End] of [
   ['a weekend that starts a day sooner keeps its end', span('06T09:00', '08T09:00'), '05T09:00', '08T09:00'],
   [

@@ -1,4 +1,5 @@
 import { lightFormat } from 'date-fns/lightFormat';
+import { useState } from 'react';
 import { useTheme } from 'react-native-paper';
 import { textStyles, TOUCH_TARGET } from '../../constants/theme';
 import { timeOfDay } from '../../i18n/describe';
@@ -18,6 +19,15 @@ const INPUTS = {
 export function DateField({ label, mode, value, error, onChange }) {
   const { colors, dark, fonts } = useTheme();
   const { type, pattern, toInstant } = INPUTS[mode];
+  // Typed digits count once the field is left. A form that answered each with another value would undo the typing.
+  const [typed, setTyped] = useState(null);
+  const report = (text) => onChange(text ? toInstant(text) : NaN);
+
+  function finishTyping() {
+    if (typed !== null) report(typed);
+    setTyped(null);
+  }
+
   const style = {
     flex: 1,
     minWidth: 0,
@@ -34,8 +44,10 @@ export function DateField({ label, mode, value, error, onChange }) {
       <input
         aria-label={label}
         type={type}
-        value={Number.isNaN(value) ? '' : lightFormat(value, pattern)}
-        onChange={({ target }) => onChange(target.value ? toInstant(target.value) : NaN)}
+        value={typed ?? (Number.isNaN(value) ? '' : lightFormat(value, pattern))}
+        onKeyDown={({ key, target }) => /^\d$/.test(key) && setTyped(target.value)}
+        onChange={({ target }) => (typed === null ? report(target.value) : setTyped(target.value))}
+        onBlur={finishTyping}
         style={style}
       />
     </DateFieldBox>
