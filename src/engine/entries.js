@@ -11,8 +11,8 @@ const rankOf = ({ hidden, startsHidden, kind, why }) =>
 function listedOnce(entries) {
   const byKey = new Map();
   for (const entry of entries) {
-    const twin = byKey.get(entry.key);
-    if (!twin || rankOf(entry) < rankOf(twin)) byKey.set(entry.key, entry);
+    const listed = byKey.get(entry.key);
+    if (!listed || rankOf(entry) < rankOf(listed)) byKey.set(entry.key, entry);
   }
   return [...byKey.values()];
 }

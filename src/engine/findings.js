@@ -1,6 +1,6 @@
 import { compileSchedule, isOnLeave, leaveOf } from './schedule';
 import { spanOfAllDayShift } from './shiftTimes';
-import { runsOf } from './spans';
+import { byStart, runsOf } from './spans';
 import { dayNumber, MINUTE, spanOfDates } from './time';
 
 // A finding is a span that a calendar adds to the plan. It is stored, and so has no title.
@@ -27,7 +27,7 @@ export function findingsOfEntry({ kind, why, hidden, leave, start, end, startDat
   ];
 }
 
-const byStartAndKey = (first, second) => first.start - second.start || (first.key < second.key ? -1 : 1);
+const byStartAndKey = (first, second) => byStart(first, second) || (first.key < second.key ? -1 : 1);
 
 /** One calendar's findings. Meetings are left out while they open nothing, and single ones are joined into runs. */
 export function findingsOf({ entries, meetingsOpen }) {

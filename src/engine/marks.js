@@ -16,9 +16,13 @@ export const onlyThisOne = (entry) => ({
 
 export const isOnTitle = ({ times, occurrence, eventKey }) => !times && !occurrence && !eventKey;
 
+const foldedTitleOf = ({ foldedTitle, title }) => foldedTitle ?? fold(title);
+
 /** Whether "All with this title" takes both of two entries or marks. */
 export const sharesTitle = (first, second) =>
-  first.role === second.role && first.origin === second.origin && fold(first.title) === fold(second.title);
+  first.role === second.role &&
+  first.origin === second.origin &&
+  foldedTitleOf(first) === foldedTitleOf(second);
 
 const startIn = (times) => times.split(' ')[0];
 

@@ -2,7 +2,7 @@ import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { flatten, flipsOf, nextFlipTo } from './flatten';
 import { hasLength, overlaps } from './spans';
-import { DAY, startOfDate, startOfMinute } from './time';
+import { DAY, nextMidnight, startOfDate, startOfDayAt, startOfMinute } from './time';
 
 const LONGEST_PROPOSAL = 4 * DAY;
 // When duty usually changes hands.
@@ -38,7 +38,7 @@ export function proposeShift(schedule, now) {
 
 /** The last blocked stretch that begins on a day, or else the one under way that morning. Failing that, its night. */
 export function proposeShiftOn(schedule, day) {
-  const [, ...flips] = flipsOf(flatten(schedule, atHour(0, day) - 1, atHour(24, day)));
+  const [, ...flips] = flipsOf(flatten(schedule, startOfDayAt(day) - 1, nextMidnight(day)));
   const lastBlock = flips.findLast(({ blocked }) => blocked);
   if (lastBlock) return restOfBlock(schedule, lastBlock.at);
   const morning = atHour(MORNING, day);

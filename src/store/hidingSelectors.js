@@ -12,15 +12,9 @@ import {
 } from '../engine';
 
 /** How many entries that are not over "All with this title" would take, this one included. */
-export const countNamesakes = ({ role, origin, foldedTitle }, { entries, moment }) =>
-  entries.filter(
-    (other) =>
-      other.foldedTitle === foldedTitle &&
-      other.role === role &&
-      other.origin === origin &&
-      !isCalledOff(other) &&
-      isAhead(other, moment.at),
-  ).length;
+export const countNamesakes = (entry, { entries, moment }) =>
+  entries.filter((other) => sharesTitle(other, entry) && !isCalledOff(other) && isAhead(other, moment.at))
+    .length;
 
 const isYearlyHoliday = (entry, state) => entry.kind === 'holiday' && countNamesakes(entry, state) <= 1;
 
