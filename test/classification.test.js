@@ -188,6 +188,28 @@ test.each([
   expect(app.state().entries[0].end).toBe(march(meant));
 });
 
+test('an event of no length keeps its end, also a minute short of a quarter hour', async () => {
+  const { app } = await onboarded([timed('Pikett', '03T23:59', '03T23:59')]);
+  expect(app.state().schedule.fixed).toEqual([]);
+});
+
+test.each([
+  ['03T00:00', '03T23:59', '04T09:00'],
+  ['03T00:00', '06T00:00', '06T09:00'],
+  ['28T00:00', '28T23:00', '29T08:00'],
+  ['03T00:00', '03T23:00', '03T23:00'],
+  ['03T08:00', '05T00:00', '05T00:00'],
+])('a shift from %s to %s lasts until %s', async (start, written, end) => {
+  const { app } = await onboarded([timed('Pikett', start, written)]);
+  const shift = span(start, end);
+  expect([app.state().entries, app.state().schedule.fixed]).toMatchObject([[shift], [shift]]);
+});
+
+test('a shift of no length at midnight opens nothing', async () => {
+  const { app } = await onboarded([timed('Pikett', '03T00:00', '03T00:00')]);
+  expect(app.state().schedule.fixed).toEqual([]);
+});
+
 test.each([
   ['02', '03T09:00'],
   // The clocks go forward in this night, and `march` keeps winter time.

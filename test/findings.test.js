@@ -187,6 +187,15 @@ test('Allow does not look at the findings, and neither it nor a read that only b
   expect([look.mock.calls, calls.filter((name) => /findings/.test(name))]).toEqual([[], []]);
 });
 
+test('shifts that are read in another order are not written again', async () => {
+  const { app, work } = await onboarded(['03', '05', '09'].map((day) => allDay('Pikett', day)));
+  const calls = [];
+  app.beforeCall = (name) => void calls.push(name);
+  work.events.reverse();
+  await relaunch(app);
+  expect(calls.filter((name) => /INTO findings/.test(name))).toEqual([]);
+});
+
 test('of all that events say, storage holds only the titles in marks', async () => {
   const secret = { notes: 'Telltale notes', invited: true };
   const { app, standIn } = await onboarded(

@@ -153,6 +153,7 @@ test.each([
   [[], '02T17:00'],
   [[onCall('02T09:00', '02T23:00')], '02T23:00'],
   [[onCall('01T09:00', '08T09:00')], '03T09:00'],
+  [[onCall('02T09:00', '02T16:30')], '02T17:00'],
 ])('with the shifts %j, Screen Time gets a block only until %s', async (events, end) => {
   const { app, standIn } = await onboarded(events);
   await app.act('blockNow');

@@ -109,3 +109,31 @@ test.each([
   await app.open();
   expect(hiddenOf(app)).toEqual([true, false, true, false]);
 });
+
+test('a version 3 hide of one twin does not pass to the other once its own event is over', async () => {
+  const times = `${march('05T18:00')} ${march('06T08:00')}`;
+  const { app, clock } = await withReleasedData(
+    3,
+    `INSERT INTO marks (role, origin, title, times, hidden) VALUES ('work', 'own', 'Pikett', '${times}', 1);`,
+  );
+  clock.now = march('09T22:00');
+  offerCalendars(app, [timed('Pikett', '05T18:00', '06T08:00'), timed('Pikett', '05T18:00', '12T08:00')]);
+  await app.open();
+  expect(hiddenOf(app)).toEqual([false]);
+});
+
+test('each version 4 mark still names its event, also after marks have been written again', async () => {
+  const { app } = await withReleasedData(4);
+  offerCalendars(app, [
+    timed('Run', '04T18:00', '04T19:00'),
+    timed('Run', '09T18:00', '09T19:00'),
+    allDay('Approved time off', '15', { invited: true }),
+  ]);
+  const twins = [timed('Backup', '19T18:00', '20T08:00'), timed('Backup', '19T18:00', '22T08:00')];
+  app.calendar.system.calendars.push({ id: 'rota', title: 'Rota', events: twins });
+  await app.open();
+  expect(hiddenOf(app)).toEqual([true, false, false, false, true]);
+  await app.act('stopHidingTitle', app.state().entries[0].mark);
+  await relaunch(app);
+  expect(hiddenOf(app)).toEqual([false, false, false, false, true]);
+});

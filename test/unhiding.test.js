@@ -1,5 +1,5 @@
 import { allWithTitle, onlyThisOne } from '../src/engine';
-import { hiddenByUser, holidaysToReview, needsQuestion, ownScope } from '../src/store/hidingSelectors';
+import { hiddenByUser, needsQuestion, ownScope } from '../src/store/hidingSelectors';
 import { allDay, march, timed } from './march';
 import { hiddenOf, onboarded, relaunch } from './onboardedApp';
 
@@ -49,17 +49,76 @@ test('taking back a hide of all lets the tapped entry count, even if it started 
   expect(hiddenOf(app)).toEqual([false, false, false]);
 });
 
+test('Unhide of all takes back every hide of all', async () => {
+  const { app } = await onboarded(['03', '05', '08'].map((day) => allDay('Pikett', day)));
+  await tap(app, 'hide', allWithTitle, 0);
+  await tap(app, 'unhide', onlyThisOne, 0);
+  await tap(app, 'hide', allWithTitle, 0);
+  await tap(app, 'unhide', allWithTitle, 1);
+  expect([hiddenOf(app), listedAsHidden(app)]).toEqual([[false, false, false], NOTHING]);
+});
+
+test('Unhide in Hidden Events keeps an earlier Unhide of all with that title', async () => {
+  const { app } = await onboarded(['03', '04'].map((day) => allDay('OOO', day, { invited: true })));
+  await tap(app, 'unhide', allWithTitle, 0);
+  await tap(app, 'hide', allWithTitle, 0);
+  await app.act('stopHidingTitle', listedAsHidden(app).titles[0]);
+  expect(hiddenOf(app)).toEqual([false, false]);
+});
+
+const evening = (title) => timed(title, '03T18:00', '03T22:00');
+
 test.each([
-  ['hide', allDay('Team lead vacation', '03'), '2027-03-04', true],
-  ['hide', timed('Pikett', '03T18:00', '03T22:00'), march('03T20:00'), true],
-  ['unhide', allDay('Annual leave', '03', { invited: true }), '2027-03-04', false],
-])('after %s, the mark on %j outlives a new end', async (action, event, end, hidden) => {
+  ['a hidden vacation', 'follows', ['hide'], allDay('Team lead vacation', '03'), '2027-03-04', true],
+  ['an unhidden shift', 'follows', ['hide all', 'unhide'], evening('Pikett'), march('04T08:00'), false],
+  ['an unhidden meeting', 'follows', ['hide all', 'unhide'], evening('Sync'), march('03T23:00'), false],
+  ['a hidden shift', 'does not follow', ['hide'], evening('Pikett'), march('10T08:00'), false],
+  ['a hidden meeting', 'does not follow', ['hide'], evening('Sync'), march('03T20:00'), false],
+  [
+    'an unhidden vacation',
+    'does not follow',
+    ['unhide'],
+    allDay('OOO', '03', { invited: true }),
+    '2027-03-04',
+    true,
+  ],
+])('the mark on %s %s it to a new end', async (_, __, taps, event, end, hidden) => {
   const { app } = await onboarded([event]);
-  await tap(app, action, onlyThisOne, 0);
+  for (const [action, all] of taps.map((words) => words.split(' ')))
+    await tap(app, action, all ? allWithTitle : onlyThisOne, 0);
   event.end = end;
   await relaunch(app);
   expect(hiddenOf(app)).toEqual([hidden]);
 });
+
+const leaveUntil = (day, more) => allDay('OOO', '03', { end: `2027-03-${day}`, ...more });
+
+test.each([
+  ['another of the user’s own', {}, [false, false]],
+  ['an invitation', { invited: true }, [true, true]],
+  ['a cancelled one', { status: 'cancelled' }, [true, false]],
+])('a hidden vacation gets a new end, and %s shares its title and start', async (_, flags, expected) => {
+  const { app, work } = await onboarded([leaveUntil('04')]);
+  await tap(app, 'hide', onlyThisOne, 0);
+  work.events = [leaveUntil('05'), leaveUntil('09', flags)];
+  await relaunch(app);
+  expect(hiddenOf(app)).toEqual(expected);
+});
+
+test.each([
+  ['hide', (day) => timed('Pikett', '03T18:00', `${day}T08:00`)],
+  ['unhide', (day) => leaveUntil(day, { invited: true })],
+])(
+  'after a tap on %s for the shorter twin, the longer leaves work apps open when it is extended',
+  async (action, until) => {
+    const { app, work, clock, isShielded } = await onboarded([until('04'), until('10')]);
+    await tap(app, action, onlyThisOne, 0);
+    clock.now = march(action === 'hide' ? '08T22:00' : '08T10:00');
+    work.events = [until('04'), until('12')];
+    await relaunch(app);
+    expect(isShielded()).toBe(false);
+  },
+);
 
 const [night, weekend] = [timed('Pikett', '05T18:00', '06T08:00'), timed('Pikett', '05T18:00', '08T08:00')];
 
@@ -74,11 +133,13 @@ test.each([
   expect(hiddenOf(app)).toEqual(expected);
 });
 
-test('Undo still takes a hide back after a read has brought a twin', async () => {
+test('a read that brings a twin changes no mark, and Undo still takes the hide back', async () => {
   const { app, work } = await onboarded([weekend]);
   const { undo } = await tap(app, 'hide', onlyThisOne, 0);
+  const { marks } = app.state().records;
   work.events = [weekend, night];
   await app.open();
+  expect(app.state().records.marks).toBe(marks);
   await undo();
   expect(hiddenOf(app)).toEqual([false, false]);
 });
@@ -98,24 +159,4 @@ test('Unhide takes back the hide of a holiday whose namesake has passed since', 
   await app.open();
   await tap(app, 'unhide', ownScope, 0);
   expect([hiddenOf(app), app.state().records.marks]).toEqual([[false], []]);
-});
-
-test.each([
-  ['one is unticked', undefined, [0], [true, false], false],
-  ['both are unticked', undefined, [0, 1], [true, true], true],
-  ['one is ticked again', undefined, [0, 1, 0], [false, true], true],
-  ['both are ticked again', undefined, [0, 1, 0, 1], [false, false], false],
-  ['one regional one is ticked', 'Public holiday in Wales', [1], [true, false], true],
-  ['both regional ones are ticked', 'Public holiday in Wales', [1, 0], [false, false], false],
-])('in the review of two Bank Holidays, %s', async (_, notes, taps, hidden, isHiddenNextYear) => {
-  const on = (start) => ({ title: 'Bank Holiday', allDay: true, start, notes });
-  const { app, clock } = await onboarded([], ['2027-05-03', '2027-08-30', '2028-05-01'].map(on));
-  for (const index of taps) {
-    const rows = holidaysToReview(app.state().entries, app.state().records.workDays, clock.now);
-    await app.act('toggleHoliday', rows[index], rows);
-  }
-  expect(hiddenOf(app)).toEqual(hidden);
-  clock.now = Date.parse('2028-04-01T12:00');
-  await relaunch(app);
-  expect(hiddenOf(app)).toEqual([isHiddenNextYear]);
 });

@@ -24,6 +24,13 @@ function putOnPhone(phone, role, calendar) {
   system.calendars = [PERSONAL, ...Object.values(system.byRole).filter(({ deleted }) => !deleted)];
 }
 
+/** Ids that differ from those of the calendar that had the role before, if one did. */
+function newIds(phone, role) {
+  const old = systemOf(phone).byRole?.[role];
+  const idSuffix = old ? `${old.idSuffix}+` : '';
+  return { id: role + idSuffix, idSuffix };
+}
+
 export const CALENDAR_PHONE_STEPS = {
   denyCalendar(phone) {
     systemOf(phone).status = 'denied';
@@ -35,11 +42,8 @@ export const CALENDAR_PHONE_STEPS = {
     calendarIn(phone, role).events = toEvents(events);
   },
   deleteCalendar: (phone, { role }) => putOnPhone(phone, role, { ...calendarIn(phone, role), deleted: true }),
-  resyncCalendar(phone, { role }) {
-    const old = calendarIn(phone, role);
-    const idSuffix = `${old.idSuffix ?? ''}+`;
-    putOnPhone(phone, role, { ...old, id: role + idSuffix, idSuffix, deleted: false });
-  },
+  resyncCalendar: (phone, { role }) =>
+    putOnPhone(phone, role, { ...calendarIn(phone, role), ...newIds(phone, role), deleted: false }),
 };
 
 function isMeant(entry, { title, on, until, role, invited }) {
@@ -71,7 +75,7 @@ const tapping =
 export const CALENDAR_APP_STEPS = {
   async calendar(phone, { role, events, ics, subscribed }, folder) {
     const calendar = {
-      id: role,
+      ...newIds(phone, role),
       title: role,
       account: 'Model phone',
       readOnly: Boolean(subscribed || ics),

@@ -1,9 +1,9 @@
-import { calledOffByTitle, doubtsInTitle, REST_WORDS } from './feedWords';
+import { calledOffByTitle, doubtsInTitle, LEAVE_OR_DUTY_WORDS, REST_WORDS, WORK_WORDS } from './feedWords';
 import { fold, keywordMatcher, wholeTitleMatcher } from './keywords';
 import { judgeLeave } from './leave';
 import { weekOf } from './schedule';
 import { spanOfAllDayShift } from './shiftTimes';
-import { DAY, HOUR, MINUTE, nextMidnight, spanOfDates } from './time';
+import { datesOf, DAY, HOUR, MINUTE, nextMidnight, spanOfDates } from './time';
 
 const QUARTER_HOUR = 15 * MINUTE;
 const CALLED_OFF = ['cancelled', 'declined', 'followed'];
@@ -13,13 +13,20 @@ export const isCalledOff = ({ why }) => CALLED_OFF.includes(why);
 
 const ignored = (why) => ({ kind: 'ignored', why });
 
-const saysOnlyRest = wholeTitleMatcher(REST_WORDS.map((text) => ({ text })));
+const saysOnlyRest = wholeTitleMatcher(REST_WORDS);
+const saysOnlyLeaveOrDuty = wholeTitleMatcher(LEAVE_OR_DUTY_WORDS);
+const saysWork = keywordMatcher(WORK_WORDS);
 
 const isMidnight = (instant) => nextMidnight(instant - 1) === instant;
 
 // A day on which the clocks go forward has fewer than 24 hours.
-const isDayLong = ({ allDay, start, end }) =>
-  allDay || end - start >= DAY || (end - start >= 20 * HOUR && isMidnight(start) && isMidnight(end));
+const coversWholeDates = ({ start, end }) => end - start >= 20 * HOUR && isMidnight(start) && isMidnight(end);
+
+const isDayLong = (event) => event.allDay || event.end - event.start >= DAY || coversWholeDates(event);
+
+/** A "Holiday" from one day's handover to the next. A day of leave begins at midnight, here or in UTC. */
+const isHolidayDuty = ({ allDay, start, end }, title) =>
+  saysOnlyLeaveOrDuty(title) && !allDay && end - start <= DAY + HOUR && !isMidnight(start) && start % DAY > 0;
 
 /** Rotas end a day at 23:59 or 23:59:59, and mean midnight. */
 function intendedEnd({ start, end }) {
@@ -29,13 +36,14 @@ function intendedEnd({ start, end }) {
 
 // All-day events float with the phone's zone, so their instants follow from their dates.
 function instantsOf(event, kind) {
-  if (!event.allDay) return event;
-  return kind === 'oncall' ? spanOfAllDayShift(event) : spanOfDates(event);
+  if (event.allDay) return kind === 'oncall' ? spanOfAllDayShift(event) : spanOfDates(event);
+  return kind === 'oncall' && coversWholeDates(event) ? spanOfAllDayShift(datesOf(event)) : event;
 }
 
 /** Why a holiday or vacation starts hidden, if it does. */
 function doubtAbout(event, title, kind) {
   if (kind === 'vacation' && event.sentByPerson) return 'invitation';
+  if (kind === 'vacation' && saysWork(title)) return 'working';
   const isOneDate = event.allDay && event.startDate === event.endDate;
   const applies = (doubt) => (doubt === 'partDay' ? isOneDate : kind === 'holiday');
   return [...doubtsInTitle(title), ...(event.doubts ?? [])].find(applies);
@@ -49,7 +57,7 @@ function asMeeting(event) {
 
 /** Gives a function from an event and its folded title to `{ kind, why }`, with `leave` and `hidden` where they apply. */
 function classifier({ role, keywords, workDays }) {
-  const listed = (kind) => keywords.filter((keyword) => keyword.kind === kind);
+  const listed = (kind) => keywords.filter((keyword) => keyword.kind === kind).map(({ text }) => text);
   const [saysOnCall, saysVacation] = [keywordMatcher(listed('oncall')), keywordMatcher(listed('vacation'))];
   const saysOnlyVacation = wholeTitleMatcher(listed('vacation'));
   const week = weekOf(workDays);
@@ -73,7 +81,7 @@ function classifier({ role, keywords, workDays }) {
     if (calledOff) return ignored(calledOff);
 
     if (role === 'holiday') return asLeave(event, title, 'holiday');
-    if (role === 'oncall' && isDayLong(event) && saysOnlyVacation(title))
+    if (role === 'oncall' && isDayLong(event) && saysOnlyVacation(title) && !isHolidayDuty(event, title))
       return asLeave(event, title, 'vacation');
     if (role === 'oncall' && isDayLong(event) && saysOnlyRest(title)) return ignored('restDay');
     if (role === 'oncall') return { kind: 'oncall', why: 'calendar' };
@@ -85,8 +93,8 @@ function classifier({ role, keywords, workDays }) {
   };
 }
 
-/** Twins have one title, origin and start, but different ends. Each gets the times of all as its `twinTimes`. */
-function noteTwins(entries) {
+/** Twins have one title, origin and start, but different ends. */
+function flagTwins(entries) {
   const byStart = new Map();
   for (const entry of entries.filter((other) => !isCalledOff(other))) {
     const name = `${entry.origin} ${entry.startDate ?? entry.start} ${entry.foldedTitle}`;
@@ -94,12 +102,8 @@ function noteTwins(entries) {
     byStart.get(name).push(entry);
   }
   for (const group of byStart.values()) {
-    if (group.every(({ times }) => times === group[0].times)) continue;
-    const twinTimes = group
-      .map(({ times }) => times)
-      .sort()
-      .join();
-    for (const entry of group) entry.twinTimes = twinTimes;
+    const areTwins = group.some(({ times }) => times !== group[0].times);
+    for (const entry of group) entry.hasTwin = areTwins;
   }
 }
 
@@ -119,10 +123,10 @@ export function classifyEvents({ role, events, keywords, workDays }) {
     // Stored marks hold the times as the calendar wrote them.
     const times = `${startDate ?? written.start} ${endDate ?? written.end}`;
     const key = `${role} ${isCalledOff({ why }) ? 'off' : origin} ${times} ${foldedTitle}`;
-    const forMarks = { role, origin, foldedTitle, times, twinTimes: null, occurrence, eventKey };
+    const forMarks = { role, origin, foldedTitle, times, hasTwin: false, occurrence, eventKey };
     const unmarked = { hidden, startsHidden: hidden, mark: null };
     return { key, kind, why, title, start, end, startDate, endDate, leave, ...unmarked, ...forMarks };
   });
-  noteTwins(entries);
+  flagTwins(entries);
   return entries;
 }

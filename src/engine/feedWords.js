@@ -7,16 +7,56 @@ export const NEGATIONS = ['NO', 'NOT'];
 export const REST_WORDS = [
   'OFF',
   'DAY OFF',
+  'DAYS OFF',
+  'OFF DAY',
   'OFF DUTY',
   'OFF CALL',
   'REST',
   'REST DAY',
   'LEAVE',
+  'SICK LEAVE',
   'FREE',
+  'FREE DAY',
+  'NO CALL',
+  'NO CALL REQUEST',
+  'NOT ON CALL',
+  'NO DUTY',
   'FREI',
   'RUHETAG',
   'REPOS',
 ];
+
+/** Rotas use these for leave, and also for the duty on such a day. */
+export const LEAVE_OR_DUTY_WORDS = ['HOLIDAY'];
+
+/** A vacation with one of these in its title may be work away from the office. */
+export const WORK_WORDS = [
+  'OFF-SITE',
+  'CONFERENCE',
+  'WORKSHOP',
+  'TRAINING',
+  'BUSINESS TRIP',
+  'BUSINESS TRAVEL',
+  'CUSTOMER',
+  'CLIENT',
+  'WFH',
+  'DIENSTREISE',
+];
+
+const HOURS = 'H|HRS?|HOURS?|STD|STUNDEN?|HEURES?';
+const OTHER_UNITS = 'M|MINS?|MINUTES?|D|DAYS?|TAGE?|J|JOURS?|WEEKS?|WOCHEN?';
+// Folding spells ½ as 1⁄2.
+const AMOUNT = `\\d+([.,:/⁄]\\d+)?[ -]?(${HOURS}|${OTHER_UNITS})\\.?`;
+const ROUND_THE_CLOCK = `24([.,:]0+)?[ -]?(${HOURS})`;
+const ONLY_SYMBOLS_LEFT = '[^\\p{L}\\p{N}]*$';
+
+/** A last bracket such as "(7.5h)", "(7h30)" or "[1 day, 4 hours]". Leave is not booked as 24 hours, but a duty is. */
+export const LENGTH_IN_BRACKETS = new RegExp(
+  ` ?[([] ?(?!${ROUND_THE_CLOCK})${AMOUNT}(,? ?${AMOUNT}|\\d\\d)? ?[)\\]]${ONLY_SYMBOLS_LEFT}`,
+  'u',
+);
+
+const HALVES_OF_A_DAY = 'MORNING|AFTERNOON|A\\.?M|P\\.?M|VORMITTAGS|NACHMITTAGS|HALBTAGS';
 
 const asPrefix = (words) => new RegExp(`^((${words}) ?:|\\[ ?(${words}) ?\\])`);
 
@@ -44,12 +84,12 @@ const DOUBTS = [
   },
   {
     why: 'partDay',
-    // Folding spells ½ as 1⁄2.
     inTitle: /\b(HALF|PART|1\/2)[ -]?DAYS?\b|(?<!\d[.,]?)(1⁄2|0[.,]50?)(?!\d)/,
     inType: /\b(half|part)[ -]?day\b/i,
   },
   // A length of under five hours, as in "Leave (3.75h)".
-  { why: 'partDay', inTitle: /[([] ?[0-4]([.,]\d+)? ?(H|HRS?|HOURS?)\b/ },
+  { why: 'partDay', inTitle: new RegExp(`(?<!\\d[.,:]?)0?[0-4]([.,:]\\d+)?[ -]?(${HOURS})(?!\\p{L})`, 'u') },
+  { why: 'partDay', inTitle: new RegExp(`(?<!\\p{L})(${HALVES_OF_A_DAY})${ONLY_SYMBOLS_LEFT}`, 'u') },
 ];
 
 // Notes can begin with a type of a few words: "State Holiday - …", or "State Holiday" alone.

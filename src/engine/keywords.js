@@ -1,4 +1,4 @@
-import { NEGATIONS } from './feedWords';
+import { LENGTH_IN_BRACKETS, NEGATIONS } from './feedWords';
 
 const PLAIN_ASCII = /^[ -~]*$/;
 // Thai, kana and Han are written without spaces, so each of their characters is a word boundary.
@@ -44,24 +44,22 @@ function asWholeWords(phrase) {
 /** A test for folded text that holds, as whole words, one of the keywords, with no negation before it. */
 export function keywordMatcher(keywords) {
   if (keywords.length === 0) return () => false;
-  const phrases = keywords.map(({ text }) => fold(text));
+  const phrases = keywords.map(fold);
   const anywhere = new RegExp(phrases.map(spellingsOf).join('|'));
   const asWords = new RegExp(phrases.map(asWholeWords).join('|'), 'u');
   // Most titles hold no keyword at all, and the plain search is several times faster.
   return (folded) => anywhere.test(folded) && asWords.test(folded);
 }
 
-// A bracket that begins with a digit gives a length, as in "Leave (7.5h)". But "Holiday (2nd on call)" is a duty.
-const LENGTH_IN_BRACKETS = / ?[([] ?(?!\d+(ST|ND|RD|TH)\b)\d[^()[\]]*[)\]]\P{L}*$/u;
-const FIRST_TO_LAST_LETTER = /\p{L}(.*[\p{L}\p{M}])?/u;
+const WITHOUT_OUTER_SYMBOLS = /[\p{L}\p{N}](.*[\p{L}\p{N}\p{M}])?/u;
 
-/** A test for folded text that is one of the keywords, with no more than a length and decoration around it. */
+/** A test for folded text that is one of the keywords, with no more than a length and symbols around it. */
 export function wholeTitleMatcher(keywords) {
-  const spellings = keywords.map(({ text }) => new RegExp(`^${spellingsOf(fold(text))}$`));
+  const spellings = keywords.map((keyword) => new RegExp(`^${spellingsOf(fold(keyword))}$`));
   const isKeyword = (text) => spellings.some((spelling) => spelling.test(text));
   return (folded) => {
     const bare = folded.replace(LENGTH_IN_BRACKETS, '');
     // A keyword may itself hold a bracket, a digit or an emoji.
-    return [folded, bare, bare.match(FIRST_TO_LAST_LETTER)?.[0] ?? ''].some(isKeyword);
+    return [folded, bare, bare.match(WITHOUT_OUTER_SYMBOLS)?.[0] ?? ''].some(isKeyword);
   };
 }

@@ -4,15 +4,11 @@ import { fold } from './keywords';
 // these fields, each the entry's or null for any. It names no id, and so outlives a re-sync.
 // Only marks from databases 1 and 2 have an `occurrence` or `eventKey`, or lack an `origin`.
 const FIELDS = ['role', 'origin', 'occurrence', 'eventKey'];
-const ANY_TIME = { times: null, twinTimes: null, occurrence: null, eventKey: null };
+const ANY_TIME = { times: null, occurrence: null, eventKey: null };
 
 export const allWithTitle = ({ role, origin, title }) => ({ ...ANY_TIME, role, origin, title });
 
-export const onlyThisOne = (entry) => ({
-  ...allWithTitle(entry),
-  times: entry.times,
-  twinTimes: entry.twinTimes,
-});
+export const onlyThisOne = (entry) => ({ ...allWithTitle(entry), times: entry.times });
 
 export const isOnTitle = ({ times, occurrence, eventKey }) => !times && !occurrence && !eventKey;
 
@@ -26,10 +22,12 @@ export const sharesTitle = (first, second) =>
 
 const startIn = (times) => times.split(' ')[0];
 
-/** A mark follows its event to a new end. It never passes to a twin, which would then lock someone out unasked. */
-function hasTimesOf(mark, { times, twinTimes }) {
-  if (mark.times === null || mark.times === times) return true;
-  return startIn(mark.times) === startIn(times) && !twinTimes && !mark.twinTimes?.includes(times);
+const opensWorkApps = (mark, entry) => mark.hidden === Boolean(entry.leave);
+
+/** An event with a new end may be another event, so a mark follows it only where a wrong guess locks nobody out. */
+function hasTimesOf(mark, entry) {
+  if (mark.times === null || mark.times === entry.times) return true;
+  return startIn(mark.times) === startIn(entry.times) && opensWorkApps(mark, entry) && !entry.hasTwin;
 }
 
 const hasFieldsOf = (mark, entry) =>
@@ -46,14 +44,4 @@ export function markFinder(marks) {
   return (entry) =>
     byTitle.get(entry.foldedTitle)?.find((mark) => hasFieldsOf(mark, entry)) ??
     byEventKey.get(entry.eventKey);
-}
-
-/** Each mark remembers the twins that its event gets later too. Without any, this gives `marks` itself. */
-export function withTwinsNoted({ marks, entries }) {
-  const twins = entries.filter(({ twinTimes }) => twinTimes);
-  const noted = marks.map((mark) => {
-    const { twinTimes } = twins.find((twin) => twin.times === mark.times && isOn(mark, twin)) ?? mark;
-    return twinTimes === mark.twinTimes ? mark : { ...mark, twinTimes };
-  });
-  return noted.every((mark, index) => mark === marks[index]) ? marks : noted;
 }

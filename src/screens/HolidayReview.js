@@ -11,7 +11,7 @@ import { useActions, useBlocker } from '../hooks/useBlocker';
 import { useDescriber } from '../hooks/useDescriber';
 import { describeTitle, describeWhen } from '../i18n/describeEntry';
 import { strings } from '../i18n/strings';
-import { holidaysToReview } from '../store/hidingSelectors';
+import { holidaysToReview, isUnderOwnMark } from '../store/hidingSelectors';
 import { currentMinute } from '../store/selectors';
 
 const text = strings.holidayReview;
@@ -19,6 +19,7 @@ const text = strings.holidayReview;
 /** Each tick is saved at once, so leaving halfway loses nothing. */
 function HolidayRow({ holiday, onToggle }) {
   const when = describeWhen(holiday, useDescriber());
+  const details = [when, strings.calendars.whys[holiday.why], isUnderOwnMark(holiday) && text.thisYearOnly];
   return (
     <ListRow
       role="checkbox"
@@ -26,7 +27,7 @@ function HolidayRow({ holiday, onToggle }) {
       icon={holiday.hidden ? 'checkbox-blank-outline' : 'checkbox-marked'}
       color={holiday.hidden ? 'onSurface' : 'primary'}
       title={describeTitle(holiday)}
-      detail={[when, strings.calendars.whys[holiday.why]].filter(Boolean).join(' · ')}
+      detail={details.filter(Boolean).join(' · ')}
       trailing={null}
       onPress={onToggle}
     />
@@ -35,13 +36,12 @@ function HolidayRow({ holiday, onToggle }) {
 
 export function HolidayReview({ navigation }) {
   const entries = useBlocker((state) => state.entries);
-  const workDays = useBlocker((state) => state.records.workDays);
   const now = useBlocker(currentMinute);
   const isInUse = useBlocker(({ records }) =>
     calendarsInUse(records.settings).some(({ role }) => role === 'holiday'),
   );
   const { toggleHoliday } = useActions();
-  const rows = useMemo(() => holidaysToReview(entries, workDays, now), [entries, workDays, now]);
+  const rows = useMemo(() => holidaysToReview(entries, now), [entries, now]);
   const holidays = {
     key: 'holidays',
     data: rows,

@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { withHidden, withHideUndone, withHolidayToggled, withoutTitleHides, withUnhidden } from '../engine';
+import { withHolidayToggled, withoutTitleHides, withUnhidden } from '../engine';
 import { strings } from '../i18n/strings';
 import { createCalendarSync } from '../services/planning/calendarSync';
 import { withDeadline } from '../services/deadline';
@@ -131,11 +131,14 @@ export function createBlockerStore(outside) {
     removeDayOff: removeAction('daysOff'),
 
     /** `scope` comes from the engine's `onlyThisOne` or `allWithTitle`. */
-    hide: (scope) =>
-      undoableEdit(
-        edits.changeMarks((marks) => withHidden(marks, scope)),
-        () => edits.changeMarks((marks) => withHideUndone(marks, scope)),
-      ),
+    hide(scope) {
+      const hide = { ...scope, hidden: true };
+      const takeBack = edits.changeMarks((marks) => marks.filter((mark) => mark !== hide));
+      return undoableEdit(
+        edits.changeMarks((marks) => [...marks, hide]),
+        () => takeBack,
+      );
+    },
     unhide: (scope, entry) => editMarks((marks) => withUnhidden(marks, scope, entry)),
     stopHidingTitle: (mark) => editMarks((marks) => withoutTitleHides(marks, mark)),
     toggleHoliday: (holiday, rows) => editMarks((marks) => withHolidayToggled(marks, holiday, rows)),

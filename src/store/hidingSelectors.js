@@ -1,24 +1,16 @@
-import { addDays } from 'date-fns/addDays';
-import { getISODay } from 'date-fns/getISODay';
 import { chosenRoles } from '../constants/calendarRoles';
-import {
-  allWithTitle,
-  isAhead,
-  isCalledOff,
-  isOnTitle,
-  onlyThisOne,
-  sharesTitle,
-  startOfDate,
-} from '../engine';
+import { allWithTitle, isAhead, isCalledOff, isOnTitle, onlyThisOne, sharesTitle } from '../engine';
 
 /** How many entries that are not over "All with this title" would take, this one included. */
 export const countNamesakes = (entry, { entries, moment }) =>
   entries.filter((other) => sharesTitle(other, entry) && !isCalledOff(other) && isAhead(other, moment.at))
     .length;
 
-const isYearlyHoliday = (entry, state) => entry.kind === 'holiday' && countNamesakes(entry, state) <= 1;
+const isYearlyHoliday = (entry, state) => entry.role === 'holiday' && countNamesakes(entry, state) <= 1;
 
 const isUnderTitleMark = ({ mark }) => mark !== null && isOnTitle(mark);
+
+export const isUnderOwnMark = (entry) => entry.mark !== null && !isUnderTitleMark(entry);
 
 /** Whether "This one" and "All with this title" would differ, now or for entries that are added later. */
 export const needsQuestion = (entry, state) =>
@@ -40,19 +32,10 @@ export function hiddenByUser({ marks, settings }, entries, now) {
   );
   return {
     titles: hides.filter((mark) => mark === hides.find((other) => sharesTitle(other, mark))),
-    single: entries.filter((entry) => entry.mark?.hidden && !isUnderTitleMark(entry) && isAhead(entry, now)),
+    single: entries.filter((entry) => entry.hidden && isUnderOwnMark(entry) && isAhead(entry, now)),
   };
 }
 
-/** The coming holidays that would block work hours. */
-export function holidaysToReview(entries, workDays, now) {
-  // The first week of a longer holiday has every weekday.
-  const takesAWorkday = ({ startDate, endDate }) =>
-    workDays
-      .map((_, index) => addDays(startOfDate(startDate), index))
-      .some((day) => workDays[getISODay(day) - 1].enabled && day <= startOfDate(endDate));
-  const blocksWork = ({ daysOff, timeOff }) => timeOff.length > 0 || daysOff.some(takesAWorkday);
-  return entries.filter(
-    (entry) => entry.kind === 'holiday' && isAhead(entry, now) && blocksWork(entry.leave),
-  );
-}
+/** Also those that block nothing this year, since they may fall on a workday in the next. */
+export const holidaysToReview = (entries, now) =>
+  entries.filter((entry) => entry.role === 'holiday' && !isCalledOff(entry) && isAhead(entry, now));

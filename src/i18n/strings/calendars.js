@@ -48,6 +48,7 @@ export const calendars = {
     declined: 'Declined',
     followed: 'Only followed',
     invitation: 'Sent as an invitation',
+    working: 'Sounds like work',
     regional: 'Regional holiday',
     partDay: 'Only part of a day',
     observance: 'Not a public holiday',
@@ -96,7 +97,8 @@ export const holidayReview = {
   open: 'Review holidays',
   title: 'Your Holidays',
   explanation:
-    'These fall on your workdays in the coming year. Work apps stay blocked on the ticked ones. Untick those on which you work, and tick those that you have off, such as your region’s.',
+    'Work apps stay blocked on the ticked days, in later years too. Untick those on which you work, even if they fall on a weekend this year. Tick those that you have off, such as your region’s.',
+  thisYearOnly: 'This year only',
   notInUse: 'Your holidays calendar is gone, or calendar access is off, so no holiday counts',
-  none: 'No holiday in this calendar falls on one of your workdays in the coming year',
+  none: 'This calendar has no holiday in the coming year',
 };

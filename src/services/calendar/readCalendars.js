@@ -24,7 +24,7 @@ export async function readListing({ calendars }) {
 /** A year of one calendar with the user's replies, less the far events of a work calendar that have no keyword. */
 export async function readEvents({ calendars, calendarExtras, clock }, { id, role, readOnly }, keywords) {
   const now = clock.now();
-  // Yesterday too: a block that began then still ends by yesterday's events.
+  // Yesterday too, since its all-day duty lasts until this morning.
   const range = [addDays(startOfDayAt(now), -1), addDays(now, DAYS_AHEAD)];
   const natives = await calendars.getEventsAsync([id], ...range);
   // This comes second because it rejects for a calendar that has gone, where the library answers with no events, or all.
@@ -32,7 +32,7 @@ export async function readEvents({ calendars, calendarExtras, clock }, { id, rol
   const replyTo = new Map(replies.map((given) => [`${given.id} ${given.originalStart}`, given.reply]));
 
   const meetingsEnd = addDays(now, MEETING_DAYS_AHEAD).toISOString();
-  const hasKeyword = keywordMatcher(keywords);
+  const hasKeyword = keywordMatcher(keywords.map(({ text }) => text));
   const counts = (native) =>
     role !== 'work' || native.startDate < meetingsEnd || hasKeyword(fold(titleOf(native)));
   return natives

@@ -1,3 +1,4 @@
+import { idSetting } from '../../constants/calendarRoles';
 import { NO_CALENDARS } from '../../constants/initialRecords';
 import { newOverride } from '../../engine';
 import { withChoice } from '../calendar/choices';
@@ -56,9 +57,12 @@ export const putBack = (list, id, before) => (records) => {
 
 export const changeMarks = (revise) => (records) => ({ marks: revise(records.marks) });
 
-/** `calendar` is one from the listing, or null for none. */
+/** `calendar` is one from the listing, or null for none. What its predecessor added to the plan goes at once. */
 export const chooseCalendar = (role, calendar) => (records) => ({
   settings: validCalendarSettings(withChoice(records.settings, role, calendar)),
+  ...(calendar?.id !== records.settings[idSetting(role)] && {
+    findings: { ...records.findings, [role]: undefined },
+  }),
 });
 
 export const stopUsingCalendars = () => changeSettings(NO_CALENDARS);

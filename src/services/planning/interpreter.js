@@ -2,14 +2,7 @@ import isEqual from 'fast-deep-equal';
 import memoizeOne from 'memoize-one';
 import { shallow } from 'zustand/vanilla/shallow';
 import { calendarsInUse, chosenRoles, ROLES } from '../../constants/calendarRoles';
-import {
-  classifyEvents,
-  findingsOf,
-  listEntries,
-  markEntries,
-  scheduleWith,
-  withTwinsNoted,
-} from '../../engine';
+import { classifyEvents, findingsOf, listEntries, markEntries, scheduleWith } from '../../engine';
 
 /** A step runs again only if one of its inputs has been replaced, so an Allow runs none. */
 const remembering = (step) => memoizeOne(step, ([inputs], [lastInputs]) => shallow(inputs, lastInputs));
@@ -36,22 +29,22 @@ export function createInterpreter({ clock }) {
   const interpreters = Object.fromEntries(ROLES.map((role) => [role, createRoleInterpreter(role)]));
   const joinEntries = memoizeOne((...lists) => lists.flat());
   const joinFindings = memoizeOne((...lists) => lists.flat());
-  const [list, compile, noteTwins] = [listEntries, scheduleWith, withTwinsNoted].map(remembering);
+  const [list, compile] = [listEntries, scheduleWith].map(remembering);
 
   return (records) => {
-    const { settings, workDays, shifts, daysOff, events } = records;
+    const { settings, workDays, shifts, daysOff } = records;
     const { meetingsOpen, meetingLeadMin } = settings;
     const [inUse, zone] = [calendarsInUse(settings), clock.zone()];
     const byRole = Object.fromEntries(chosenRoles(settings).map((role) => [role, records.findings[role]]));
-    const read = inUse
-      .filter(({ id }) => events[id])
-      .map(({ role, id }) => interpreters[role](events[id], records, zone));
+    const withEvents = inUse.filter(({ id }) => records.events[id]);
+    // Those of any other calendar would be out of date by the time that it is in use again.
+    const events = Object.fromEntries(withEvents.map(({ id }) => [id, records.events[id]]));
+    const read = withEvents.map(({ role, id }) => interpreters[role](events[id], records, zone));
     for (const calendar of read) byRole[calendar.role] = calendar.findings;
 
     const findings = joinFindings(...inUse.map(({ role }) => byRole[role]).filter(Boolean));
     const entries = list({ entries: joinEntries(...read.map((each) => each.entries)), findings, daysOff });
     const schedule = compile({ findings, workDays, shifts, daysOff, meetingsOpen, meetingLeadMin, zone });
-    const marks = noteTwins({ marks: records.marks, entries });
-    return { records: { ...records, findings: byRole, marks }, findings, entries, schedule };
+    return { records: { ...records, findings: byRole, events }, findings, entries, schedule };
   };
 }

@@ -123,7 +123,7 @@ export function createPlanner(device, { publish, inBackground }) {
     changeOrRefuse: (change) =>
       inTurn(async () => {
         const next = snapshotAfter(change);
-        // An edit is to the settings or to the database, never to both, so one write decides it.
+        // One write decides an edit. If new settings also change the findings, the rebuild saves those.
         const isToSettings = next.records.settings !== current.records.settings;
         const write = isToSettings ? storage.saveSettings : storage.saveDatabase;
         await write(next.records).catch(rethrowAs('saveFailed'));

@@ -1,14 +1,14 @@
 import { readVersion1Events } from './upgrade';
 import { readTables, replaceRows } from './tables';
 
-/** The columns of each table but `findings`. `overrides` and `unfinishedUpgrades` hold one row at most. */
+/** The columns in use of each table but `findings`. `overrides` and `unfinishedUpgrades` hold one row at most. */
 export const TABLES = {
   workDays: ['weekday', 'enabled', 'startMin', 'endMin'],
   shifts: ['id', 'start', 'end', 'note'],
   daysOff: ['id', 'startDate', 'endDate', 'label'],
   keywords: ['id', 'kind', 'text'],
   overrides: ['kind', 'start', 'until'],
-  marks: ['role', 'origin', 'title', 'times', 'twinTimes', 'occurrence', 'eventKey', 'hidden'],
+  marks: ['role', 'origin', 'title', 'times', 'occurrence', 'eventKey', 'hidden'],
   unfinishedUpgrades: ['fromVersion'],
 };
 
