@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -27,12 +27,6 @@ const PAPER_SETTINGS = { icon: ({ name, color, size }) => <Glyph aria-hidden {..
 // eslint-disable-next-line no-console -- The one log, for development only. errorLog.js decides what it may hold.
 const log = (text) => __DEV__ && console.warn(text);
 
-// The composition root: the one place where the store meets the phone.
-function compose() {
-  const store = createBlockerStore({ ...phone, newId: randomUUID, notify: showToast, log });
-  return { store, phone, notify: showToast };
-}
-
 function Content() {
   const [fontLoaded, fontError] = useFonts(Glyph.font);
   const loadProblem = useBlocker((state) => state.loadProblem);
@@ -52,8 +46,7 @@ function Content() {
   );
 }
 
-export function App() {
-  const [context] = useState(compose);
+function Root({ context }) {
   const theme = themeFor(useColorScheme());
   return (
     <PhoneFrame>
@@ -71,4 +64,16 @@ export function App() {
       </GestureHandlerRootView>
     </PhoneFrame>
   );
+}
+
+/**
+ * The composition root: the one place where the store meets the phone. It is called once for each runtime.
+ * React starts again when iOS reconnects the scene, and a second store would enforce its plan against the first.
+ */
+export function createApp() {
+  const store = createBlockerStore({ ...phone, newId: randomUUID, notify: showToast, log });
+  const context = { store, phone, notify: showToast };
+  return function App() {
+    return <Root context={context} />;
+  };
 }

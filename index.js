@@ -1,4 +1,4 @@
 import { registerRootComponent } from 'expo';
-import { App } from './App';
+import { createApp } from './App';
 
-registerRootComponent(App);
+registerRootComponent(createApp());

@@ -1,5 +1,4 @@
 import { screen, within } from '@testing-library/react-native';
-import { MINUTE } from '../../src/engine';
 import { allDay, march, timed } from '../march';
 import { iphone } from './iphone';
 import {
@@ -11,6 +10,7 @@ import {
   onboard,
   openTab,
   tap,
+  waitMinutes,
 } from './user';
 
 const effectOf = (name) => {
@@ -25,11 +25,6 @@ const tile = (name) => screen.getByRole('radio', { name });
 async function returnAt(time) {
   jest.setSystemTime(march(time));
   await andWait(comeToForeground);
-}
-
-/** One at a time, since React draws only at the end of each wait. */
-async function waitMinutes(count) {
-  for (let minute = 0; minute < count; minute += 1) await andWait(() => {}, MINUTE);
 }
 
 async function homeAt(time, events) {
@@ -91,6 +86,16 @@ test('with back-to-back meetings, an open Home names the one under way', async (
   expect(named()).toEqual(['First', 'First']);
   await waitMinutes(2);
   expect(named()).toEqual(['Second', 'Second']);
+});
+
+test('in the minutes before a meeting, Home names it', async () => {
+  await homeAt('03T18:56', [timed('Sync', '03T19:00', '03T19:30')]);
+  expect(screen.getAllByRole('button', { name: /^Hide Sync/ })).toHaveLength(2);
+});
+
+test('a meeting at midnight is named on the evening before, for its lead time', async () => {
+  await homeAt('03T23:56', [timed('Sync', '04T00:00', '04T00:30')]);
+  expect(screen.getAllByRole('button', { name: /^Hide Sync/ })).toHaveLength(2);
 });
 
 test('each kind of day has its icon and its heading, and each stretch its lock', async () => {

@@ -2,7 +2,17 @@ import { screen } from '@testing-library/react-native';
 import { setZone } from '../../simulator/phone/zone';
 import { march } from '../march';
 import { iphone } from './iphone';
-import { andWait, button, comeToForeground, launch, onboard, tap } from './user';
+import {
+  andWait,
+  button,
+  comeToForeground,
+  connectScene,
+  launch,
+  onboard,
+  relaunch,
+  tap,
+  waitMinutes,
+} from './user';
 
 const heading = (name) => screen.getByRole('heading', { name });
 
@@ -46,6 +56,25 @@ test('unreadable storage gives up the splash for the failure screen, whose reset
   // Access is still on, so onboarding resumes after that step.
   expect(button('Choose work apps')).toBeVisible();
   expect(iphone.screenTime.system.shieldedIds).toEqual([]);
+});
+
+test('after iOS has reconnected the scene, no earlier plan puts the shield up', async () => {
+  await onboard();
+  await tap('Allow for 1 hour');
+  screen.unmount();
+  await connectScene();
+  await waitMinutes(30);
+  await tap('Keep open until 19:30');
+  await waitMinutes(35);
+  expect(heading('Available')).toBeVisible();
+  expect(iphone.screenTime.system.shieldedIds).toEqual([]);
+});
+
+test('a launch starts from what is stored, with nothing from the last one', async () => {
+  await onboard();
+  await relaunch(() => iphone.storedValues.clear());
+  expect(screen.queryByText('Next change')).toBeNull();
+  expect(button('Choose work apps')).toBeVisible();
 });
 
 // Last in its file, since only a new runtime ends a restart.

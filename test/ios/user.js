@@ -1,7 +1,8 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
-import { App } from '../../App';
+import { createApp } from '../../App';
 import Glyph from '../../src/components/ui/Glyph';
+import { MINUTE } from '../../src/engine';
 import { march } from '../march';
 import { eraseIphone, iphone } from './iphone';
 import { sqliteEngine } from './nativeSqlite';
@@ -16,7 +17,6 @@ beforeAll(() => sqliteEngine);
 // Every test starts on a new iPhone in Zurich, on Tuesday 2 March 2027 at 18:00.
 beforeEach(() => {
   eraseIphone();
-  AppState.addEventListener.mockClear();
   jest.useFakeTimers({ now: march('02T18:00') });
 });
 
@@ -33,11 +33,27 @@ export async function andWait(event, milliseconds = 1000) {
   expect(strayText()).toEqual([]);
 }
 
-export async function launch() {
+/** One at a time, since React draws only at the end of each wait. */
+export async function waitMinutes(count) {
+  for (let minute = 0; minute < count; minute += 1) await andWait(() => {}, MINUTE);
+}
+
+let App;
+
+/** React starts, as it does again in the same runtime when iOS reconnects the scene. */
+export async function connectScene() {
   render(<App />);
   const provider = screen.UNSAFE_getByType('RNCSafeAreaProvider');
   // Long enough for an undetermined Screen Time status to settle.
   await andWait(() => fireEvent(provider, 'insetsChange', { nativeEvent: SAFE_AREA }), 3000);
+}
+
+/** A new runtime, in which no timer or listener of the last one fires. */
+export function launch() {
+  jest.clearAllTimers();
+  AppState.addEventListener.mockClear();
+  App = createApp();
+  return connectScene();
 }
 
 export const button = (name) => screen.getByRole('button', { name });
