@@ -11,7 +11,7 @@ export { allWithTitle, isOnTitle, onlyThisOne, sharesTitle } from './marks';
 export { newOverride, previewOverrides, reviseOverride } from './overrides';
 export { buildPlan, describeMoment, planEnd } from './plan';
 export { ALWAYS_AVAILABLE, compileSchedule, touchesShift } from './schedule';
-export { endAfterMove, proposeShift, proposeShiftOn } from './shiftTimes';
+export { setByTurningStart, timesOfNewShift, timesOfSavedShift } from './shiftTimes';
 export { byStart } from './spans';
 export {
   DAY,

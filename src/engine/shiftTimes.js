@@ -1,61 +1,56 @@
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { flatten, flipsOf, nextFlipTo } from './flatten';
-import { hasLength, overlaps } from './spans';
-import { DAY, nextMidnight, startOfDate, startOfDayAt, startOfMinute } from './time';
+import { isSameDay } from 'date-fns/isSameDay';
+import { nextFlipTo, stretchesOf } from './flatten';
+import { withoutShiftsAndMeetings } from './schedule';
+import { isOpen, spanAt } from './spans';
+import { DAY, MINUTE, nextMidnight, startOfDate, startOfDayAt, startOfMinute } from './time';
 
 const LONGEST_PROPOSAL = 4 * DAY;
+
 // When duty usually changes hands.
-const [MORNING, EVENING] = [9, 18];
+const morningOf = (day) => new Date(day).setHours(9, 0, 0, 0);
 
-const atHour = (hour, day) => new Date(day).setHours(hour, 0, 0, 0);
-
-const morningAfter = (day) => atHour(MORNING, addDays(day, 1));
-
-const nextMorning = (instant) =>
-  instant < atHour(MORNING, instant) ? atHour(MORNING, instant) : morningAfter(instant);
-
-const nightOf = (day) => ({ start: atHour(EVENING, day), end: morningAfter(day) });
-
-const isBlockedAt = (schedule, instant) => flatten(schedule, instant, instant + 1)[0].blocked;
+const nextMorning = (instant) => morningOf(instant < morningOf(instant) ? instant : addDays(instant, 1));
 
 /** A rota that gives only dates hands over in the morning. */
 export const spanOfAllDayShift = ({ startDate, endDate }) => ({
   start: startOfDate(startDate),
-  end: morningAfter(startOfDate(endDate)),
+  end: morningOf(addDays(startOfDate(endDate), 1)),
 });
 
-function restOfBlock(schedule, start) {
-  const end = nextFlipTo(false, schedule, start) ?? Infinity;
-  return { start, end: end - start <= LONGEST_PROPOSAL ? end : nextMorning(start) };
+// The shift form holds only what the user has set: the start's `date`, its `time`, and the `end`.
+// Each is an instant, or undefined while it follows from the others.
+
+const onDateOf = (day, instant) => addDays(instant, differenceInCalendarDays(day, instant)).getTime();
+
+/** What the user sets by turning the start from `shown` to `turned`. One wheel has both the date and the time. */
+export const setByTurningStart = (shown, turned) =>
+  turned === startOfMinute(onDateOf(turned, shown)) ? { date: turned } : { date: turned, time: turned };
+
+function proposedStart(schedule, date, now) {
+  const midnight = nextMidnight(date);
+  const work = stretchesOf(schedule, startOfDayAt(date), midnight).filter(isOpen);
+  if (isSameDay(date, now) && !spanAt(work, now)) return startOfMinute(now);
+  return work.length > 0 ? Math.min(work.at(-1).end, midnight - MINUTE) : morningOf(date);
 }
 
-/** The blocked stretch that is under way, from now, or else the next one. Failing that, the coming night. */
-export function proposeShift(schedule, now) {
-  const start = isBlockedAt(schedule, now) ? startOfMinute(now) : nextFlipTo(true, schedule, now);
-  return start === null ? nightOf(now) : restOfBlock(schedule, start);
+function proposedEnd(schedule, start) {
+  const workBegins = nextFlipTo(false, schedule, start) ?? Infinity;
+  return workBegins - start <= LONGEST_PROPOSAL ? workBegins : nextMorning(start);
 }
 
-/** The last blocked stretch that begins on a day, or else the one under way that morning. Failing that, its night. */
-export function proposeShiftOn(schedule, day) {
-  const [, ...flips] = flipsOf(flatten(schedule, startOfDayAt(day) - 1, nextMidnight(day)));
-  const lastBlock = flips.findLast(({ blocked }) => blocked);
-  if (lastBlock) return restOfBlock(schedule, lastBlock.at);
-  const morning = atHour(MORNING, day);
-  return isBlockedAt(schedule, morning) ? restOfBlock(schedule, morning) : nightOf(day);
+/** The times of a new shift, in a form that was opened at `now`. */
+export function timesOfNewShift(schedule, now, { date = now, time, end }) {
+  const usual = withoutShiftsAndMeetings(schedule);
+  const start = time === undefined ? proposedStart(usual, date, now) : onDateOf(date, time);
+  return { start, end: end ?? proposedEnd(usual, start) };
 }
 
-/**
- * Where a shift ends once its start has moved to `to`. The end stays, unless the shift, moved whole, would be
- * clear of its old self: then it moves by as many days. A start that still passes the end keeps the length.
- */
-export function endAfterMove(shift, to) {
-  const { start, end } = shift;
-  // An end that was set before the start is waiting for the start to follow it.
-  if (!hasLength(shift)) return end;
-  const days = differenceInCalendarDays(to, start);
-  const [movedStart, movedEnd] = [start, end].map((instant) => addDays(instant, days).getTime());
-  const movedWhole = { start: to, end: to + (movedEnd - movedStart) };
-  if (overlaps(movedWhole, shift)) return end;
-  return [movedEnd, end].find((instant) => instant > to) ?? movedWhole.end;
+/** The times of a saved shift. It keeps its end, unless the new start can only mean that all of it has moved. */
+export function timesOfSavedShift(saved, { date = saved.start, time = saved.start, end }) {
+  const start = onDateOf(date, time);
+  const days = differenceInCalendarDays(start, saved.start);
+  const hasMovedWhole = start >= saved.end || (days <= -7 && saved.end < addDays(saved.start, 7));
+  return { start, end: end ?? addDays(saved.end, hasMovedWhole ? days : 0).getTime() };
 }

@@ -4,8 +4,7 @@ import { ShiftSheet } from '../components/schedule/ShiftSheet';
 import { ListPage } from '../components/ui/Page';
 import { useScheduleList } from '../components/schedule/useScheduleList';
 import { WorkHoursCard } from '../components/schedule/WorkHoursCard';
-import { proposeShift } from '../engine';
-import { useActions, useBlocker, useBlockerStore, usePhone } from '../hooks/useBlocker';
+import { useActions, useBlocker, usePhone } from '../hooks/useBlocker';
 import { strings } from '../i18n/strings';
 import { currentMinute, upcomingDaysOff, upcomingShifts } from '../store/selectors';
 
@@ -20,15 +19,11 @@ export function Schedule() {
   const { removeShift, removeDayOff } = useActions();
   // The store's time moves only when the status does, which is too seldom for a new entry.
   const { clock } = usePhone();
-  const store = useBlockerStore();
 
   const shiftList = useScheduleList({
     words: text.shifts,
     rows: useMemo(() => upcomingShifts(shifts, entries, now), [shifts, entries, now]),
-    newEntry: useCallback(
-      () => ({ ...proposeShift(store.getState().schedule, clock.now()), note: '' }),
-      [clock, store],
-    ),
+    newEntry: useCallback(() => ({ openedAt: clock.now() }), [clock]),
     onRemove: removeShift,
   });
   const dayOffList = useScheduleList({

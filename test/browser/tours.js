@@ -169,7 +169,7 @@ export const TOURS = {
     await inspect('day off in a shift', /An on-call shift falls/);
     await app.tap('Cancel');
     await app.tap('Add shift');
-    await inspect('new shift', 'Lasts 1 hour.');
+    await inspect('new shift', 'Lasts 2 days 1 hour.');
     await app.tap('Cancel');
     await app.tab('Home');
     await app.waitUntil(march('09T16:00'));

@@ -137,7 +137,7 @@ test.each([
   await openTab('Calendars');
   await tap('Holidays calendar, None');
   await tap('Feasts', 'radio');
-  expect(screen.getByText(/^No holiday in this calendar/)).toBeVisible();
+  expect(screen.getByText(/^This calendar has no holiday/)).toBeVisible();
   lose(system);
   await andWait(comeToForeground);
   expect(screen.getByText(/^Your holidays calendar is gone, or calendar access is off/)).toBeVisible();

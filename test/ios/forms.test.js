@@ -18,15 +18,15 @@ async function readingsOf(other, field, values) {
   return readings;
 }
 
-test('a shift’s end moves by as many days as its start, and stays for another time of day', async () => {
+test('a night that is moved to the week before is one night, and keeps its end for another time of day', async () => {
   await openSchedule();
   await tap('Add shift');
   expect(await readingsOf('End', 'Start', ['2027-03-11 18:00'])).toEqual(['Fri 12 Mar 09:00']);
   await tap('Save');
   await tap(/^Edit On-call shift/);
-  expect(await readingsOf('End', 'Start', ['2027-03-05 18:00', '2027-03-05 22:00'])).toEqual([
-    'Sat 6 Mar 09:00',
-    'Sat 6 Mar 09:00',
+  expect(await readingsOf('End', 'Start', ['2027-03-04 17:00', '2027-03-04 22:00'])).toEqual([
+    'Fri 5 Mar 09:00',
+    'Fri 5 Mar 09:00',
   ]);
   expect(screen.getByText('Lasts 11 hours.')).toBeVisible();
 });
@@ -45,7 +45,7 @@ test('an end that was set before the start waits for the start', async () => {
 
 const days = (...dates) => dates.map((date) => `2027-03-${date} 00:00`);
 
-test('a day off is one date until a range is asked for, and then each end stays put', async () => {
+test('a day off is one date until a range is asked for, and a first day that passes the last leaves no trace', async () => {
   await openSchedule();
   await tap('Add day off');
   await readingsOf('Date', 'Date', days(29));
@@ -53,11 +53,11 @@ test('a day off is one date until a range is asked for, and then each end stays 
   await tap('Edit Day off, Mon 29 Mar');
   expect(screen.getByText('Lasts 1 day.')).toBeVisible();
   await tap('Several days', 'switch');
-  expect(await readingsOf('Last day', 'First day', days(31, 26))).toEqual(['Wed 31 Mar', 'Wed 31 Mar']);
-  expect(screen.getByText('Lasts 6 days.')).toBeVisible();
+  expect(await readingsOf('Last day', 'First day', days(31, 26))).toEqual(['Wed 31 Mar', 'Mon 29 Mar']);
+  expect(screen.getByText('Lasts 4 days.')).toBeVisible();
   await tap('Save');
 
-  await tap('Edit Day off, Fri 26 Mar – Wed 31 Mar');
+  await tap('Edit Day off, Fri 26 Mar – Mon 29 Mar');
   await tap('Several days', 'switch');
   await tap('Save');
   expect(button('Edit Day off, Fri 26 Mar')).toBeVisible();

@@ -37,7 +37,7 @@ test('the wheels and the keyboard set a shift, and take turns on the screen', as
   await tap('Start, Tue 2 Mar 18:00');
   expect(wheelReading()).toBe('2027-03-02 18:00');
   await turnWheel('2027-03-05 20:00');
-  await tap('End, Sat 6 Mar 09:00');
+  await tap('End, Mon 8 Mar 09:00');
   expect(wheels()).toHaveLength(1);
   await turnWheel('2027-03-07 08:15');
 

@@ -23,14 +23,6 @@ export function newDayOff(now, workDays) {
 
 const dateOf = (instant) => (Number.isNaN(instant) ? '' : localDate(instant));
 
-/** `end` is the last day of a range. It is kept while "Several days" is off, and a single date has none yet. */
-function valuesOf({ startDate, endDate, label }) {
-  const isRange = endDate !== startDate;
-  return { start: startOfDate(startDate), end: isRange ? startOfDate(endDate) : NaN, isRange, label };
-}
-
-const lastDayOf = ({ start, end, isRange }) => (isRange ? end : start);
-
 /** The length of the days, and whether a shift overrules some of them. */
 function Summary({ start, end }) {
   const days = differenceInCalendarDays(end, start) + 1;
@@ -48,24 +40,21 @@ function Summary({ start, end }) {
 export function DayOffSheet(sheet) {
   const { entry: dayOff, onSaved } = sheet.item;
   const { saveDayOff } = useActions();
+  const { id, startDate, endDate } = dayOff;
+  // `end` is undefined until the user sets it, and is kept while "Several days" is off.
+  const lastDayOf = ({ start, end = Math.max(start, startOfDate(endDate)), isRange }) =>
+    isRange ? end : start;
   const form = useForm(
-    valuesOf(dayOff),
-    (values) =>
-      saveDayOff({
-        id: dayOff.id,
-        startDate: dateOf(values.start),
-        endDate: dateOf(lastDayOf(values)),
-        label: values.label,
-      }),
-    (values) => {
-      onSaved(startOfDate(dateOf(values.start)));
+    { start: startOfDate(startDate), isRange: endDate !== startDate, label: dayOff.label },
+    (set) =>
+      saveDayOff({ id, startDate: dateOf(set.start), endDate: dateOf(lastDayOf(set)), label: set.label }),
+    (set) => {
+      onSaved(startOfDate(dateOf(set.start)));
       sheet.close();
     },
   );
-  const { start, end, isRange } = form.values;
-
-  const moveStart = (to) => form.change({ start: to, end: isRange && to > end ? to : end });
-  const setIsRange = (isOn) => form.change({ isRange: isOn, end: end > start ? end : start });
+  const { start, isRange } = form.values;
+  const end = lastDayOf(form.values);
 
   return (
     <EntrySheet words={text.daysOff} form={form} {...sheet}>
@@ -74,11 +63,10 @@ export function DayOffSheet(sheet) {
         mode="date"
         {...form.field('start')}
         error={form.field('start').error ?? (isRange ? undefined : form.field('end').error)}
-        onChange={moveStart}
       />
-      <SwitchRow label={text.severalDays} value={isRange} onChange={setIsRange} />
-      {isRange && <DateField label={text.lastDay} mode="date" {...form.field('end')} />}
-      <Summary start={start} end={lastDayOf(form.values)} />
+      <SwitchRow label={text.severalDays} {...form.field('isRange')} />
+      {isRange && <DateField label={text.lastDay} mode="date" {...form.field('end')} value={end} />}
+      <Summary start={start} end={end} />
       <TextField label={text.label} {...form.field('label')} />
     </EntrySheet>
   );
