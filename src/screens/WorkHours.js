@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { ActionButton } from '../components/ui/Buttons';
 import { Notice } from '../components/ui/Notice';
 import { Page } from '../components/ui/Page';
+import { Hint } from '../components/ui/Words';
 import { WorkHoursCard } from '../components/schedule/WorkHoursCard';
 import { useActions, useSetting } from '../hooks/useBlocker';
 import { strings } from '../i18n/strings';
@@ -19,7 +20,14 @@ function HoursLostNotice() {
 export function WorkHours({ navigation }) {
   const { finishOnboarding } = useActions();
   const hoursLost = useSetting('hoursLost');
-  const footer = <ActionButton label={text.confirm} onPress={() => finishOnboarding()} />;
+  const footer = (
+    <>
+      <Hint centered maxFontSizeMultiplier={2}>
+        {text.wayOut}
+      </Hint>
+      <ActionButton label={text.confirm} onPress={() => finishOnboarding()} />
+    </>
+  );
   return (
     <Page pushed title={text.title} onBack={navigation.goBack} footer={footer}>
       {hoursLost && <HoursLostNotice />}

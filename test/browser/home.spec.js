@@ -1,5 +1,6 @@
 import { allDay, march, span, timed } from '../march';
 import { expect, test } from './fixtures';
+import { enlargeText } from './largeText';
 
 const tilesOf = (page) => page.getByRole('radiogroup', { name: '14-day plan' }).getByRole('radio');
 
@@ -48,7 +49,7 @@ test('each tile is a sentence, and a tap lists its stretches', async ({ app, pag
   await expect(app.button('Hide Pikett, Fri 5 Mar 20:00 – Sun 7 Mar 08:00')).toBeVisible();
   await tiles.nth(2).click();
   await expect(stretches).toHaveText(['All day Blocked, holiday']);
-  await expect(app.button('Hide Lake Day, Thu 4 Mar')).toBeVisible();
+  await expect(app.button('I’m working, hide Lake Day, Thu 4 Mar')).toHaveText('I’m working');
 });
 
 test('a bar places its openings by the length of the day, also on one of 23 hours', async ({ app, page }) => {
@@ -67,7 +68,7 @@ test('someone locked out by a colleague’s leave sees its name and dates, and h
 }) => {
   await withEvents(app, march('02T10:00'), [allDay('Designer OOO', '02', { end: '2027-03-10' })]);
   await expect(app.text('Blocked').locator('..')).toContainText('Day offDesigner OOOTue 2 Mar – Wed 10 Mar');
-  await app.text('Blocked').locator('..').getByRole('button', { name: 'Hide Designer OOO' }).click();
+  await app.text('Blocked').locator('..').getByRole('button', { name: 'I’m working' }).click();
   await expect(app.text('Available')).toBeVisible();
   await expect(app.shield).toHaveText('Picked apps: not shielded');
   await expect(app.text('Hid “Designer OOO”').locator('..')).toContainText('Tue 2 Mar – Wed 10 Mar');
@@ -77,11 +78,16 @@ test('someone locked out by a colleague’s leave sees its name and dates, and h
 
 const LONG_TITLE = 'Quarterly disaster recovery rehearsal with the payments and the networking teams';
 
-for (const [reason, time] of [
-  ['Holiday', '02T10:00'],
-  ['On call until Mon 08:00', '02T21:00'],
+for (const [reason, time, textScale] of [
+  ['Holiday', '02T10:00', 1],
+  ['Holiday', '02T10:00', 2],
+  ['On call until Mon 08:00', '02T21:00', 1],
 ]) {
-  test(`under “${reason}”, nothing on Home moves when the titles arrive`, async ({ app, page }) => {
+  test(`under “${reason}” with text ${textScale}, nothing on Home moves when the titles arrive`, async ({
+    app,
+    page,
+  }) => {
+    await enlargeText(page, textScale);
     const work = [
       timed(`Pikett ${LONG_TITLE}`, '02T20:00', '08T08:00'),
       timed('Pikett', '02T20:30', '03T08:00'),

@@ -25,6 +25,7 @@ export const calendars = [
     events: [
       { title: ONE_WORD, allDay: true, start: '2027-03-02' },
       { title: 'Kite Day', allDay: true, start: '2027-06-01', notes: 'Observance' },
+      { title: 'Kite Day', allDay: true, start: '2027-09-04', notes: 'Observance' },
     ],
   },
   { id: 'rota', title: 'Rota', account: 'Feeds', events: [allDay('Duty', '02'), allDay('Off', '03')] },
@@ -43,20 +44,23 @@ export const TOURS = {
     await app.pick('Quokka Mail');
     await inspect('pick apps', '1 app');
     await app.tap('Continue');
-    await inspect('work hours', 'Start blocking');
+    await inspect('work hours', /^If an app is blocked when you need it/);
     await app.tap('Start blocking');
     await inspect('home, available', 'Available');
     await expect(app.button('Block now')).toBeInViewport({ ratio: 0.99 });
     await app.tab('Schedule');
+    await inspect('schedule, hours', /A day that is off is blocked all day/);
+    await inspect('schedule, shifts', /^A shift keeps work apps open/);
     await app.button('Add day off').scrollIntoViewIfNeeded();
     await inspect('schedule, empty', 'No days off yet');
     await app.tab('Calendars');
     await inspect('calendars, not granted', 'Grant calendar access');
     await app.grantCalendars();
     await inspect('calendars', 'Holidays calendar');
+    await inspect('meetings, off', /^Private events/);
     await inspect('preview, empty', 'Choose a calendar to see its events');
     await app.tab('Settings');
-    await inspect('settings', 'Re-pick apps');
+    await inspect('settings', /Do this before deleting the app/);
     await app.tap(/^Reset all data/);
     await inspect('reset sheet', 'Reset all data?');
     await app.tap('Cancel');
@@ -204,6 +208,8 @@ export const TOURS = {
     await app.tap(/^Holidays calendar/);
     await page.getByRole('radio', { name: 'Feasts' }).click();
     await inspect('holiday review', 'Your Holidays');
+    await page.getByRole('checkbox', { name: /^Kite Day, Tue 1 Jun/ }).click();
+    await inspect('holiday review, this year', /This year only$/);
     await app.tap('Done');
     await app.tab('Home');
     await inspect('home, holiday', 'Blocked');
@@ -211,7 +217,7 @@ export const TOURS = {
     await page.getByRole('radio', { name: /^Fri 5 Mar/ }).click();
     await inspect('the plan', '18:00–24:00 Available, on call');
     await page.getByRole('radio', { name: /^Thu 11 Mar/ }).click();
-    await app.tap(/^Hide Vacation/);
+    await app.tap(/^I’m working, hide Vacation/);
     await inspect('hide question', 'This one');
     await app.tap(/^This one/);
     await inspect('hidden', 'Hid “Vacation”');

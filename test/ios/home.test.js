@@ -38,9 +38,7 @@ test('each override button says what it would do', async () => {
   await homeAt('03T10:00', [timed('Pikett', '05T17:00', '08T09:00')]);
   expect(effectOf('Block now')).toBe('Would block work apps until Thu 09:00');
   await tap('Block now');
-  expect(effectOf('Allow for 1 hour')).toBe(
-    'Would open work apps until today 17:00, and end your block for good',
-  );
+  expect(effectOf('Allow for 1 hour')).toBe('Would open work apps until today 17:00, and cancel Block now');
   expect(effectOf('Cancel override')).toBe('Would open work apps until today 17:00');
 
   await returnAt('04T20:00');
@@ -75,7 +73,7 @@ test('under Block now, a vacation that locks the next day is named and can be hi
   await returnAt('04T10:00');
   expect(effectOf('Cancel override')).toBe('Work apps would stay blocked until Fri 09:00');
   await tap(/^Fri 5 Mar/, 'radio');
-  await tap('Hide Designer OOO, Thu 4 Mar');
+  await tap('I’m working, hide Designer OOO, Thu 4 Mar');
   expect(screen.getByText('This event no longer counts: Thu 4 Mar')).toBeOnTheScreen();
   expect(screen.getByRole('heading', { name: 'Available' })).toBeVisible();
 });

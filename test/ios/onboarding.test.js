@@ -101,9 +101,9 @@ test('a slow reset shows that it is working, and offers no Cancel', async () => 
   expect(button('Grant Screen Time')).toBeVisible();
 });
 
-test('the intro says that a booking counts once the app has been opened', async () => {
+test('the intro says that a new shift or meeting counts once the app has been opened', async () => {
   await launch();
-  expect(screen.getByText(/Open this app once after each booking/)).toBeVisible();
+  expect(screen.getByText(/Open this app whenever your calendar gets a new one/)).toBeVisible();
 });
 
 test('hours across midnight are refused with a way on that can be reached', async () => {

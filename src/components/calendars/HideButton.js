@@ -30,7 +30,7 @@ function useToggleHidden() {
 }
 
 /** Hides or unhides a calendar entry, and asks first where it has to. */
-export function HideButton({ entry, title = describeTitle(entry) }) {
+export function HideButton({ entry, title = describeTitle(entry), saysWorking, ...props }) {
   const store = useBlockerStore();
   const toggle = useToggleHidden();
   const when = describeWhen(entry, useDescriber());
@@ -47,9 +47,10 @@ export function HideButton({ entry, title = describeTitle(entry) }) {
   return (
     <ActionButton
       tone="outlined"
-      label={verb}
-      aria-label={text.named(verb, title, when)}
+      label={saysWorking ? text.working : verb}
+      aria-label={saysWorking ? text.namedWorking(title, when) : text.named(verb, title, when)}
       onPress={askOrToggle}
+      {...props}
     />
   );
 }

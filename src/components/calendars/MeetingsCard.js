@@ -21,6 +21,7 @@ export function MeetingsCard() {
         value={open}
         onChange={(meetingsOpen) => changeMeetings({ meetingsOpen })}
       />
+      <Hint>{text.privateEvents}</Hint>
       {open && !hasWorkCalendar && <Hint>{text.meetingsNeedCalendar}</Hint>}
       {open && (
         <View style={styles.stepper}>

@@ -1,10 +1,7 @@
-import { StyleSheet } from 'react-native';
-import { space } from '../../constants/theme';
 import { useBlocker } from '../../hooks/useBlocker';
 import { strings } from '../../i18n/strings';
 import { hasCalendar } from '../../store/selectors';
-import { EmptyCard } from '../ui/Cards';
-import { Hint } from '../ui/Words';
+import { EmptyCard, ListHint } from '../ui/Cards';
 
 const whyEventsAreMissing = (state) =>
   hasCalendar(state) && strings.calendars.noEventsYet[state.calendarRead];
@@ -17,7 +14,5 @@ export const NoEventsCard = ({ message, add }) => (
 /** For a list that has rows. It stays silent through an ordinary read, which would move them for a moment. */
 export function MissingEventsHint() {
   const why = useBlocker((state) => state.calendarRead !== 'reading' && whyEventsAreMissing(state));
-  return why && <Hint style={styles.hint}>{why}</Hint>;
+  return why && <ListHint>{why}</ListHint>;
 }
-
-const styles = StyleSheet.create({ hint: { paddingHorizontal: space.md, marginBottom: space.sm } });

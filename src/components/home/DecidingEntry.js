@@ -1,5 +1,5 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { space, textStyles, TOUCH_TARGET } from '../../constants/theme';
+import { LARGEST_SCALE_SIDE_BY_SIDE, space, textStyles, TOUCH_TARGET } from '../../constants/theme';
 import { useBlocker } from '../../hooks/useBlocker';
 import { useDescriber } from '../../hooks/useDescriber';
 import { describeTitle, describeWhen } from '../../i18n/describeEntry';
@@ -43,7 +43,11 @@ export function DecidingEntry({ entries: [entry, ...others] }) {
             title={describeTitle(entry)}
             caption={text.fromCalendar(describeWhen(entry, describe), others.length)}
           />
-          <HideButton entry={entry} />
+          <HideButton
+            entry={entry}
+            saysWorking={Boolean(entry.leave)}
+            maxFontSizeMultiplier={LARGEST_SCALE_SIDE_BY_SIDE}
+          />
         </>
       ) : (
         <UnreadEntry />

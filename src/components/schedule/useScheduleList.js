@@ -6,7 +6,7 @@ import { strings } from '../../i18n/strings';
 import { MissingEventsHint, NoEventsCard } from '../calendars/MissingEvents';
 import { ScheduleRow } from './ScheduleRow';
 import { ActionButton } from '../ui/Buttons';
-import { ListHeading } from '../ui/Cards';
+import { ListHeading, ListHint } from '../ui/Cards';
 
 const text = strings.schedule;
 const FIRST_FEW = 3;
@@ -53,6 +53,7 @@ export function useScheduleList({ words, rows, newEntry, onRemove }) {
       header: (
         <>
           <ListHeading title={words.heading} add={counted.length > 0 && add} />
+          {words.explanation && <ListHint>{words.explanation}</ListHint>}
           {counted.length > 0 && <MissingEventsHint />}
         </>
       ),

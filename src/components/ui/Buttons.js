@@ -35,6 +35,7 @@ export function ActionButton({
   color,
   busy,
   disabled = busy,
+  maxFontSizeMultiplier,
   style,
   onPress,
   ...props
@@ -47,7 +48,14 @@ export function ActionButton({
     <View style={styles.face}>
       {busy && <ActivityIndicator aria-hidden color={colors[text]} />}
       {icon && <Icon source={icon} size={20} color={colors[text]} />}
-      <Words kind="button" color={text} centered selectable={false} style={styles.label}>
+      <Words
+        kind="button"
+        color={text}
+        centered
+        selectable={false}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        style={styles.label}
+      >
         {label}
       </Words>
     </View>

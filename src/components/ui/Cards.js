@@ -28,6 +28,9 @@ export const ListHeading = ({ title, add }) => (
   </View>
 );
 
+/** A line between that title and the cards. */
+export const ListHint = ({ children }) => <Hint style={styles.hint}>{children}</Hint>;
+
 export const EmptyCard = ({ message, add }) => (
   <SectionCard style={styles.empty}>
     <Hint kind="value" centered>
@@ -49,5 +52,6 @@ const styles = StyleSheet.create({
     paddingLeft: space.md,
   },
   title: { flex: 1 },
+  hint: { paddingHorizontal: space.md, marginBottom: space.sm },
   empty: { alignItems: 'center', paddingVertical: space.lg, gap: space.md },
 });

@@ -23,6 +23,7 @@ export const calendars = {
   removeKeyword: (text) => `Remove ${text}`,
   meetings: 'Meetings',
   meetingsOpen: 'Meetings open work apps',
+  privateEvents: 'Private events in your Work calendar count too, and can be hidden.',
   meetingsNeedCalendar: 'This needs a Work calendar. Choose one above.',
   lead: (minutes) => `${minutes} min before the start`,
   shorterLead: 'One minute less',
@@ -74,7 +75,9 @@ export const calendars = {
 export const hiding = {
   hide: 'Hide',
   unhide: 'Unhide',
+  working: 'I’m working',
   named: (verb, title, when) => `${verb} ${title}, ${when}`,
+  namedWorking: (title, when) => `I’m working, hide ${title}, ${when}`,
   question: (verb, title) => `${verb} “${title}”?`,
   hid: (title) => `Hid “${title}”`,
   noLongerCounts: (when) => `This event no longer counts: ${when}`,

@@ -25,7 +25,7 @@ export const home = {
   block: 'Block now',
   keepOpen: (time) => `Keep open until ${time}`,
   wouldOpen: (time) => `Would open work apps${until(time)}`,
-  andEndBlock: ', and end your block for good',
+  andEndBlock: ', and cancel Block now',
   wouldBlock: (time, takesShift) =>
     `Would block work apps${until(time)}${takesShift ? ', even while you are on call' : ''}`,
   wouldStay: (blocked, time) => `Work apps would stay ${blocked ? 'blocked' : 'open'}${until(time)}`,

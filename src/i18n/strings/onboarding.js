@@ -6,7 +6,8 @@ export const intro = {
   },
   shifts: {
     title: 'Ready for on-call',
-    detail: 'Shifts and late meetings open your work apps. Open this app once after each booking.',
+    detail:
+      'Shifts and late meetings open your work apps. Open this app whenever your calendar gets a new one.',
   },
   privacy: {
     title: 'Private',
@@ -26,7 +27,7 @@ export const pickApps = {
   title: 'Pick Apps',
   heading: 'Work apps',
   explanation: 'Choose apps, categories or websites. Work Blocker learns only how many, never which.',
-  leaveOut: 'Leave paging apps, and Work Blocker itself, unticked.',
+  leaveOut: 'Do not tick Work Blocker itself, or any app that alerts you when you are on call.',
   choose: 'Choose work apps',
   change: 'Change work apps',
   nothing: 'Nothing chosen',

@@ -1,7 +1,9 @@
 export const workHours = {
   title: 'Work Hours',
   heading: 'Work hours',
-  explanation: 'Work apps are available during these hours and blocked at all other times.',
+  explanation:
+    'Work apps are available during these hours and blocked at all other times. A day that is off is blocked all day.',
+  wayOut: 'If an app is blocked when you need it, open Work Blocker and tap Allow for 1 hour.',
   confirm: 'Start blocking',
   lost: 'Your saved hours, shifts, days off and keywords were lost.',
   mayBeBlocked: 'Confirm the hours below. If work apps are blocked meanwhile, you can unblock them.',
@@ -18,6 +20,7 @@ export const workHours = {
 export const schedule = {
   shifts: {
     heading: 'On-call shifts',
+    explanation: 'A shift keeps work apps open, also for overtime, a swapped day or a pause.',
     empty: 'No shifts yet',
     add: 'Add shift',
     edit: 'Edit shift',

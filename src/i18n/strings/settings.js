@@ -6,7 +6,7 @@ export const settings = {
   stillGranted: 'Screen Time access is on.',
   data: 'Data',
   reset: 'Reset all data',
-  resetHint: 'Unblock everything and start over',
+  resetHint: 'Unblock everything and start over. Do this before deleting the app.',
   resetQuestion: 'Reset all data?',
   resetWarning:
     'This unblocks your work apps and deletes your hours, shifts, days off and settings. It cannot be undone.',
