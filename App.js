@@ -13,6 +13,7 @@ import { TapCover } from './src/components/ui/tapGuard';
 import { showToast, Toasts } from './src/components/ui/Toasts';
 import { themeFor } from './src/constants/theme';
 import { BlockerContext, useBlocker } from './src/hooks/useBlocker';
+import { DescriberProvider } from './src/hooks/useDescriber';
 import { useSystemEvents } from './src/hooks/useSystemEvents';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { phone, PhoneFrame } from './src/phone';
@@ -54,9 +55,11 @@ function Root({ context }) {
         <SafeAreaProvider>
           <BlockerContext value={context}>
             <StatusBar />
-            <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
-              <Content />
-            </PaperProvider>
+            <DescriberProvider>
+              <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
+                <Content />
+              </PaperProvider>
+            </DescriberProvider>
             <Toasts colors={theme.colors} />
             <TapCover />
           </BlockerContext>

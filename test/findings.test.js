@@ -224,3 +224,12 @@ test.each([
   await change(app);
   expect(findings()).not.toContain(String(march('03T19:00')));
 });
+
+test('hiding a holiday does not go through the work calendar again', async () => {
+  const { app } = await onboarded([timed('Sync', '03T18:00', '03T19:00')], [allDay('Fair', '04')]);
+  const [meeting, holiday] = app.state().entries;
+  const look = jest.fn().mockReturnValue(meeting.foldedTitle);
+  Object.defineProperty(meeting, 'foldedTitle', { get: look });
+  await app.act('hide', onlyThisOne(holiday));
+  expect([app.state().entries[1].hidden, look.mock.calls]).toEqual([true, []]);
+});

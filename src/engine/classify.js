@@ -3,6 +3,7 @@ import { fold, keywordMatcher, wholeTitleMatcher } from './keywords';
 import { judgeLeave } from './leave';
 import { weekOf } from './schedule';
 import { spanOfAllDayShift } from './shiftTimes';
+import { byStart } from './spans';
 import { datesOf, DAY, HOUR, MINUTE, nextMidnight, spanOfDates } from './time';
 
 const QUARTER_HOUR = 15 * MINUTE;
@@ -95,13 +96,13 @@ function classifier({ role, keywords, workDays }) {
 
 /** Twins have one title, origin and start, but different ends. */
 function flagTwins(entries) {
-  const byStart = new Map();
+  const groups = new Map();
   for (const entry of entries.filter((other) => !isCalledOff(other))) {
     const name = `${entry.origin} ${entry.startDate ?? entry.start} ${entry.foldedTitle}`;
-    if (!byStart.has(name)) byStart.set(name, []);
-    byStart.get(name).push(entry);
+    if (!groups.has(name)) groups.set(name, []);
+    groups.get(name).push(entry);
   }
-  for (const group of byStart.values()) {
+  for (const group of groups.values()) {
     const areTwins = group.some(({ times }) => times !== group[0].times);
     for (const entry of group) entry.hasTwin = areTwins;
   }
@@ -128,5 +129,6 @@ export function classifyEvents({ role, events, keywords, workDays }) {
     return { key, kind, why, title, start, end, startDate, endDate, leave, ...unmarked, ...forMarks };
   });
   flagTwins(entries);
-  return entries;
+  // The steps after each Hide sort these again, which is quick once they are in order.
+  return entries.sort(byStart);
 }

@@ -1,4 +1,4 @@
-export { entriesBehind } from './causes';
+export { causesOnDay, entriesBehind } from './causes';
 export { classifyEvents, isCalledOff } from './classify';
 export { daysAhead, stretchesFrom } from './days';
 export { isAhead, listEntries, markEntries } from './entries';

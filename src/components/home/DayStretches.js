@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider, Icon, useTheme } from 'react-native-paper';
 import { space } from '../../constants/theme';
-import { entriesBehind, stretchesFrom } from '../../engine';
+import { causesOnDay, entriesBehind, stretchesFrom } from '../../engine';
 import { useMinute } from '../../hooks/useMinute';
 import { describeHeading, describeStretch } from '../../i18n/describePlan';
 import { DecidingEntry } from './DecidingEntry';
@@ -33,13 +33,14 @@ const Stretch = memo(function Stretch({ blocked, times, meaning, behind }) {
 /** One day of the plan, stretch by stretch. Today begins at the present. */
 export const DayStretches = memo(function DayStretches({ day, isToday, causes, describe }) {
   const stretches = stretchesFrom(day, useMinute());
+  const causesOfDay = causesOnDay(day.start, causes);
   return (
     <SectionCard title={describeHeading(day, isToday, describe)}>
       {stretches.map((stretch, index) => (
         <Stretch
           key={stretch.end}
           blocked={stretch.blocked}
-          behind={entriesBehind(stretch, causes)}
+          behind={entriesBehind(stretch, causesOfDay)}
           {...describeStretch(stretch, { day, isUnderWay: isToday && index === 0 }, describe)}
         />
       ))}

@@ -9,14 +9,16 @@ const remembering = (step) => memoizeOne(step, ([inputs], [lastInputs]) => shall
 
 /** Gives a function from one calendar's events to its `entries` and `findings`. */
 function createRoleInterpreter(role) {
-  const [classify, mark] = [classifyEvents, markEntries].map(remembering);
+  const classify = remembering(classifyEvents);
+  const mark = memoizeOne((entries, ...marks) => markEntries({ entries, marks }));
   // If the new findings equal the stored ones, those stay, and so nothing is written.
   const find = remembering((inputs, stored) => {
     const found = findingsOf(inputs);
     return isEqual(found, stored) ? stored : found;
   });
   return (events, { keywords, workDays, marks, findings, settings: { meetingsOpen } }, zone) => {
-    const entries = mark({ entries: classify({ role, events, keywords, workDays, zone }), marks });
+    const ownMarks = marks.filter((each) => (each.role ?? role) === role);
+    const entries = mark(classify({ role, events, keywords, workDays, zone }), ...ownMarks);
     return { role, entries, findings: find({ entries, meetingsOpen }, findings[role]) };
   };
 }
