@@ -188,7 +188,11 @@ test('Allow does not look at the findings, and neither it nor a read that only b
 });
 
 test('shifts that are read in another order are not written again', async () => {
-  const { app, work } = await onboarded(['03', '05', '09'].map((day) => allDay('Pikett', day)));
+  const { app, work } = await onboarded([
+    allDay('Pikett', '03'),
+    timed('Pikett', '05T18:00', '06T08:00'),
+    timed('Pikett', '05T18:00', '08T08:00'),
+  ]);
   const calls = [];
   app.beforeCall = (name) => void calls.push(name);
   work.events.reverse();

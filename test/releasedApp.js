@@ -4,7 +4,7 @@ import { DATABASE, SETTINGS } from './livedApp';
 import { failing, installed } from './onboardedApp';
 
 const fixture = (name) => readFileSync(`test/released/${name}`, 'utf8');
-// By the version of the database. Release 1.3.0 writes the same settings as 1.2.0.
+// By the version of the database. Later releases write the same settings as 1.2.0.
 const SETTINGS_FIXTURES = {
   1: 'settings-1.json',
   2: 'settings-2.json',
