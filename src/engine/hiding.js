@@ -2,7 +2,7 @@ import { allWithTitle, isOn, isOnTitle, markFinder, onlyThisOne, sharesTitle } f
 
 // What the user's taps do to the marks. Earlier marks stay beneath a new one, and apply again once it is taken back.
 
-const markOf = (scope, hidden) => ({ ...scope, hidden });
+export const markOf = (scope, hidden) => ({ ...scope, hidden });
 
 const isHiddenUnder = (marks, entry) => markFinder(marks)(entry)?.hidden ?? entry.startsHidden;
 

@@ -5,7 +5,7 @@ export { isAhead, listEntries, markEntries } from './entries';
 export { doubtsInNotes } from './feedWords';
 export { findingsOf, isFinding, scheduleWith } from './findings';
 export { bareFlips, buildOutlook } from './handover';
-export { withHolidayToggled, withoutTitleHides, withUnhidden } from './hiding';
+export { markOf, withHolidayToggled, withoutTitleHides, withUnhidden } from './hiding';
 export { fold, keywordMatcher, tidy } from './keywords';
 export { allWithTitle, isOnTitle, onlyThisOne, sharesTitle } from './marks';
 export { newOverride, previewOverrides, reviseOverride } from './overrides';

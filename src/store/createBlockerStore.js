@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { withHolidayToggled, withoutTitleHides, withUnhidden } from '../engine';
+import { markOf, withHolidayToggled, withoutTitleHides, withUnhidden } from '../engine';
 import { strings } from '../i18n/strings';
 import { createCalendarSync } from '../services/planning/calendarSync';
 import { withDeadline } from '../services/deadline';
@@ -132,12 +132,8 @@ export function createBlockerStore(outside) {
 
     /** `scope` comes from the engine's `onlyThisOne` or `allWithTitle`. */
     hide(scope) {
-      const hide = { ...scope, hidden: true };
-      const takeBack = edits.changeMarks((marks) => marks.filter((mark) => mark !== hide));
-      return undoableEdit(
-        edits.changeMarks((marks) => [...marks, hide]),
-        () => takeBack,
-      );
+      const mark = markOf(scope, true);
+      return undoableEdit(edits.addMark(mark), () => edits.removeMark(mark));
     },
     unhide: (scope, entry) => editMarks((marks) => withUnhidden(marks, scope, entry)),
     stopHidingTitle: (mark) => editMarks((marks) => withoutTitleHides(marks, mark)),

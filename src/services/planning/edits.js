@@ -57,6 +57,10 @@ export const putBack = (list, id, before) => (records) => {
 
 export const changeMarks = (revise) => (records) => ({ marks: revise(records.marks) });
 
+export const addMark = (mark) => changeMarks((marks) => [...marks, mark]);
+
+export const removeMark = (mark) => changeMarks((marks) => marks.filter((other) => other !== mark));
+
 /** `calendar` is one from the listing, or null for none. What its predecessor added to the plan goes at once. */
 export const chooseCalendar = (role, calendar) => (records) => ({
   settings: validCalendarSettings(withChoice(records.settings, role, calendar)),

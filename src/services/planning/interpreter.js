@@ -17,7 +17,7 @@ function createRoleInterpreter(role) {
     return isEqual(found, stored) ? stored : found;
   });
   return (events, { keywords, workDays, marks, findings, settings: { meetingsOpen } }, zone) => {
-    const ownMarks = marks.filter((each) => (each.role ?? role) === role);
+    const ownMarks = marks.filter((each) => each.role === role || each.role === null);
     const entries = mark(classify({ role, events, keywords, workDays, zone }), ...ownMarks);
     return { role, entries, findings: find({ entries, meetingsOpen }, findings[role]) };
   };
