@@ -44,7 +44,8 @@ export const TOURS = {
     await app.pick('Quokka Mail');
     await inspect('pick apps', '1 app');
     await app.tap('Continue');
-    await inspect('work hours', /^If an app is blocked when you need it/);
+    await inspect('work hours', 'Start blocking');
+    await inspect('work hours, way out', /^If an app is blocked when you need it/);
     await app.tap('Start blocking');
     await inspect('home, available', 'Available');
     await expect(app.button('Block now')).toBeInViewport({ ratio: 0.99 });
@@ -60,7 +61,8 @@ export const TOURS = {
     await inspect('meetings, off', /^Private events/);
     await inspect('preview, empty', 'Choose a calendar to see its events');
     await app.tab('Settings');
-    await inspect('settings', /Do this before deleting the app/);
+    await inspect('settings', 'Re-pick apps');
+    await inspect('settings, reset', /Do this before deleting the app/);
     await app.tap(/^Reset all data/);
     await inspect('reset sheet', 'Reset all data?');
     await app.tap('Cancel');
