@@ -46,9 +46,10 @@ export function keywordMatcher(keywords) {
   if (keywords.length === 0) return () => false;
   const phrases = keywords.map(fold);
   const anywhere = new RegExp(phrases.map(spellingsOf).join('|'));
-  const asWords = new RegExp(phrases.map(asWholeWords).join('|'), 'u');
-  // Most titles hold no keyword at all, and the plain search is several times faster.
-  return (folded) => anywhere.test(folded) && asWords.test(folded);
+  // Most titles hold no keyword at all. The exact pattern is slower to run, and takes milliseconds to build.
+  let asWords;
+  return (folded) =>
+    anywhere.test(folded) && (asWords ??= new RegExp(phrases.map(asWholeWords).join('|'), 'u')).test(folded);
 }
 
 const WITHOUT_OUTER_SYMBOLS = /[\p{L}\p{N}](.*[\p{L}\p{N}\p{M}])?/u;
